@@ -1,0 +1,38 @@
+const untranspiled = [
+  '@react-native[^/]*',
+  'react-native[^/]*',
+  '@react-navigation',
+  '@shopify/flash-list',
+  'gifted-charts-core',
+  'mingo',
+  'nanoid',
+];
+
+module.exports = {
+  testTimeout: 30_000,
+  projects: [
+    {
+      // Rules, data and actions need no React Native, whose preset is slow to start.
+      displayName: 'node',
+      testEnvironment: 'node',
+      testMatch: ['<rootDir>/**/*.test.ts'],
+      transform: { '\\.ts$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
+      setupFilesAfterEnv: ['<rootDir>/test/support/fail-on-console-error.ts'],
+    },
+    {
+      displayName: 'native',
+      preset: '@react-native/jest-preset',
+      resolver: 'react-native-reanimated/jest/resolver',
+      testMatch: ['<rootDir>/**/*.test.tsx'],
+      transformIgnorePatterns: [`node_modules/(?!(${untranspiled.join('|')})/)`],
+      moduleNameMapper: {
+        '^lucide-react-native/icons/(.*)$':
+          '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+      },
+      setupFilesAfterEnv: [
+        '<rootDir>/test/support/native-libraries.ts',
+        '<rootDir>/test/support/fail-on-console-error.ts',
+      ],
+    },
+  ],
+};

@@ -1,0 +1,63 @@
+import { groupBy } from '../collections';
+import type { CatalogueContent, Exercise, Skill, SkillStep, Variation } from './types';
+
+/** A variation with its exercise: the thing that sets are logged against. */
+export interface Movement {
+  exercise: Exercise;
+  variation: Variation;
+}
+
+export interface PlacedStep {
+  skill: Skill;
+  step: SkillStep;
+  /** Counted from 1, as in "step 3 of 6". */
+  number: number;
+}
+
+/** Bundled and user-made entries, archived ones included, indexed for look-up. */
+export interface Catalogue extends CatalogueContent {
+  findExercise: (id: string) => Exercise | undefined;
+  findMovement: (variationId: string) => Movement | undefined;
+  findSkill: (id: string) => Skill | undefined;
+  findStep: (id: string) => PlacedStep | undefined;
+  /** For ids in stored data. What is referred to is never deleted, so a miss is a fault. */
+  movement: (variationId: string) => Movement;
+  variationsOf: (exerciseId: string) => readonly Variation[];
+  stepsUsing: (variationId: string) => readonly PlacedStep[];
+}
+
+export function createCatalogue(content: CatalogueContent): Catalogue {
+  const exercises = new Map(content.exercises.map((exercise) => [exercise.id, exercise]));
+  const skills = new Map(content.skills.map((skill) => [skill.id, skill]));
+
+  const movements = new Map<string, Movement>();
+  for (const variation of content.variations) {
+    const exercise = exercises.get(variation.exerciseId);
+    if (exercise) movements.set(variation.id, { exercise, variation });
+  }
+  const ordered = [...content.variations].sort((a, b) => a.sortOrder - b.sortOrder);
+  const variationsByExercise = groupBy(ordered, (variation) => variation.exerciseId);
+
+  const placedSteps = content.skills.flatMap((skill) =>
+    skill.steps.map((step, index) => ({ skill, step, number: index + 1 })),
+  );
+  const steps = new Map(placedSteps.map((placed) => [placed.step.id, placed]));
+  const stepsByVariation = groupBy(placedSteps, (placed) => placed.step.variationId);
+
+  return {
+    exercises: content.exercises,
+    variations: content.variations,
+    skills: content.skills,
+    findExercise: (id) => exercises.get(id),
+    findMovement: (id) => movements.get(id),
+    findSkill: (id) => skills.get(id),
+    findStep: (id) => steps.get(id),
+    movement(id) {
+      const movement = movements.get(id);
+      if (!movement) throw new Error(`The catalogue has no variation "${id}".`);
+      return movement;
+    },
+    variationsOf: (id) => variationsByExercise.get(id) ?? [],
+    stepsUsing: (id) => stepsByVariation.get(id) ?? [],
+  };
+}

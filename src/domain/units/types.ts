@@ -1,0 +1,2 @@
+export const UNITS = ['kg', 'lb'] as const;
+export type Unit = (typeof UNITS)[number];

@@ -1,0 +1,11 @@
+let consoleError;
+
+beforeEach(() => {
+  consoleError = jest.spyOn(console, 'error');
+});
+
+afterEach(() => {
+  const { calls } = consoleError.mock;
+  consoleError.mockRestore();
+  expect(calls).toEqual([]);
+});
