@@ -1,0 +1,85 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { OpenSql, SqlValue } from '../../src/ports/sql';
+
+export interface LoggedStatement {
+  sql: string;
+  params: readonly SqlValue[];
+}
+
+export interface SqlFaults {
+  /** Every write fails while it is on. */
+  diskFull: boolean;
+  /** Opening fails with this message while it is set. */
+  openError: string | null;
+}
+
+export interface StatementFault {
+  /** A regular expression's source, tried on the SQL. By default any write matches. */
+  matching?: string;
+  /** How many matching statements succeed first. */
+  after?: number;
+  /** How many then fail: one by default. */
+  times?: number;
+  message?: string;
+}
+
+/** Stands between the app and a real SQLite, to list its statements and make some fail. */
+export interface WatchedSql {
+  open: OpenSql;
+  faults: StoreApi<SqlFaults>;
+  setFaults(faults: Partial<SqlFaults>): void;
+  /** Replaces any earlier request. */
+  failNext(fault?: StatementFault): void;
+  /** Empties the log and starts keeping it. Until then nothing is kept, which spares memory. */
+  startLog(): void;
+  readonly statements: LoggedStatement[];
+  readonly writes: LoggedStatement[];
+}
+
+const WRITE = /^\s*(INSERT|UPDATE|DELETE|CREATE|DROP)\b/i;
+const DISK_FULL = 'database or disk is full';
+
+export function watchSql(openSql: OpenSql): WatchedSql {
+  const faults = createStore<SqlFaults>(() => ({ diskFull: false, openError: null }));
+  let planned: Required<StatementFault> | null = null;
+  let log: LoggedStatement[] | null = null;
+
+  function failureOf(sql: string): string | null {
+    if (faults.getState().diskFull && WRITE.test(sql)) return DISK_FULL;
+    if (!planned || !new RegExp(planned.matching, 'i').test(sql)) return null;
+    return planned.after-- <= 0 && planned.times-- > 0 ? planned.message : null;
+  }
+
+  return {
+    async open() {
+      const { openError } = faults.getState();
+      if (openError !== null) throw new Error(openError);
+      const driver = await openSql();
+      return {
+        close: () => driver.close(),
+        destroy: () => driver.destroy(),
+        execute(sql, params = []) {
+          log?.push({ sql, params });
+          const failure = failureOf(sql);
+          return failure === null
+            ? driver.execute(sql, params)
+            : Promise.reject(new Error(failure));
+        },
+      };
+    },
+
+    faults,
+    setFaults: (changes) => faults.setState(changes),
+    failNext(fault) {
+      planned = { matching: WRITE.source, after: 0, times: 1, message: DISK_FULL, ...fault };
+    },
+    startLog: () => void (log = []),
+    get statements() {
+      if (!log) throw new Error('Call startLog() before reading the statements.');
+      return [...log];
+    },
+    get writes() {
+      return this.statements.filter(({ sql }) => WRITE.test(sql));
+    },
+  };
+}
