@@ -1,4 +1,5 @@
 import { groupBy } from '../collections';
+import { newExercise, newVariation } from './new-entries';
 import type { CatalogueContent, Exercise, Skill, SkillStep, Variation } from './types';
 
 /** A variation with its exercise: the thing that sets are logged against. */
@@ -20,7 +21,7 @@ export interface Catalogue extends CatalogueContent {
   findMovement: (variationId: string) => Movement | undefined;
   findSkill: (id: string) => Skill | undefined;
   findStep: (id: string) => PlacedStep | undefined;
-  /** For ids in stored data. What is referred to is never deleted, so a miss is a fault. */
+  /** For ids in stored data. It always answers, so that a damaged entry hides no workout. */
   movement: (variationId: string) => Movement;
   variationsOf: (exerciseId: string) => readonly Variation[];
   stepsUsing: (variationId: string) => readonly PlacedStep[];
@@ -52,11 +53,11 @@ export function createCatalogue(content: CatalogueContent): Catalogue {
     findMovement: (id) => movements.get(id),
     findSkill: (id) => skills.get(id),
     findStep: (id) => steps.get(id),
-    movement(id) {
-      const movement = movements.get(id);
-      if (!movement) throw new Error(`The catalogue has no variation "${id}".`);
-      return movement;
-    },
+    movement: (id) =>
+      movements.get(id) ?? {
+        exercise: newExercise(id, 'Unknown exercise', 0),
+        variation: newVariation(id, id),
+      },
     variationsOf: (id) => variationsByExercise.get(id) ?? [],
     stepsUsing: (id) => stepsByVariation.get(id) ?? [],
   };

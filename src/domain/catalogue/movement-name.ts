@@ -1,8 +1,6 @@
 import { capitalise } from '../words';
 import type { Movement } from './catalogue';
-import type { Variation } from './types';
-
-export const STANDARD_VARIATION = 'standard';
+import { STANDARD_VARIATION, type Variation } from './types';
 
 /** "Pull-up (negative)", or plain "Pull-up" for the standard variation. */
 export function movementName({ exercise, variation }: Movement): string {

@@ -50,6 +50,8 @@ export const MUSCLES = [
 ] as const;
 export type Muscle = (typeof MUSCLES)[number];
 
+export const STANDARD_VARIATION = 'standard';
+
 interface CatalogueEntry {
   id: string;
   name: string;

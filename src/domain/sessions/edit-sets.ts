@@ -1,0 +1,58 @@
+import { insertAt } from '../collections';
+import { Refusal } from '../refusal';
+import type { Instant } from '../time/types';
+import { editBlock, type SessionEdit } from './edit-blocks';
+import { BLANK_SET, canBeDone, findSet, isWarmUp, newSet } from './sets';
+import type { Measure, PlacedSet } from './sets';
+import type { SetEntry, Sides } from './types';
+
+export const EMPTY_SET_MESSAGE = 'A done set needs at least 1 rep or 1 second.';
+
+export function editSet(setId: string, change: (set: SetEntry) => SetEntry): SessionEdit {
+  return (session) => {
+    const placed = findSet(session, setId);
+    if (!placed) return session;
+    const changed = change(placed.set);
+    if (changed.done && !canBeDone(changed)) throw new Refusal(EMPTY_SET_MESSAGE);
+    const sets = placed.block.sets.map((set) => (set === placed.set ? changed : set));
+    return editBlock(placed.block.id, () => ({ sets }))(session);
+  };
+}
+
+/** A typed weight replaces the band that gave the old one. */
+export function withWeight(set: SetEntry, weightKg: number | null): SetEntry {
+  const { band, ...unbanded } = set;
+  return weightKg === set.weightKg ? set : { ...unbanded, weightKg };
+}
+
+export function withSides(set: SetEntry, measure: Measure, sides: Sides): SetEntry {
+  const { left, right } = sides;
+  const weaker = left === null || right === null ? null : Math.min(left, right);
+  return { ...set, sides, [measure]: weaker };
+}
+
+export function markDone(setId: string, doneAt?: Instant): SessionEdit {
+  return editSet(setId, (set) => ({ ...set, done: true, ...(doneAt !== undefined && { doneAt }) }));
+}
+
+export function markNotDone(setId: string): SessionEdit {
+  return editSet(setId, ({ doneAt, ...set }) => ({ ...set, done: false }));
+}
+
+/** The new row repeats the last work set. */
+export function addSet(blockId: string, setId: string): SessionEdit {
+  return editBlock(blockId, ({ sets }) => {
+    const last = sets.filter((set) => !isWarmUp(set) && set.kind !== 'drop').at(-1) ?? BLANK_SET;
+    return { sets: [...sets, newSet(setId, { ...last, kind: 'work' })] };
+  });
+}
+
+export function removeSet({ block, set }: PlacedSet): SessionEdit {
+  return editBlock(block.id, ({ sets }) => ({ sets: sets.filter(({ id }) => id !== set.id) }));
+}
+
+export function restoreSet({ block, set, index }: PlacedSet): SessionEdit {
+  return editBlock(block.id, ({ sets }) =>
+    sets.some(({ id }) => id === set.id) ? {} : { sets: insertAt(sets, index, set) },
+  );
+}

@@ -1,0 +1,78 @@
+import type { Catalogue } from '../catalogue/catalogue';
+import type { Exercise } from '../catalogue/types';
+import type { Histories, LogEntry } from '../history/types';
+import type { NewId } from '../new-id';
+import type { Routine, RoutineItem } from '../routines/types';
+import { newBlock } from './add-exercise';
+import { matchPrevious, previousEntry, previousSets, setsOfKind } from './previous';
+import { isWarmUp, occurrenceOf } from './sets';
+import type { SessionPlan } from './start';
+import type { SetValues, Targets } from './types';
+
+export function targetsOf(source: Targets): Targets {
+  const { targetSets, targetReps, targetRepsMax, targetHoldSec, targetWeightKg } = source;
+  return { targetSets, targetReps, targetRepsMax, targetHoldSec, targetWeightKg };
+}
+
+/** The rows that the item asks for, before any history is taken into account. */
+function plannedRows(item: RoutineItem): SetValues[] {
+  const saved = item.setPlan.filter((set) => !isWarmUp(set));
+  const workRows = Array.from({ length: item.targetSets }, (_, index): SetValues => {
+    const row = saved[index];
+    if (row && item.targetsEditedAt === null) return row;
+    return {
+      kind: row?.kind ?? 'work',
+      reps: item.targetReps,
+      holdSec: item.targetHoldSec,
+      weightKg: item.targetWeightKg,
+      ...(row?.band && row.weightKg === item.targetWeightKg && { band: row.band }),
+    };
+  });
+  return [...item.setPlan.filter(isWarmUp), ...workRows];
+}
+
+function startingRows(
+  item: RoutineItem,
+  exercise: Exercise,
+  entry: LogEntry | undefined,
+  occurrence: number,
+): SetValues[] {
+  const rows = plannedRows(item);
+  const previous = previousSets(entry, occurrence);
+  const matched = matchPrevious(rows, previous);
+  const targetsAreNewer = (item.targetsEditedAt ?? -Infinity) > (entry?.startedAt ?? -Infinity);
+  return rows.map((row, index) => {
+    const last = matched[index] ?? setsOfKind(previous, row.kind).at(-1);
+    if (!last) return row;
+    if (!targetsAreNewer || isWarmUp(row)) return { ...last, kind: row.kind };
+    // What the targets leave open comes from last time. For the body, no weight is a target too.
+    const open = row.reps === null && row.holdSec === null;
+    return {
+      ...row,
+      ...(open && { reps: last.reps, holdSec: last.holdSec }),
+      weightKg: row.weightKg ?? (exercise.usesBodyWeight && !open ? null : last.weightKg),
+    };
+  });
+}
+
+export function planRoutine(
+  routine: Routine,
+  catalogue: Catalogue,
+  histories: Histories,
+  newId: NewId,
+): SessionPlan {
+  const blocks = routine.items.map((item, index) => {
+    const { exercise } = catalogue.movement(item.variationId);
+    const entry = previousEntry(histories.get(item.variationId), routine.id);
+    const rows = startingRows(item, exercise, entry, occurrenceOf(routine.items, index));
+    return {
+      ...newBlock(item.variationId, rows, newId),
+      restSec: item.restSec,
+      targets: targetsOf(item),
+      note: item.note,
+      groupId: item.groupId,
+      routineItemId: item.id,
+    };
+  });
+  return { title: routine.name, sourceRoutineId: routine.id, blocks };
+}
