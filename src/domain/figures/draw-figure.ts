@@ -1,0 +1,50 @@
+import { apparatusSolids } from './apparatus';
+import { type Camera, cameraFor, nearness } from './camera';
+import { drawApparatus } from './draw-apparatus';
+import { drawBody } from './draw-body';
+import { type Drawing, stack } from './drawing';
+import type { Figure } from './format';
+import { positionsThrough, solveMotion } from './motion';
+import type { Side } from './parts';
+import { remember } from './remember';
+import type { Skeleton } from './skeleton';
+import { type Scene, stageFor } from './stage';
+
+/** Draws a figure at any position between its key poses. */
+export type Film = (position: number) => Drawing;
+
+/** The side that is turned away from the viewer, if either is. */
+function shadedSide(camera: Camera, { parts }: Skeleton): Side | null {
+  const turned = nearness(camera, parts.waist.axes.side);
+  if (Math.abs(turned) < 0.65) return null;
+  return turned > 0 ? 'far' : 'near';
+}
+
+function film(figure: Figure, framedPositions: number[], margin: number): Film {
+  const camera = cameraFor(figure);
+  const motion = solveMotion(figure);
+  const sceneAt = (position: number): Scene => {
+    const { skeleton } = motion(position);
+    return { skeleton, solids: apparatusSolids(figure.apparatus, skeleton) };
+  };
+  const { viewBox, floor } = stageFor(camera, framedPositions.map(sceneAt), margin);
+  const shaded = shadedSide(camera, motion(figure.still).skeleton);
+  return (position) => {
+    const { skeleton, solids } = sceneAt(position);
+    const layers = [
+      ...drawApparatus(camera, skeleton, solids),
+      ...drawBody(camera, skeleton, shaded),
+    ];
+    return { viewBox, shapes: stack([...floor, ...layers]) };
+  };
+}
+
+/** The telling pose, framed tightly. */
+export const drawStill = remember((figure: Figure): Drawing =>
+  film(figure, [figure.still], 5)(figure.still),
+);
+
+/** The whole movement in one frame. */
+export function filmFigure(figure: Figure): Film {
+  return remember(film(figure, positionsThrough(figure, 4), 8));
+}
