@@ -1,0 +1,80 @@
+type Words = readonly string[];
+
+/** One way of naming an item: "inverted row", with "wide" as its qualifier. */
+export interface Phrase {
+  name: Words;
+  isAlias: boolean;
+  qualifier: Words;
+}
+
+export interface SearchEntry<Item> {
+  item: Item;
+  phrases: readonly Phrase[];
+  /** The words of all its names, and looser ones such as its muscles and equipment. */
+  keywords: Words;
+}
+
+/** What counts against a match. The cheapest comes first, and an exact name costs nothing. */
+const COST = {
+  halfTypedWord: 1,
+  missingQualifierWord: 1,
+  noQualifier: 2,
+  missingNameWord: 4,
+  missingFirstWord: 4,
+  wholeAlias: 1,
+  partOfAlias: 6,
+};
+
+/** Thai, Japanese, Chinese and Korean names are often written without spaces. */
+const UNSPACED_SCRIPT = /[\u0e01-\u0e2e\u1100-\u11ff\u3041-\u9fff]/;
+
+interface Term {
+  text: string;
+  matches: (word: string) => boolean;
+}
+
+function toTerm(text: string): Term {
+  return {
+    text,
+    matches: UNSPACED_SCRIPT.test(text)
+      ? (word) => word.includes(text)
+      : (word) => word.startsWith(text),
+  };
+}
+
+function phraseCost({ name, isAlias, qualifier }: Phrase, terms: readonly Term[]): number {
+  if (!terms.every(({ matches }) => name.some(matches) || qualifier.some(matches))) return Infinity;
+
+  const isTyped = (word: string) => terms.some(({ text }) => text === word);
+  const isMissing = (word: string) => !terms.some(({ matches }) => matches(word));
+  const halfTyped = terms.filter(({ text }) => !name.includes(text) && !qualifier.includes(text));
+
+  let cost = halfTyped.length * COST.halfTypedWord;
+  cost += name.filter(isMissing).length * COST.missingNameWord;
+  if (name.slice(0, 1).some(isMissing)) cost += COST.missingFirstWord;
+  if (isAlias) cost += name.every(isTyped) ? COST.wholeAlias : COST.partOfAlias;
+  // A flat cost keeps an exercise's variations in their own order when only it was named.
+  if (qualifier.length > 0 && qualifier.every(isMissing)) return cost + COST.noQualifier;
+  return cost + qualifier.filter(isMissing).length * COST.missingQualifierWord;
+}
+
+/** The items with a name that has every word, best first. Ties keep the order of `entries`. */
+export function matchNames<Item>(entries: readonly SearchEntry<Item>[], words: Words): Item[] {
+  const terms = words.map(toTerm);
+  return entries
+    .map(({ item, phrases }, position) => ({
+      item,
+      position,
+      cost: Math.min(...phrases.map((phrase) => phraseCost(phrase, terms))),
+    }))
+    .filter(({ cost }) => cost < Infinity)
+    .sort((a, b) => a.cost - b.cost || a.position - b.position)
+    .map(({ item }) => item);
+}
+
+export function matchKeywords<Item>(entries: readonly SearchEntry<Item>[], words: Words): Item[] {
+  const terms = words.map(toTerm);
+  return entries
+    .filter(({ keywords }) => terms.every(({ matches }) => keywords.some(matches)))
+    .map(({ item }) => item);
+}

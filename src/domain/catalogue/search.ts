@@ -1,0 +1,39 @@
+import type { Catalogue, Movement } from './catalogue';
+import { indexExercises, indexMovements, indexSkills, type SearchIndex } from './search-index';
+import { matchKeywords, matchNames } from './search-ranking';
+import { respace } from './search-spacing';
+import { searchWords } from './search-words';
+import type { Exercise, Skill } from './types';
+
+/** Best match first, with archived entries left out. An empty query gives everything. */
+type Search<Item> = (catalogue: Catalogue, query: string) => Item[];
+
+/** Each looser reading of the query is tried only when the one before it finds nothing. */
+function find<Item>({ items, entries, knownWords }: SearchIndex<Item>, query: string): Item[] {
+  const words = searchWords(query);
+  if (words.length === 0) return [...items];
+
+  const asTyped = matchNames(entries, words);
+  if (asTyped.length > 0) return asTyped;
+
+  const respaced = matchNames(entries, respace(words, knownWords));
+  return respaced.length > 0 ? respaced : matchKeywords(entries, words);
+}
+
+function searchOver<Item>(buildIndex: (catalogue: Catalogue) => SearchIndex<Item>): Search<Item> {
+  const indexes = new WeakMap<Catalogue, SearchIndex<Item>>();
+  return (catalogue, query) => {
+    const index = indexes.get(catalogue) ?? buildIndex(catalogue);
+    indexes.set(catalogue, index);
+    return find(index, query);
+  };
+}
+
+/** With no query: by exercise name, then in the order of each exercise's variations. */
+export const searchMovements: Search<Movement> = searchOver(indexMovements);
+
+/** Finds an exercise by its variations too. With no query: by name. */
+export const searchExercises: Search<Exercise> = searchOver(indexExercises);
+
+/** With no query: by level, easiest first, then by name. */
+export const searchSkills: Search<Skill> = searchOver(indexSkills);
