@@ -14,8 +14,8 @@ interface Look {
   white?: boolean;
 }
 
-// 52 dp of the 108 dp layer keeps the whole mark inside the 66 dp circle that no launcher crops.
-const adaptiveLayer = { folder: 'mipmap', dp: 108, markShare: 52 / 108 };
+// 48 dp of the 108 dp layer keeps the whole mark inside the 66 dp circle that no launcher crops.
+const adaptiveLayer = { folder: 'mipmap', dp: 108, markShare: 48 / 108 };
 
 const ANDROID_ICONS: Record<string, Look & { folder: string; dp: number }> = {
   ic_launcher_foreground: adaptiveLayer,

@@ -23,12 +23,16 @@ export function createRestAlerts(clock: Clock, presence: AppPresence): RestAlert
     return done;
   }
 
+  function withholdIfOpen(): void {
+    if (presence.isInForeground()) void inTurn(repost);
+  }
+
   async function scheduleOrWithhold(alert: RestAlert): Promise<void> {
     stopWaiting?.();
     if (Platform.OS === 'android') {
       const waitMs = alert.endsAt - WITHHOLD_MS - clock.now();
       withheld = waitMs <= 0 && presence.isInForeground();
-      if (waitMs > 0) stopWaiting = clock.after(waitMs, () => void inTurn(repost));
+      if (waitMs > 0) stopWaiting = clock.after(waitMs, withholdIfOpen);
     }
     if (withheld) await notifee.cancelTriggerNotification(REST_OVER);
     else await scheduleRestOver(alert, clock.now());

@@ -1,0 +1,5 @@
+declare module 'xcode' {
+  export function project(path: string): {
+    parseSync(): { hash: { project: { objects: Record<string, Record<string, unknown>> } } };
+  };
+}
