@@ -3,7 +3,7 @@ import type { Apparatus, Place } from './format';
 import { linesBetween, middleOf, spotsOf } from './places';
 import { links } from './silhouette';
 import type { Skeleton } from './skeleton';
-import { drum, POST, post, rod, slab, type Solid, STEEL } from './solids';
+import { drum, post, rod, slab, type Solid, STEEL } from './solids';
 import { axesAlong, minus, offset, step, unit, type Vector, WORLD } from './space';
 
 const HELD = { paint: 'load', layer: 'held' } as const;
@@ -48,8 +48,8 @@ function pieceSolids(piece: Apparatus, skeleton: Skeleton): Solid[] {
         ([top, hand]) => {
           const along = (by: number) => step(hand, unit(minus(top, hand)), by);
           return [
-            rod(top, along(9), 0.7, POST),
-            { form: 'hoop', at: along(4.2), radius: 5.4, hole: 3.8, ...HELD },
+            rod(top, along(10), 0.8, { ...STEEL, cropped: true }),
+            { form: 'hoop', at: along(4.8), radius: 6.2, hole: 4.4, ...HELD },
           ];
         },
       );
@@ -87,8 +87,6 @@ function pieceSolids(piece: Apparatus, skeleton: Skeleton): Solid[] {
       return [
         { form: 'hoop', at: middle(piece.at), radius: piece.radius ?? 8, hole: 1.5, ...HELD },
       ];
-    case 'ball':
-      return [rod(middle(piece.at), middle(piece.at), piece.radius ?? 7, HELD)];
     case 'slider':
       return spotsOf(piece.at, skeleton).map(({ at }) =>
         slab([at[0], 0, at[2]], WORLD, [6.5, 0.9, 4], { paint: 'band', layer: 'front' }),

@@ -16,11 +16,11 @@ export const ZOOM = 20;
 /** Degrees round towards the figure's front, and degrees above it. */
 const VIEWS: Record<ViewName, [number, number]> = {
   side: [0, 0],
-  angled: [28, 16],
-  quarter: [55, 14],
+  angled: [45, 12],
+  quarter: [60, 10],
   front: [90, 0],
   back: [-90, 0],
-  above: [20, 40],
+  above: [-4, 24],
 };
 
 export function cameraFor({ view }: Figure): Camera {

@@ -45,10 +45,17 @@ export function drawApparatus(camera: Camera, skeleton: Skeleton, solids: Solid[
   const hidesBody = (solid: Solid) =>
     solid.layer === 'nearest' && camera.side[2] > 0.95 && isNear(solid);
 
+  function layer(solid: Solid): Layer {
+    const shape = { paint: solid.paint, path: solidPath(camera, solid) };
+    const outlined = solid.layer === 'held' && solid.form !== 'rod';
+    return {
+      order: order(solid),
+      shapes: outlined ? [{ ...shape, paint: 'outline' }, shape] : [shape],
+    };
+  }
+
   return solids
     .filter((solid) => !hidesBody(solid))
-    .map((solid) => ({
-      order: order(solid),
-      shapes: [{ paint: solid.paint, path: solidPath(camera, solid) }],
-    }));
+    .sort((a, b) => nearness(camera, minus(centreOf(a), centreOf(b))))
+    .map(layer);
 }

@@ -3,7 +3,7 @@ import type { Layer, Shape } from './drawing';
 import { type LimbName, type Side, SIDES } from './parts';
 import { ball, type Blob, sweep } from './silhouette';
 import { type Bone, type Marker, type Skeleton, spineAt } from './skeleton';
-import { between, minus, mix, offset, type Vector } from './space';
+import { between, dot, minus, mix, offset, step, type Vector } from './space';
 
 /** The thickness of a blob that ends a garment in a straight edge. */
 const HEM = 0.5;
@@ -23,9 +23,11 @@ export function limbOrder(camera: Camera, skeleton: Skeleton, limb: LimbName): n
   const { upper, lower, end } = skeleton[limb];
   const middle = between(upper.at, between(lower.at, end, 0.3), 0.55);
   const isArm = limb.endsWith('Arm');
-  return (
-    nearness(camera, minus(middle, skeleton.parts[isArm ? 'neck' : 'hips'].at)) + (isArm ? 2 : 0)
-  );
+  const root = skeleton.parts[isArm ? 'neck' : 'hips'];
+  const gap = minus(middle, root.at);
+  // The trunk recedes just as far as a limb that lies alongside it.
+  const alongside = (isArm ? Math.min : Math.max)(0, dot(gap, root.axes.up));
+  return nearness(camera, step(gap, root.axes.up, -alongside)) + (isArm ? 2 : 0);
 }
 
 function armShapes(camera: Camera, skeleton: Skeleton, side: Side, shaded: boolean): Shape[] {
@@ -66,7 +68,7 @@ function legShapes(camera: Camera, skeleton: Skeleton, side: Side, shaded: boole
     .join('');
   const hem = blob(upper, [4.75, HEM, 4.7], 0.2, -13);
   const shorts = sweep(camera, [
-    blob(upper, [5.7, 5.4, 4.4]),
+    blob(upper, [5.7, 5, 4.4]),
     blob(upper, [5.4, 3, 4.8], 0.1, -6.5),
     hem,
   ]);
@@ -83,7 +85,7 @@ function legShapes(camera: Camera, skeleton: Skeleton, side: Side, shaded: boole
 }
 
 function trunkShapes(camera: Camera, { posture, parts }: Skeleton): Shape[] {
-  const belt = spineAt(posture.trunk, 0.2);
+  const belt = spineAt(posture.trunk, 0.23);
   const shirt = sweep(camera, [
     blob(belt, [5.55, HEM, 7.8]),
     blob(parts.waist, [5.4, 3, 7.5], 0.2),
@@ -119,27 +121,38 @@ function headShapes(camera: Camera, { parts: { head, neck } }: Skeleton): Shape[
       ]) + sweep(camera, [muscle(head, -0.2, 0.7, 4.3), muscle(head, 1.6, 0.8, 5.1)]),
   };
   const facesAway = nearness(camera, head.axes.forward) < -0.45;
-  return [{ paint: 'skin', path: throat }, ...(facesAway ? [face, hair] : [hair, face])];
+  return [
+    { paint: 'outline', path: hair.path + face.path },
+    { paint: 'skin', path: throat },
+    ...(facesAway ? [face, hair] : [hair, face]),
+  ];
+}
+
+/** In a symmetrical pose seen from the side, one limb covers its twin. */
+function linesUp(
+  camera: Camera,
+  { parts }: Skeleton,
+  joints: ('Elbow' | 'Finger' | 'Knee' | 'Tiptoe')[],
+): boolean {
+  return joints.every((joint) => {
+    const gap = minus(parts[`near${joint}`].at, parts[`far${joint}`].at);
+    return Math.hypot(dot(gap, camera.forward), dot(gap, camera.up)) < 0.3;
+  });
 }
 
 /** The limbs on the `shaded` side are drawn darker. */
 export function drawBody(camera: Camera, skeleton: Skeleton, shaded: Side | null): Layer[] {
+  const limbs = (kind: 'Arm' | 'Leg', shapesOf: typeof armShapes, covered: boolean) =>
+    SIDES.filter((side) => !covered || side !== shaded).map((side) => ({
+      order: limbOrder(camera, skeleton, `${side}${kind}`),
+      shapes: shapesOf(camera, skeleton, side, side === shaded),
+    }));
   const headLead = nearness(camera, minus(skeleton.parts.head.at, skeleton.parts.neck.at));
+  const headOrder = headLead < -4 ? -0.1 : Math.max(0.1, headLead * 0.8);
   return [
     { order: 0, shapes: trunkShapes(camera, skeleton) },
-    {
-      order: headLead < -4 ? -0.1 : Math.max(0.1, headLead * 0.8),
-      shapes: headShapes(camera, skeleton),
-    },
-    ...SIDES.flatMap((side) => [
-      {
-        order: limbOrder(camera, skeleton, `${side}Leg`),
-        shapes: legShapes(camera, skeleton, side, side === shaded),
-      },
-      {
-        order: limbOrder(camera, skeleton, `${side}Arm`),
-        shapes: armShapes(camera, skeleton, side, side === shaded),
-      },
-    ]),
+    { order: headOrder, shapes: headShapes(camera, skeleton) },
+    ...limbs('Leg', legShapes, linesUp(camera, skeleton, ['Knee', 'Tiptoe'])),
+    ...limbs('Arm', armShapes, linesUp(camera, skeleton, ['Elbow', 'Finger'])),
   ];
 }

@@ -23,12 +23,13 @@ function shadedSide(camera: Camera, { parts }: Skeleton): Side | null {
 function film(figure: Figure, framedPositions: number[], margin: number): Film {
   const camera = cameraFor(figure);
   const motion = solveMotion(figure);
+  const still = motion(figure.still);
   const sceneAt = (position: number): Scene => {
-    const { skeleton } = motion(position);
+    const { skeleton } = position === figure.still ? still : motion(position);
     return { skeleton, solids: apparatusSolids(figure.apparatus, skeleton) };
   };
   const { viewBox, floor } = stageFor(camera, framedPositions.map(sceneAt), margin);
-  const shaded = shadedSide(camera, motion(figure.still).skeleton);
+  const shaded = shadedSide(camera, still.skeleton);
   return (position) => {
     const { skeleton, solids } = sceneAt(position);
     const layers = [

@@ -10,7 +10,7 @@ const point = z.tuple([number, number, number.optional()]);
 /** A number is exact. "~40" is a guess, which the solver may change. */
 const angle = z.union([number, z.string().regex(/^~-?\d+(\.\d+)?$/)]);
 
-const limb = { raise: angle, aim: angle, out: angle, turn: angle, bend: angle };
+const limb = { raise: angle, aim: number, out: angle, turn: angle, bend: angle };
 const hand = z.enum(['open', 'grip', 'flat', 'fingertips', 'wall']);
 const arm = z.strictObject({ ...limb, hand, wrist: number, fingers: number }).partial();
 const leg = z.strictObject({ ...limb, ankle: number, sole: number.nullable() }).partial();
@@ -70,7 +70,7 @@ const apparatus = z.discriminatedUnion('kind', [
   piece(['frame'], { through: z.array(place).min(2) }),
   piece(['rings'], { from: point.optional(), at: part.optional() }),
   piece(['band', 'strap', 'towel', 'cable', 'lever', 'arrow'], { from: place, to: place }),
-  piece(['roller', 'anchor', 'plate', 'ball'], { at: place, radius: size }),
+  piece(['roller', 'anchor', 'plate'], { at: place, radius: size }),
   piece(['slider'], { at: part }),
   piece(['wheel', 'kettlebell'], { at: place.optional() }),
   piece(['barbell'], { at: place.optional(), radius: size }),

@@ -14,7 +14,7 @@ const PAIRS = {
   toes: 'Toe',
   tiptoes: 'Tiptoe',
 } as const;
-const MIDLINE = ['head', 'neck', 'chest', 'waist', 'hips'] as const;
+const MIDLINE = ['head', 'neck', 'chest', 'waist', 'hips', 'nape', 'collar', 'sternum'] as const;
 
 export type Side = (typeof SIDES)[number];
 export type LimbName = (typeof LIMBS)[number];

@@ -69,7 +69,7 @@ export function roughPosture(pose: Pose, supported: Part[], apparatus: Apparatus
   const grips = apparatus.some(({ kind }) => GRIPPED.includes(kind));
 
   const joints = (limb: ArmPose | LegPose) => ({
-    raise: limb.aim === undefined ? degrees(limb.raise) : degrees(limb.aim) + lean,
+    raise: limb.aim === undefined ? degrees(limb.raise) : limb.aim + lean,
     out: degrees(limb.out),
     turn: degrees(limb.turn),
     bend: degrees(limb.bend),

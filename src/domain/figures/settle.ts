@@ -53,7 +53,7 @@ export function settle(start: Posture, goals: FixedGoal[], freedoms: Freedom[]):
     }));
 
     const moves = [...shifts, ...turns];
-    const damping = round === 0 ? 1 : 0.1 + 2 * inner(errors, errors);
+    const damping = round === 0 ? 1 : 0.02 + 0.5 * inner(errors, errors);
     const equations = moves.map((move) => [
       ...moves.map(
         (other) =>

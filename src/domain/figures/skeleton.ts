@@ -102,10 +102,19 @@ export function buildSkeleton(posture: Posture): Skeleton {
   const axes = trunkAxes(trunk);
   const hips = spineAt(trunk, 0);
   const neck = spineAt(trunk, 1);
+  const chest = spineAt(trunk, 0.74);
+  const surface = (bone: Bone, forward: number, up: number) => ({
+    at: offset(bone.at, bone.axes, forward, up),
+    axes: bone.axes,
+    radius: 0,
+  });
   const parts = {
+    nape: surface(neck, -5, 2.5),
+    collar: surface(neck, 6, 2.5),
+    sternum: surface(chest, 6.8, 0),
     hips: { ...hips, radius: 5.6 },
     waist: { ...spineAt(trunk, 0.4), radius: 5 },
-    chest: { ...spineAt(trunk, 0.74), radius: 6 },
+    chest: { ...chest, radius: 6 },
     neck: { ...neck, radius: 4.6 },
     head: {
       at: offset(neck.at, pitch(neck.axes, trunk.head * 0.55), 0.8, 11.5),

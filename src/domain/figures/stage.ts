@@ -1,10 +1,11 @@
 import { type Camera, project, ZOOM } from './camera';
 import { BEHIND, IN_FRONT } from './draw-apparatus';
 import type { Drawing, Layer } from './drawing';
+import { partsNamed } from './parts';
 import { wrap } from './silhouette';
 import type { Skeleton } from './skeleton';
 import { extremes, type Solid } from './solids';
-import { dot, type Vector, WORLD } from './space';
+import { dot, step, type Vector, WORLD, yaw } from './space';
 
 export interface Scene {
   skeleton: Skeleton;
@@ -17,17 +18,17 @@ export interface Stage {
 }
 
 /** The floor is left out of a picture in which everything stays higher than this. */
-const FLOOR_IN_SIGHT = 9;
+const FLOOR_IN_SIGHT = 4;
 const FLOOR_THICKNESS = 1.8;
 const SHORTEST_FLOOR = 52;
+const SHADE_SPREAD = Array.from({ length: 12 }, (_, hour) => yaw(WORLD, hour * 30).forward);
+const CASTS_SHADE = (['neck', 'hips', 'hands', 'knees', 'ankles'] as const).flatMap(partsNamed);
 
 /** Frames everything that the scenes show, and lays a floor under it. */
 export function stageFor(camera: Camera, scenes: Scene[], margin: number): Stage {
   const body = scenes.flatMap(({ skeleton }) => Object.values(skeleton.parts));
-  const gear = scenes.flatMap(({ solids }) =>
-    solids.filter((solid) => !solid.cropped).flatMap(extremes),
-  );
-  const balls = [...body, ...gear];
+  const solids = scenes.flatMap((scene) => scene.solids);
+  const balls = [...body, ...solids.filter((solid) => !solid.cropped).flatMap(extremes)];
 
   function span(axis: Vector, of = balls): [number, number] {
     return [
@@ -51,24 +52,21 @@ export function stageFor(camera: Camera, scenes: Scene[], margin: number): Stage
 
   if (camera.up[1] < 1) {
     // From above, the floor is a pool of shade under the body.
-    const [west, east] = span(WORLD.forward, body);
-    const [far, near] = span(WORLD.side, body);
-    const [long, wide] = [(east - west) / 2 + 6, (near - far) / 2 + 8];
-    const rim = Array.from({ length: 16 }, (_, index) => {
-      const angle = (index * Math.PI) / 8;
-      return project(camera, [
-        (west + east) / 2 + long * Math.cos(angle),
-        0,
-        (far + near) / 2 + wide * Math.sin(angle),
-      ]);
-    });
+    const casting = scenes.flatMap(({ skeleton }) =>
+      CASTS_SHADE.map((part) => skeleton.parts[part]),
+    );
+    const rim = casting.flatMap(({ at: [x, , z] }) =>
+      SHADE_SPREAD.map((outwards) => project(camera, step([x, 0, z], outwards, 9))),
+    );
     const front = -Math.max(...rim.map(({ y }) => y)) / ZOOM;
-    const mat: Layer = { order: BEHIND - 1, shapes: [{ paint: 'mat', path: wrap(rim, Infinity) }] };
+    const mat: Layer = { order: BEHIND - 1, shapes: [{ paint: 'mat', path: wrap(rim, 10) }] };
     return framed(Math.min(lowest, front + margin - 1), [mat]);
   }
 
-  const overhang = Math.max(2, (SHORTEST_FLOOR - right + left) / 2);
-  const corners = [left - overhang, right + overhang].flatMap((x) =>
+  const posts = solids.flatMap(extremes).filter(({ at }) => at[1] === 0);
+  const [start, end] = span(camera.forward, [...balls, ...posts]);
+  const overhang = Math.max(2, (SHORTEST_FLOOR - end + start) / 2);
+  const corners = [start - overhang, end + overhang].flatMap((x) =>
     [0, FLOOR_THICKNESS].map((y) => ({ x: x * ZOOM, y: y * ZOOM })),
   );
   // Seen edge-on it goes in front, so that the body's outline takes no bites out of it.
