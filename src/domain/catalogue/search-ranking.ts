@@ -42,20 +42,41 @@ function toTerm(text: string): Term {
   };
 }
 
-function phraseCost({ name, isAlias, qualifier }: Phrase, terms: readonly Term[]): number {
+function isTyped(word: string, terms: readonly Term[]): boolean {
+  return terms.some(({ text }) => text === word);
+}
+
+function unmatched(words: Words, terms: readonly Term[]): string[] {
+  return words.filter((word) => !terms.some(({ matches }) => matches(word)));
+}
+
+function nameCost({ name, isAlias }: Phrase, terms: readonly Term[]): number {
+  // One term stands for one word, so the "t" of "t bar" does not cover both "toes" and "to".
+  const missing = Math.max(unmatched(name, terms).length, name.length - terms.length);
+  const cost =
+    missing * COST.missingNameWord +
+    unmatched(name.slice(0, 1), terms).length * COST.missingFirstWord;
+  if (!isAlias) return cost;
+  return cost + (name.every((word) => isTyped(word, terms)) ? COST.wholeAlias : COST.partOfAlias);
+}
+
+function qualifierCost({ name, qualifier }: Phrase, terms: readonly Term[]): number {
+  // The "up" of "pull-up" is spent on the name, and does not also begin "upright".
+  const spare = terms.filter(({ text }) => !name.includes(text) || qualifier.includes(text));
+  const missing = unmatched(qualifier, spare).length;
+  // A flat cost keeps an exercise's variations in their own order when only it was named.
+  if (missing > 0 && missing === qualifier.length) return COST.noQualifier;
+  return missing * COST.missingQualifierWord;
+}
+
+function phraseCost(phrase: Phrase, terms: readonly Term[]): number {
+  const { name, qualifier } = phrase;
   if (!terms.every(({ matches }) => name.some(matches) || qualifier.some(matches))) return Infinity;
 
-  const isTyped = (word: string) => terms.some(({ text }) => text === word);
-  const isMissing = (word: string) => !terms.some(({ matches }) => matches(word));
   const halfTyped = terms.filter(({ text }) => !name.includes(text) && !qualifier.includes(text));
-
-  let cost = halfTyped.length * COST.halfTypedWord;
-  cost += name.filter(isMissing).length * COST.missingNameWord;
-  if (name.slice(0, 1).some(isMissing)) cost += COST.missingFirstWord;
-  if (isAlias) cost += name.every(isTyped) ? COST.wholeAlias : COST.partOfAlias;
-  // A flat cost keeps an exercise's variations in their own order when only it was named.
-  if (qualifier.length > 0 && qualifier.every(isMissing)) return cost + COST.noQualifier;
-  return cost + qualifier.filter(isMissing).length * COST.missingQualifierWord;
+  return (
+    halfTyped.length * COST.halfTypedWord + nameCost(phrase, terms) + qualifierCost(phrase, terms)
+  );
 }
 
 /** The items with a name that has every word, best first. Ties keep the order of `entries`. */

@@ -1,3 +1,4 @@
+import { unique } from '../collections';
 import type { Catalogue, Movement } from './catalogue';
 import { indexExercises, indexMovements, indexSkills, type SearchIndex } from './search-index';
 import { matchKeywords, matchNames } from './search-ranking';
@@ -8,16 +9,18 @@ import type { Exercise, Skill } from './types';
 /** Best match first, with archived entries left out. An empty query gives everything. */
 type Search<Item> = (catalogue: Catalogue, query: string) => Item[];
 
-/** Each looser reading of the query is tried only when the one before it finds nothing. */
 function find<Item>({ items, entries, knownWords }: SearchIndex<Item>, query: string): Item[] {
   const words = searchWords(query);
   if (words.length === 0) return [...items];
 
   const asTyped = matchNames(entries, words);
-  if (asTyped.length > 0) return asTyped;
+  const named = asTyped.length > 0 ? asTyped : matchNames(entries, respace(words, knownWords));
+  if (named.length === 0) return matchKeywords(entries, words);
 
-  const respaced = matchNames(entries, respace(words, knownWords));
-  return respaced.length > 0 ? respaced : matchKeywords(entries, words);
+  // A lone "glutes" or "rings" is in a few names, but also asks for all that fits it.
+  const wholeQuery = words.join(' ');
+  const fitting = entries.filter(({ keywords }) => keywords.includes(wholeQuery));
+  return unique([...named, ...fitting.map(({ item }) => item)]);
 }
 
 function searchOver<Item>(buildIndex: (catalogue: Catalogue) => SearchIndex<Item>): Search<Item> {
