@@ -1,0 +1,48 @@
+import fc from 'fast-check';
+import { launch, look } from '../../../test/support/app';
+import { block, catalogue, DAY, MONDAY_NOON, reps, workout } from '../../../test/support/workouts';
+import { deleteSession, savePastSession } from '../../actions/past-sessions';
+import { emptyHistory, fold, openSteps } from '../../domain/history/fold';
+import { compareEntries, logEntriesOf } from '../../domain/history/log-entries';
+import { observeHistories, observeLog } from './queries';
+
+const VARIATIONS = ['pull-up.standard', 'pull-up.negative'];
+
+const anySet = fc
+  .tuple(fc.integer({ min: 1, max: 12 }), fc.constantFrom(null, -10, 10, 20), fc.nat(5))
+  .map(([count, weightKg, roll]) => reps(count, weightKg, { done: roll > 0 }));
+const anyBlock = fc
+  .tuple(fc.constantFrom(...VARIATIONS), fc.array(anySet, { maxLength: 4 }))
+  .map(([variationId, sets]) => block(variationId, sets));
+const anyChange = fc.record({
+  id: fc.constantFrom('a', 'b', 'c', 'd', 'e'),
+  deleted: fc.nat(3).map((roll) => roll === 0),
+  startedAt: fc.nat(8).map((seasons) => MONDAY_NOON - seasons * 150 * DAY),
+  blocks: fc.array(anyBlock, { maxLength: 3 }),
+});
+
+test('after any adding, editing, back-dating and deleting, the cache equals one replay', async () => {
+  const changes = fc.array(anyChange, { minLength: 4, maxLength: 12 });
+  const property = fc.asyncProperty(changes, async (steps) => {
+    const app = await launch({ path: ':memory:' });
+    const sessions = new Map();
+    for (const { id, deleted, startedAt, blocks } of steps) {
+      if (deleted) {
+        sessions.delete(id);
+        await deleteSession(app, id);
+      } else {
+        sessions.set(id, workout(blocks, { id, startedAt, bodyWeightKg: 80 }));
+        await savePastSession(app, sessions.get(id));
+      }
+    }
+    for (const id of VARIATIONS) {
+      const log = [...sessions.values()].flatMap((session) => logEntriesOf(session).get(id) ?? []);
+      const steps = openSteps(id, catalogue, []);
+      const fresh = fold(emptyHistory(id), log.sort(compareEntries), catalogue.movement(id), steps);
+      const cached = (await look(app, observeHistories, [id])).get(id);
+      expect(cached ?? emptyHistory(id)).toEqual(fresh.history);
+      expect(await look(app, observeLog, id)).toEqual(fresh.entries);
+    }
+  });
+  await fc.assert(property, { seed: 3, numRuns: 25 });
+});

@@ -1,0 +1,35 @@
+import { map, type Observable } from 'rxjs';
+import { defaultPreferences } from '../domain/settings/defaults';
+import type { Preferences, Region } from '../domain/settings/types';
+import type { Database } from './database';
+import { getAll, observeAll, putAll } from './documents';
+import type { Documents } from './schemas';
+
+/** Only what was set is stored, so a fresh install holds nothing of the trainee's. */
+type StoredValues = Partial<Preferences & { installed: { catalogue: number; cache: number } }>;
+
+function valuesOf(documents: readonly Documents['keyed'][]): StoredValues {
+  return Object.fromEntries(documents.map(({ key, value }) => [key, value]));
+}
+
+function withDefaults({ installed, ...stored }: StoredValues, defaults: Preferences): Preferences {
+  return { ...defaults, ...stored };
+}
+
+export async function getStoredValues(db: Database): Promise<StoredValues> {
+  return valuesOf(await getAll(db.keyed));
+}
+
+export function putStoredValues(db: Database, values: StoredValues): Promise<void> {
+  const documents = Object.entries(values).map(([key, value]) => ({ key, value }));
+  return putAll(db.keyed, documents);
+}
+
+export async function getPreferences(db: Database, region: Region): Promise<Preferences> {
+  return withDefaults(await getStoredValues(db), defaultPreferences(region));
+}
+
+export function observePreferences(db: Database, region: Region): Observable<Preferences> {
+  const defaults = defaultPreferences(region);
+  return observeAll(db.keyed).pipe(map((documents) => withDefaults(valuesOf(documents), defaults)));
+}
