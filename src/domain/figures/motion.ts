@@ -75,7 +75,7 @@ function solveBetween(from: KeyMoment, to: KeyMoment, share: number): Moment {
       return [{ joints: [joint], looseness: 1 }];
     return angleOf(start, joint) === angleOf(end, joint)
       ? []
-      : [{ joints: [joint], looseness: 0.2 }];
+      : [{ joints: [joint], looseness: 0.02 }];
   });
   return {
     skeleton: settle(blendPostures(start, end, share), goals, freedoms),

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useDeferredValue } from 'react';
 import { View } from 'react-native';
 import { findFigure } from '../../catalogue/figures';
 import { drawStill } from '../../domain/figures/draw-figure';
@@ -12,9 +12,12 @@ interface Props {
 /** A square still, for a `well` background. Screen readers skip it: the name beside it says all. */
 export function Figure({ figureId, size }: Props): ReactElement {
   const figure = findFigure(figureId);
+  // A still is first solved in a background render, so that it holds up no keystroke or launch.
+  const deferred = useDeferredValue<typeof figure | null>(figure, null);
+  const ready = figure && (figure === deferred || drawStill.knows(figure));
   return (
     <View aria-hidden style={{ width: size, height: size }}>
-      {figure && <FigureCanvas drawing={drawStill(figure)} />}
+      {ready && <FigureCanvas drawing={drawStill(figure)} />}
     </View>
   );
 }
