@@ -7,6 +7,9 @@ export const darkColours = {
   line: '#2B3340',
   outline: '#7C8698',
   scrim: 'rgba(0, 0, 0, 0.6)',
+  /** Of what floats above the screen. */
+  raised: '#272E3A',
+  shadow: '0 6px 20px rgba(0, 0, 0, 0.5)',
   text: '#F2F4F7',
   muted: '#98A2B3',
   /** A fill. Text, icons and thin marks take `accentInk`, which also reads on a light ground. */
@@ -38,6 +41,8 @@ export const lightColours: Colours = {
   line: '#DFE3EA',
   outline: '#7C8698',
   scrim: 'rgba(14, 17, 22, 0.45)',
+  raised: '#FFFFFF',
+  shadow: '0 6px 20px rgba(14, 17, 22, 0.18)',
   text: '#12161D',
   muted: '#566073',
   accent: '#BDEB3A',

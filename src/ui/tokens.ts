@@ -19,3 +19,6 @@ export const typeScale = {
   detail: { fontSize: 14, lineHeight: 19, fontWeight: '400' },
   caption: { fontSize: 12, lineHeight: 16, fontWeight: '500' },
 } as const satisfies Record<string, TextStyle>;
+
+/** Room at the end of scrolling content for the rest pill with a toast above it. */
+export const FLOATING_CLEARANCE = 168;

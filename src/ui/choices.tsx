@@ -1,0 +1,150 @@
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { Icon, type IconShape } from './icon';
+import { Text } from './text';
+import { themedStyles } from './theme';
+import { radius, space } from './tokens';
+import { Touchable, type TouchableProps } from './touchable';
+
+interface ChipProps extends TouchableProps {
+  label: string;
+  selected: boolean;
+  icon?: IconShape;
+}
+
+/** A checkbox by default. As a `button`, it opens a choice and `selected` shows that one is made. */
+export function Chip({ label, selected, icon, role = 'checkbox', ...props }: ChipProps): ReactNode {
+  const styles = useStyles();
+  const tone = selected ? 'accentInk' : 'text';
+  return (
+    <Touchable
+      {...props}
+      role={role}
+      aria-checked={role === 'button' ? undefined : selected}
+      style={styles.chipTarget}
+    >
+      <View style={[styles.chip, selected && styles.selected]}>
+        {icon && <Icon shape={icon} tone={tone} size={16} />}
+        <Text variant="label" tone={tone}>
+          {label}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+/** A line of chips that scrolls sideways, out to the edges of the screen. */
+export function ChipStrip({ children }: { children: ReactNode }): ReactNode {
+  const styles = useStyles();
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.strip}
+      contentContainerStyle={styles.stripContent}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+interface OneOfProps<Value> {
+  /** The group's accessible name. */
+  label: string;
+  options: readonly { value: Value; label: string }[];
+  value: Value;
+  onChange: (value: Value) => unknown;
+}
+
+/** One of many. The chips wrap, unless they stand in a `ChipStrip`. */
+export function ChipChoice<Value>({
+  label,
+  options,
+  value,
+  onChange,
+}: OneOfProps<Value>): ReactNode {
+  const styles = useStyles();
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.chips}>
+      {options.map((option) => (
+        <Chip
+          key={option.label}
+          role="radio"
+          label={option.label}
+          selected={option.value === value}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
+    </View>
+  );
+}
+
+/** One of two to four, side by side. */
+export function Segmented<Value>({
+  label,
+  options,
+  value,
+  onChange,
+}: OneOfProps<Value>): ReactNode {
+  const styles = useStyles();
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.segments}>
+      {options.map((option) => {
+        const selected = option.value === value;
+        return (
+          <Touchable
+            key={option.label}
+            role="radio"
+            aria-checked={selected}
+            onPress={() => onChange(option.value)}
+            style={[styles.segment, selected && styles.selected]}
+          >
+            <Text variant="label" tone={selected ? 'accentInk' : 'text'} centred>
+              {option.label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  chipTarget: {
+    justifyContent: 'center',
+    maxWidth: '100%',
+    paddingVertical: space.xs,
+    borderRadius: radius.round,
+  },
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    paddingHorizontal: space.md,
+    paddingVertical: 7,
+    borderRadius: radius.card,
+    borderWidth: 1.5,
+    borderColor: colours.field,
+    backgroundColor: colours.field,
+  },
+  selected: { backgroundColor: colours.accentSoft, borderColor: colours.accentInk },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
+  strip: { flexGrow: 0, flexShrink: 0, marginHorizontal: -space.lg },
+  stripContent: { paddingHorizontal: space.lg, gap: 6 },
+  segments: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    borderRadius: radius.field,
+    backgroundColor: colours.field,
+  },
+  segment: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingHorizontal: space.sm,
+    borderRadius: radius.field,
+    borderWidth: 1.5,
+    borderColor: colours.field,
+  },
+}));

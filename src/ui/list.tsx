@@ -1,0 +1,39 @@
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { FLOATING_CLEARANCE, space } from './tokens';
+
+interface ListProps<Item> extends FlashListProps<Item> {
+  /** The list returns to its top when this changes, as it should for a new search. */
+  resetKey?: string;
+}
+
+/** A screen's content when it can be long. Rows are recycled, so they must keep no state. */
+export function List<Item>({ resetKey, ...props }: ListProps<Item>): ReactNode {
+  const list = useRef<FlashListRef<Item>>(null);
+  useEffect(() => {
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [resetKey]);
+  return (
+    <FlashList
+      ref={list}
+      tabIndex={0}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="interactive"
+      automaticallyAdjustKeyboardInsets
+      maintainVisibleContentPosition={{ disabled: true }}
+      ItemSeparatorComponent={Gap}
+      contentContainerStyle={styles.content}
+      {...props}
+    />
+  );
+}
+
+function Gap(): ReactNode {
+  return <View style={styles.gap} />;
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: space.lg, paddingBottom: FLOATING_CLEARANCE },
+  gap: { height: space.sm },
+});

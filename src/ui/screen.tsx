@@ -1,0 +1,104 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import { createContext, use, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from './button';
+import { Row, Stack } from './layout';
+import { Page } from './page';
+import { Text } from './text';
+import { useTheme } from './theme';
+import { space } from './tokens';
+
+/** What floats at the bottom of whichever screen is in front, such as toasts. */
+export const FloatingContext = createContext<ReactNode>(null);
+
+interface HeaderProps {
+  title?: string;
+  subtitle?: ReactNode;
+  /** Buttons at the end of the header. */
+  actions?: ReactNode;
+}
+
+interface ScreenProps extends HeaderProps {
+  /** Stays under the header while the content scrolls, such as a search field. */
+  toolbar?: ReactNode;
+  /** Stays at the bottom and above the keyboard, such as the main button. */
+  footer?: ReactNode;
+  /** A `Scroll` or a `List`. */
+  children: ReactNode;
+}
+
+/** Every screen's frame. One with a title has a header with Back. */
+export function Screen({ toolbar, footer, children, ...header }: ScreenProps): ReactNode {
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Page role="main">
+      {header.title !== undefined && <Header {...header} />}
+      {!!toolbar && <View style={styles.toolbar}>{toolbar}</View>}
+      <Stack grow>{children}</Stack>
+      <KeyboardStickyView offset={{ opened: bottom }}>
+        <Floating />
+        {!!footer && <Footer>{footer}</Footer>}
+      </KeyboardStickyView>
+    </Page>
+  );
+}
+
+function Header({ title, subtitle, actions }: HeaderProps): ReactNode {
+  const navigation = useNavigation();
+  return (
+    <Row gap="xs" style={styles.header}>
+      <IconButton label="Back" icon={ChevronLeft} tone="text" onPress={() => navigation.goBack()} />
+      <Stack grow>
+        <Text role="heading" variant="title" numberOfLines={2}>
+          {title}
+        </Text>
+        {!!subtitle && (
+          <Text variant="detail" tone="muted">
+            {subtitle}
+          </Text>
+        )}
+      </Stack>
+      {actions}
+    </Row>
+  );
+}
+
+function Floating(): ReactNode {
+  const floating = use(FloatingContext);
+  return useIsFocused() && <View style={styles.floating}>{floating}</View>;
+}
+
+function Footer({ children }: { children: ReactNode }): ReactNode {
+  const { colours } = useTheme();
+  return <View style={[styles.footer, { backgroundColor: colours.ground }]}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  header: {
+    minHeight: 64,
+    paddingVertical: space.sm,
+    paddingLeft: space.xs,
+    paddingRight: space.md,
+  },
+  toolbar: { gap: space.xs, paddingHorizontal: space.lg, paddingBottom: space.sm },
+  floating: {
+    position: 'absolute',
+    bottom: '100%',
+    left: 0,
+    right: 0,
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingBottom: space.md,
+    pointerEvents: 'box-none',
+  },
+  footer: {
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingTop: space.sm,
+    paddingBottom: space.md,
+  },
+});

@@ -1,0 +1,68 @@
+import { createContext, use, useCallback, useRef, type ComponentRef, type ReactNode } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { useReducedMotion } from './motion';
+import { provided } from './provided';
+import { FLOATING_CLEARANCE, space } from './tokens';
+
+export type ViewHandle = ComponentRef<typeof View>;
+
+/** `headroom` is how much of what is above the view should come into sight with it. */
+type Reveal = (view: ViewHandle | null, headroom?: number) => void;
+
+const RevealContext = createContext<Reveal | null>(null);
+
+/** Scrolls just far enough to bring a view of the enclosing `Scroll` clear of whatever floats. */
+export function useReveal(): Reveal {
+  return provided(use(RevealContext));
+}
+
+/** A screen's scrolling content, which keeps the field in use above the keyboard. */
+export function Scroll({ children, style }: Pick<ViewProps, 'children' | 'style'>): ReactNode {
+  const frame = useRef<ViewHandle>(null);
+  const content = useRef<ViewHandle>(null);
+  const scroller = useRef<ComponentRef<typeof KeyboardAwareScrollView>>(null);
+  const animated = !useReducedMotion();
+
+  const reveal = useCallback<Reveal>(
+    (view, headroom = space.lg) => {
+      void Promise.all([span(frame.current), span(content.current), span(view)]).then(
+        ([seen, all, target]) => {
+          const above = target.top - headroom - seen.top;
+          const below = target.bottom + FLOATING_CLEARANCE - seen.bottom;
+          const shift = Math.min(above, Math.max(0, below));
+          if (shift !== 0) scroller.current?.scrollTo({ y: seen.top - all.top + shift, animated });
+        },
+      );
+    },
+    [animated],
+  );
+
+  return (
+    <View ref={frame} collapsable={false} style={styles.frame}>
+      <KeyboardAwareScrollView
+        ref={scroller}
+        tabIndex={0}
+        bottomOffset={FLOATING_CLEARANCE}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="interactive"
+      >
+        <View ref={content} collapsable={false} style={[styles.content, style]}>
+          <RevealContext value={reveal}>{children}</RevealContext>
+        </View>
+      </KeyboardAwareScrollView>
+    </View>
+  );
+}
+
+/** Never resolves for a view that has gone, which leaves nothing to scroll to. */
+function span(view: ViewHandle | null): Promise<{ top: number; bottom: number }> {
+  return new Promise((resolve) =>
+    view?.measureInWindow((_x, top, _width, height) => resolve({ top, bottom: top + height })),
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { flex: 1 },
+  content: { gap: space.md, paddingHorizontal: space.lg, paddingBottom: FLOATING_CLEARANCE },
+});

@@ -1,0 +1,108 @@
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+import { IconButton } from '../button';
+import { Entrance } from '../entrance';
+import { Row, Stack } from '../layout';
+import { Text } from '../text';
+import { themedStyles } from '../theme';
+import { CONTENT_WIDTH, radius, space, TOUCH_TARGET } from '../tokens';
+import { useSheets, type OpenSheet } from './sheets';
+
+/** One `Modal` holds every sheet, because iOS drops one that opens while another is closing. */
+export function SheetHost(): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const stack = useStore(useSheets().stack);
+  const top = stack.at(-1);
+  if (!top) return null;
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      aria-label={top.title}
+      onRequestClose={top.close}
+    >
+      <View style={styles.scrim}>
+        <KeyboardAvoidingView
+          behavior="padding"
+          style={[styles.frame, { marginTop: insets.top + space.xl }]}
+        >
+          {stack.map((sheet) => (
+            <SheetCard key={sheet.key} sheet={sheet} covered={sheet !== top} />
+          ))}
+        </KeyboardAvoidingView>
+        {!top.holdsInput && (
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            onPress={top.close}
+            style={StyleSheet.absoluteFill}
+          />
+        )}
+      </View>
+    </Modal>
+  );
+}
+
+/** A covered sheet stays mounted, so that a form keeps what was typed. */
+function SheetCard({ sheet, covered }: { sheet: OpenSheet; covered: boolean }): ReactNode {
+  const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Entrance style={[styles.sheet, covered && styles.covered]}>
+      <Row style={styles.heading}>
+        <Stack grow>
+          <Text role="heading" aria-level={2} variant="title">
+            {sheet.title}
+          </Text>
+          {!!sheet.detail && (
+            <Text variant="detail" tone="muted">
+              {sheet.detail}
+            </Text>
+          )}
+        </Stack>
+        {!sheet.bare && <IconButton label="Close" icon={X} onPress={sheet.close} />}
+      </Row>
+      <ScrollView
+        bounces={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.content, { paddingBottom: bottom + space.lg }]}
+      >
+        {sheet.render(sheet.close)}
+      </ScrollView>
+    </Entrance>
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  scrim: { flex: 1, backgroundColor: colours.scrim },
+  frame: {
+    flex: 1,
+    zIndex: 1,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    pointerEvents: 'box-none',
+  },
+  sheet: {
+    width: '100%',
+    maxWidth: CONTENT_WIDTH,
+    flexShrink: 1,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: colours.card,
+  },
+  covered: { display: 'none' },
+  heading: {
+    minHeight: TOUCH_TARGET,
+    marginTop: space.md,
+    marginLeft: space.lg,
+    marginRight: space.sm,
+  },
+  content: { gap: space.md, paddingTop: space.xs, paddingHorizontal: space.lg },
+}));

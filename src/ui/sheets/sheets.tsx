@@ -1,0 +1,86 @@
+import { createContext, use, type ReactNode } from 'react';
+import { createStore, type StoreApi } from 'zustand';
+import { provided } from '../provided';
+import { MenuItems, type MenuItem } from './menu-items';
+import { Question, type QuestionProps } from './question';
+
+export interface Sheet {
+  title: string;
+  detail?: string;
+  /** It is drawn above the navigator, so it gets the screen's data and callbacks as props. */
+  render: (close: () => void) => ReactNode;
+  /** For a form: a stray tap beside the sheet must not drop what was typed. */
+  holdsInput?: boolean;
+  /** The content has its own way out, so the heading needs no Close button. */
+  bare?: boolean;
+  onClose?: () => void;
+}
+
+export interface OpenSheet extends Sheet {
+  key: number;
+  close: () => void;
+}
+
+type Heading = Pick<Sheet, 'title' | 'detail'>;
+type Asked<Answer> = Heading & Omit<QuestionProps<Answer>, 'onAnswer'>;
+
+export interface Sheets {
+  stack: StoreApi<OpenSheet[]>;
+  open: (sheet: Sheet) => void;
+  menu: (menu: Heading & { items: readonly (MenuItem | false | null | undefined)[] }) => void;
+  /** Resolves to the answer, or to null when the question is dismissed. */
+  ask: <const Answer>(question: Asked<Answer>) => Promise<Answer | null>;
+  /** Asks before something is lost. The message names what goes. */
+  confirm: (question: Omit<Asked<true>, 'answers'> & { confirmLabel: string }) => Promise<boolean>;
+}
+
+export function createSheets(): Sheets {
+  const stack = createStore<OpenSheet[]>(() => []);
+  let opened = 0;
+
+  function open(sheet: Sheet): void {
+    const key = ++opened;
+    const close = (): void => {
+      stack.setState((sheets) => sheets.filter((other) => other.key !== key), true);
+      sheet.onClose?.();
+    };
+    stack.setState((sheets) => [...sheets, { ...sheet, key, close }], true);
+  }
+
+  function ask<Answer>({ title, detail, ...question }: Asked<Answer>): Promise<Answer | null> {
+    return new Promise((resolve) =>
+      open({
+        title,
+        detail,
+        bare: true,
+        onClose: () => resolve(null),
+        render: (close) => (
+          <Question
+            {...question}
+            onAnswer={(answer) => {
+              resolve(answer);
+              close();
+            }}
+          />
+        ),
+      }),
+    );
+  }
+
+  return {
+    stack,
+    open,
+    ask,
+    menu: ({ items, ...heading }) =>
+      open({ ...heading, render: (close) => <MenuItems items={items} close={close} /> }),
+    confirm: async ({ confirmLabel: label, ...question }) =>
+      (await ask({ ...question, answers: [{ label, value: true, kind: 'danger' }] })) ?? false,
+  };
+}
+
+export const SheetsContext = createContext<Sheets | null>(null);
+
+/** Menus, questions and small forms, which all rise from the bottom, within a thumb's reach. */
+export function useSheets(): Sheets {
+  return provided(use(SheetsContext));
+}

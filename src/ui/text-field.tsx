@@ -1,0 +1,87 @@
+import type { ComponentRef, ReactNode, Ref } from 'react';
+import { TextInput, View, type TextInputProps } from 'react-native';
+import { Row } from './layout';
+import { ErrorText } from './notice';
+import { Text } from './text';
+import { themedStyles, useTheme } from './theme';
+import { radius, space, typeScale } from './tokens';
+
+export type InputHandle = ComponentRef<typeof TextInput>;
+
+export interface InputProps extends TextInputProps {
+  ref?: Ref<InputHandle>;
+  invalid?: boolean;
+}
+
+/** A bare field. It needs an `aria-label`. */
+export function Input({ invalid, style, ...props }: InputProps): ReactNode {
+  const styles = useStyles();
+  const { colours, dark } = useTheme();
+  return (
+    <TextInput
+      placeholderTextColor={colours.muted}
+      keyboardAppearance={dark ? 'dark' : 'light'}
+      {...props}
+      style={[styles.input, props.multiline && styles.multiline, style, invalid && styles.invalid]}
+    />
+  );
+}
+
+export interface TextFieldProps extends InputProps {
+  label: string;
+  hint?: string;
+  error?: string;
+  /** Stands beside the field, such as a button. */
+  trailing?: ReactNode;
+  /** Shares a `Row` evenly with its neighbours. */
+  grow?: boolean;
+}
+
+export function TextField({
+  label,
+  hint,
+  error,
+  trailing,
+  grow,
+  ...props
+}: TextFieldProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={[styles.field, grow && styles.grow]}>
+      <Text variant="label" tone="muted" aria-hidden>
+        {label}
+      </Text>
+      <Row>
+        <Input aria-label={label} accessibilityHint={error ?? hint} invalid={!!error} {...props} />
+        {trailing}
+      </Row>
+      {!!error && <ErrorText>{error}</ErrorText>}
+      {!error && !!hint && (
+        <Text variant="detail" tone="muted">
+          {hint}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  field: { gap: 6 },
+  grow: { flexGrow: 1, flexBasis: 0, minWidth: 88, alignSelf: 'flex-start' },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: 48,
+    paddingHorizontal: space.md,
+    paddingVertical: 10,
+    borderRadius: radius.field,
+    borderWidth: 1.5,
+    borderColor: 'transparent',
+    backgroundColor: colours.field,
+    color: colours.text,
+    fontSize: typeScale.body.fontSize,
+    fontVariant: ['tabular-nums'],
+  },
+  multiline: { minHeight: 88, textAlignVertical: 'top' },
+  invalid: { borderColor: colours.danger },
+}));

@@ -1,0 +1,105 @@
+import { createContext, use, useState, type ReactNode } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import { createStore, useStore, type StoreApi } from 'zustand';
+import { Button } from './button';
+import { Entrance } from './entrance';
+import { Icon, type IconShape } from './icon';
+import { Stack } from './layout';
+import { provided } from './provided';
+import { Text } from './text';
+import { themedStyles } from './theme';
+import { radius, space } from './tokens';
+
+export interface Toast {
+  title: string;
+  detail?: string;
+  icon?: IconShape;
+  tone?: 'text' | 'record' | 'danger';
+  action?: { label: string; onPress: () => unknown };
+}
+
+interface Toasts {
+  current: Toast | null;
+  /** Replaces the toast that is showing. Null only removes it. */
+  show: (toast: Toast | null) => void;
+}
+
+const READING_MS = 4500;
+const DECIDING_MS = 8000;
+
+const ToastsContext = createContext<StoreApi<Toasts> | null>(null);
+
+function createToasts(): StoreApi<Toasts> {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  return createStore<Toasts>((set) => ({
+    current: null,
+    show(toast) {
+      clearTimeout(timer);
+      set({ current: toast });
+      if (!toast) return;
+      AccessibilityInfo.announceForAccessibility(`${toast.title}. ${toast.detail ?? ''}`);
+      timer = setTimeout(() => set({ current: null }), toast.action ? DECIDING_MS : READING_MS);
+    },
+  }));
+}
+
+export function ToastProvider({ children }: { children: ReactNode }): ReactNode {
+  const [toasts] = useState(createToasts);
+  return <ToastsContext value={toasts}>{children}</ToastsContext>;
+}
+
+export function useToast(): Toasts['show'] {
+  return provided(use(ToastsContext)).getState().show;
+}
+
+/** Where the toast appears. Touches pass through it, except on its button. */
+export function ToastOutlet(): ReactNode {
+  const styles = useStyles();
+  const { current: toast, show } = useStore(provided(use(ToastsContext)));
+  return (
+    <View role="status" style={styles.outlet}>
+      {toast && (
+        <Entrance style={[styles.toast, toast.tone === 'record' && styles.record]}>
+          {toast.icon && <Icon shape={toast.icon} tone={toast.tone} />}
+          <Stack grow style={styles.words}>
+            <Text variant="label" tone={toast.tone}>
+              {toast.title}
+            </Text>
+            {!!toast.detail && <Text variant="detail">{toast.detail}</Text>}
+          </Stack>
+          {toast.action && (
+            <Button
+              small
+              kind="quiet"
+              tone="accentInk"
+              label={toast.action.label}
+              onPress={() => {
+                show(null);
+                return toast.action?.onPress();
+              }}
+            />
+          )}
+        </Entrance>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  outlet: { alignSelf: 'stretch', pointerEvents: 'box-none' },
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingLeft: space.lg,
+    paddingRight: space.sm,
+    borderRadius: radius.button,
+    borderWidth: 1,
+    borderColor: colours.line,
+    backgroundColor: colours.raised,
+    boxShadow: colours.shadow,
+    pointerEvents: 'box-none',
+  },
+  record: { backgroundColor: colours.recordSoft, borderColor: colours.record },
+  words: { paddingVertical: space.md, pointerEvents: 'none' },
+}));

@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+import { Pressable, StyleSheet, type PressableProps, type ViewProps } from 'react-native';
+import { TOUCH_TARGET } from './tokens';
+
+export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
+  style?: ViewProps['style'];
+  /** May be asynchronous. It reports its own failure, as `useRun` does. */
+  onPress: () => unknown;
+}
+
+const TOGGLES = ['checkbox', 'radio', 'switch', 'tab'];
+
+/** The base of every control: large enough for a thumb, and it shows that it is pressed. */
+export function Touchable({
+  style,
+  onPress,
+  role = 'button',
+  ...props
+}: TouchableProps): ReactNode {
+  return (
+    <Pressable
+      {...props}
+      role={role}
+      onPress={() => void onPress()}
+      // Pressable answers Space only for a button.
+      onKeyDown={(event) => {
+        if (event.nativeEvent.key !== ' ' || !TOGGLES.includes(role) || props.disabled) return;
+        event.preventDefault();
+        onPress();
+      }}
+      style={({ pressed }) => [
+        styles.target,
+        style,
+        pressed && styles.pressed,
+        props.disabled && styles.disabled,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET },
+  pressed: { opacity: 0.6 },
+  disabled: { opacity: 0.4 },
+});
