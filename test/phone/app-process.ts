@@ -52,6 +52,8 @@ export function startProcess({ os, apiLevel, appState, nativeModules, databaseFo
     headlessTasks[name] = provide;
   });
 
+  const timers = jest.spyOn(jest.requireActual('../../src/device/clock').clock, 'after');
+
   return {
     reactNative,
     getComponent: (name) => components[name](),
@@ -60,6 +62,9 @@ export function startProcess({ os, apiLevel, appState, nativeModules, databaseFo
       AppState.currentState = state;
       [...stateListeners].forEach((listener) => listener(state));
     },
-    kill: () => connections.forEach((connection) => connection.close()),
+    kill() {
+      timers.mock.results.forEach(({ value: cancel }) => cancel());
+      connections.forEach((connection) => connection.close());
+    },
   };
 }

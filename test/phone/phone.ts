@@ -25,7 +25,8 @@ afterEach(() => {
  * A phone whose notifications, files and database outlive the app's processes. Only native modules
  * are replaced, so each library's own JavaScript runs. It is thrown away after the test.
  *
- * Each start resets Jest's modules: load React or Testing Library after it, not at the top.
+ * Each start resets Jest's modules. To render, load `react` and
+ * `@testing-library/react-native/pure` after it, not at the top of the test.
  */
 export function createPhone(os, { apiLevel = 36 } = {}) {
   const disk = createDisk(os);
@@ -104,7 +105,7 @@ export function createPhone(os, { apiLevel = 36 } = {}) {
     /** The adapters alone, in a new process. */
     startServices: (appState = 'active') =>
       start(appState, '../../src/device/phone-services').createPhoneServices(),
-    /** Unmount first: this cannot stop the old process's timers or components. */
+    /** Stops the clock's timers and closes the database. Unmount any screen first. */
     kill() {
       phone.notifications.catchUp();
       phone.notifications.appIsOpen = false;

@@ -103,7 +103,11 @@ describe.each(PLATFORMS)('on %s', (os) => {
           return createAtOnce(...args);
         });
         const ends = calls.map((seconds) => seconds && START + seconds * 1000);
-        ends.forEach((end) => (end ? alerts.schedule(rest(end)) : alerts.cancel()));
+        for (const end of ends) {
+          if (end) alerts.schedule(rest(end));
+          else alerts.cancel();
+          await jest.advanceTimersByTimeAsync(1);
+        }
         await jest.advanceTimersByTimeAsync(200);
         const pending = system.pending.map(({ trigger }) => trigger.timestamp);
         expect(pending).toEqual(ends.slice(-1).filter(Boolean));
