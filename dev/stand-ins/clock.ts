@@ -7,6 +7,8 @@ export interface ClockStandIn extends Clock {
   advance(ms: number): void;
   /** Changes the date, as the phone's settings would. Alarms follow it and timers do not. */
   set(instant: Instant): void;
+  /** How far those two have moved it. */
+  offsetMs(): number;
   /** The system's alarm, which also rings while the app is away. Returns a way to cancel. */
   alarm(at: Instant, callback: () => void): () => void;
 }
@@ -63,6 +65,7 @@ export function createClock(source: TimeSource, presence: AppPresence): ClockSta
   return {
     now,
     advance,
+    offsetMs: () => offsetMs,
     after: (delayMs, callback) => add({ dueAt: now() + delayMs, isAlarm: false, callback }),
     alarm: (dueAt, callback) => add({ dueAt, isAlarm: true, callback }),
     set(instant) {

@@ -30,10 +30,10 @@ export interface WatchedSql {
   setFaults(faults: Partial<SqlFaults>): void;
   /** Replaces any earlier request. */
   failNext(fault?: StatementFault): void;
-  /** Empties the log and starts keeping it. Until then nothing is kept, which spares memory. */
+  /** Empties the log and starts keeping it. Until then it is null, which spares memory. */
   startLog(): void;
-  readonly statements: LoggedStatement[];
-  readonly writes: LoggedStatement[];
+  readonly statements: LoggedStatement[] | null;
+  readonly writes: LoggedStatement[] | null;
 }
 
 const WRITE = /^\s*(INSERT|UPDATE|DELETE|CREATE|DROP)\b/i;
@@ -75,11 +75,10 @@ export function watchSql(openSql: OpenSql): WatchedSql {
     },
     startLog: () => void (log = []),
     get statements() {
-      if (!log) throw new Error('Call startLog() before reading the statements.');
-      return [...log];
+      return log && [...log];
     },
     get writes() {
-      return this.statements.filter(({ sql }) => WRITE.test(sql));
+      return log && log.filter(({ sql }) => WRITE.test(sql));
     },
   };
 }
