@@ -1,6 +1,6 @@
 import type { Random } from './random';
 
-/** Sets as a trainee tires: the best comes first, and the last is at most two under it, or four in a long set. */
+/** The best set comes first, and the last is at most two under it, or four in a long set. */
 export function fadingSets(best: number, count: number, random: Random): number[] {
   const drop = best > 15 ? 2 : 1;
   const lowest = Math.max(1, best - 2 * drop);

@@ -7,7 +7,7 @@ import { TWELVE_WEEK_PLAN } from './twelve-week-plan';
 import { writeUp, type Workout } from './write-up';
 
 const WEEKLY_BODY_WEIGHTS_KG = [
-  74.6, 74.4, 74.5, 74.1, 74.3, 74, 73.8, 73.9, 73.6, 73.7, 73.4, 73.5,
+  74.6, 74.4, 74.5, 74.1, 74.3, 74, 73.8, 73.9, 73.6, 73.7, 73.5, 73.3,
 ];
 
 /** An intermediate trainee on three workouts a week, the last of them yesterday. */
