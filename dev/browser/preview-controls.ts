@@ -1,3 +1,4 @@
+import type { AppContext } from '../../src/actions/context';
 import type { App } from '../../src/app/create-app';
 import type { Instant } from '../../src/domain/time/types';
 import type { RestAlert, RestAlertAction } from '../../src/ports/rest-alerts';
@@ -9,7 +10,7 @@ import type { Permissions } from './conditions';
 
 /** `window.preview`. Everything in and out is plain data, so that Playwright can call it. */
 export interface PreviewControls {
-  /** Replaces the trainee's data. */
+  /** Replaces all of the trainee's data, settings included. */
   loadSample(sample: Sample): Promise<void>;
 
   /** What the phone would have done since launch, oldest first. */
@@ -54,7 +55,7 @@ export function createPreviewControls(app: App, services: BrowserServices): Prev
   return {
     async loadSample(sample) {
       const { loadSample } = await import('../sample/load-sample');
-      await loadSample(app, sample, clock.now());
+      await loadSample((app as App & { context: AppContext }).context, sample);
     },
 
     events: (type) => (type ? log.ofType(type) : log.store.getState()),
