@@ -115,6 +115,22 @@ describe('writing', () => {
     expect(await idsOf({})).toEqual(['s2']);
   });
 
+  it('keeps a query right, at whichever moment of a write it starts', async () => {
+    for (let lead = -30; lead < 30; lead++) {
+      const after = async (turns, start) => {
+        for (let turn = 0; turn < turns; turn++) await null;
+        return start();
+      };
+      const added = session(lead + 30);
+      const query = sessions.find({ selector: { startedAt: added.startedAt } });
+      await Promise.all([
+        after(lead, () => query.exec()),
+        after(-lead, () => sessions.insert(added)),
+      ]);
+      expect((await query.exec()).map(({ id }) => id)).toEqual([added.id]);
+    }
+  });
+
   it('cleans up tombstones once they are old enough, and all of them on request', async () => {
     await sessions.bulkInsert(many(3));
     await sessions.bulkRemove(['s0', 's1']);
