@@ -4,7 +4,7 @@ import { linesBetween, middleOf, spotsOf } from './places';
 import { links } from './silhouette';
 import type { Skeleton } from './skeleton';
 import { drum, post, rod, slab, type Solid, STEEL } from './solids';
-import { axesAlong, minus, offset, step, unit, type Vector, WORLD } from './space';
+import { axesAlong, between, minus, step, unit, type Vector, WORLD } from './space';
 
 const HELD = { paint: 'load', layer: 'held' } as const;
 const CORDS = {
@@ -25,13 +25,22 @@ function weights(at: Vector, axis: Vector, inner: number, outer: number, radius:
   );
 }
 
-function arrow(from: Vector, to: Vector): Solid[] {
-  const axes = axesAlong(minus(to, from));
+const CURVE_SHARES = Array.from({ length: 9 }, (_, index) => index / 8);
+
+function arrow(from: Vector, to: Vector, via?: Vector): Solid[] {
+  const shaft = via
+    ? CURVE_SHARES.map((share) =>
+        between(between(from, via, share), between(via, to, share), share),
+      )
+    : [from, to];
+  const { forward, up } = axesAlong(minus(to, via ?? from));
   // The barbs lie diagonally, so that they show from the side and from the front.
-  const barbs = [-3.5, 3.5].map((spread) =>
-    offset(to, { ...axes, side: WORLD.side }, spread, -4, spread * -Math.sign(axes.forward[0])),
+  const spread =
+    Math.abs(up[2]) > 0.99 ? WORLD.up : step(forward, WORLD.side, -Math.sign(forward[0]));
+  const barbs = across(step(to, up, -4), 3.5, spread).map((end): [Vector, Vector] => [end, to]);
+  return [...links(shaft), ...barbs].map((ends) =>
+    rod(...ends, 1.1, { paint: 'band', layer: 'front' }),
   );
-  return [from, ...barbs].map((start) => rod(start, to, 1.1, { paint: 'band', layer: 'front' }));
 }
 
 function pieceSolids(piece: Apparatus, skeleton: Skeleton): Solid[] {
@@ -77,7 +86,7 @@ function pieceSolids(piece: Apparatus, skeleton: Skeleton): Solid[] {
       return [rod(pivot, middle(piece.to), 1.3, STEEL), rod(pivot, pivot, 2.8, STEEL)];
     }
     case 'arrow':
-      return arrow(middle(piece.from), middle(piece.to));
+      return arrow(middle(piece.from), middle(piece.to), piece.via && middle(piece.via));
     case 'roller':
     case 'anchor': {
       const roller = drum(...across(middle(piece.at), 11), piece.radius ?? 3.4, HELD);
