@@ -5,9 +5,9 @@ import { putFinishedSessions } from '../data/history/finished-sessions';
 import { getSurroundings, historiesBefore } from '../data/history/queries';
 import { getPreferences } from '../data/preferences';
 import { getActiveSession, updateActiveSession } from '../data/sessions';
-import type { LogPosition } from '../domain/history/log-entries';
+import { positionOf, type LogPosition } from '../domain/history/log-entries';
 import type { Histories } from '../domain/history/types';
-import { recordsOfSet } from '../domain/history/unsaved';
+import { recordsOfUnsaved } from '../domain/history/unsaved';
 import type { PersonalRecord } from '../domain/records/types';
 import { finish } from '../domain/sessions/finish';
 import { findSet } from '../domain/sessions/sets';
@@ -21,6 +21,10 @@ type Change = (session: ActiveSession) => ActiveSession;
 /** The change is made to the session as it stands when its turn comes, so quick edits add up. */
 export async function editActiveSession({ store }: AppContext, change: Change): Promise<void> {
   await store.write((db) => updateActiveSession(db, change));
+}
+
+export function readActiveSession({ store }: AppContext): Promise<ActiveSession | null> {
+  return store.read(getActiveSession);
 }
 
 /** What a session that starts at `position` takes its previous values from. */
@@ -39,9 +43,9 @@ async function getRecordsOfSet(
 ): Promise<PersonalRecord[]> {
   const placed = findSet(session, setId);
   if (!placed) return [];
-  const position = { sessionId: session.id, startedAt: session.startedAt };
-  const surroundings = await getSurroundings(db, position, [placed.block.variationId]);
-  return recordsOfSet(placed.set, session, historiesBefore(surroundings), await getCatalogue(db));
+  const surroundings = await getSurroundings(db, positionOf(session), [placed.block.variationId]);
+  const records = recordsOfUnsaved(session, historiesBefore(surroundings), await getCatalogue(db));
+  return records.filter((record) => record.setEntryId === setId);
 }
 
 /** Ticks the set and starts its rest, after any `prepare`. Resolves to the records that it set. */

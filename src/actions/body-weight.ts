@@ -5,7 +5,6 @@ import { putFinishedSessions } from '../data/history/finished-sessions';
 import { isFinished } from '../data/sessions';
 import type { Session } from '../domain/sessions/types';
 import type { BodyWeightEntry } from '../domain/settings/types';
-import type { Day } from '../domain/time/types';
 import type { AppContext } from './context';
 
 const WITHOUT_BODY_WEIGHT = { selector: { bodyWeightKg: { $eq: null } } };
@@ -14,10 +13,6 @@ async function putSessions(db: Database, sessions: readonly Session[]): Promise<
   const active = sessions.filter((session) => !isFinished(session));
   await putAll(db.sessions, active);
   await putFinishedSessions(db, sessions.filter(isFinished));
-}
-
-export function readBodyWeightOn({ store }: AppContext, day: Day): Promise<number | null> {
-  return store.read((db) => getBodyWeightOn(db, day));
 }
 
 /** Changes no workout. Resolves to how many have no body weight, so that filling can be offered. */

@@ -1,8 +1,8 @@
 import { getCatalogue } from '../data/catalogue';
 import { getActiveSession } from '../data/sessions';
-import { describePlace, nextSet } from '../domain/sessions/next-set';
+import { describeUpNext } from '../domain/sessions/next-set';
 import { REST_ADJUSTMENT_SEC, runningRest } from '../domain/timers/rest';
-import type { RestAlert, RestAlertAction } from '../ports/rest-alerts';
+import type { AlertPermissions, RestAlert, RestAlertAction } from '../ports/rest-alerts';
 import { adjustRest, skipRest } from './active-session';
 import type { AppContext } from './context';
 
@@ -12,11 +12,7 @@ export async function syncRestAlert({ store, services }: AppContext): Promise<vo
     const session = await getActiveSession(db);
     const rest = runningRest(session, services.clock.now());
     if (!session || !rest) return null;
-    const next = nextSet(session);
-    const body = next
-      ? `Up next: ${describePlace(next, await getCatalogue(db))}`
-      : 'Add a set or finish your workout.';
-    return { endsAt: rest.endsAt, body };
+    return { endsAt: rest.endsAt, body: describeUpNext(session, await getCatalogue(db)) };
   });
   await (alert ? services.restAlerts.schedule(alert) : services.restAlerts.cancel());
 }
@@ -28,4 +24,18 @@ export async function handleRestAlertAction(
 ): Promise<void> {
   await (action === 'extend' ? adjustRest(app, REST_ADJUSTMENT_SEC) : skipRest(app));
   await syncRestAlert(app);
+}
+
+export async function requestAlertPermission(app: AppContext): Promise<AlertPermissions> {
+  const permissions = await app.services.restAlerts.requestPermission();
+  // iOS drops an alert that was scheduled before it was allowed.
+  await syncRestAlert(app);
+  return permissions;
+}
+
+export function openAlertSettings(
+  { services }: AppContext,
+  permission: keyof AlertPermissions,
+): Promise<void> {
+  return services.restAlerts.openSystemSettings(permission);
 }

@@ -3,7 +3,7 @@ import type { ActiveSession, Rest } from '../domain/sessions/types';
 import { runningRest } from '../domain/timers/rest';
 import type { AlertPermissions } from '../ports/rest-alerts';
 import type { AppContext } from './context';
-import { syncRestAlert } from './rest-alert';
+import { requestAlertPermission, syncRestAlert } from './rest-alert';
 
 /** An end that is noticed later than this happened while the app was away, and had its alert. */
 const PROMPT_MS = 2000;
@@ -26,13 +26,9 @@ export function watchRest(app: AppContext, listener: RestListener): () => void {
 
   async function syncAndAsk(): Promise<void> {
     await syncRestAlert(app);
-    let permissions = await restAlerts.getPermissions();
-    if (rest && permissions.notifications === 'unasked' && presence.isInForeground()) {
-      permissions = await restAlerts.requestPermission();
-      // iOS drops an alert that was scheduled before it was allowed.
-      await syncRestAlert(app);
-    }
-    listener.onPermissions(permissions);
+    const permissions = await restAlerts.getPermissions();
+    const timeToAsk = rest && permissions.notifications === 'unasked' && presence.isInForeground();
+    listener.onPermissions(timeToAsk ? await requestAlertPermission(app) : permissions);
   }
 
   function review(): void {

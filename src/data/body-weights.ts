@@ -1,17 +1,20 @@
-import { map, type Observable } from 'rxjs';
+import { firstValueFrom, map, type Observable } from 'rxjs';
 import type { BodyWeightEntry } from '../domain/settings/types';
 import type { Day } from '../domain/time/types';
 import type { Database } from './database';
-import { getAll, observeAll } from './documents';
+import { observeAll } from './documents';
 
-/** The latest entry on or before the day. */
-export async function getBodyWeightOn(db: Database, day: Day): Promise<number | null> {
-  const [entry] = await getAll(db.weights, {
+/** The weight of the latest entry on or before the day. */
+export function observeBodyWeightOn(db: Database, day: Day): Observable<number | null> {
+  return observeAll(db.weights, {
     selector: { day: { $lte: day } },
     sort: [{ day: 'desc' }],
     limit: 1,
-  });
-  return entry?.weightKg ?? null;
+  }).pipe(map(([entry]) => entry?.weightKg ?? null));
+}
+
+export function getBodyWeightOn(db: Database, day: Day): Promise<number | null> {
+  return firstValueFrom(observeBodyWeightOn(db, day));
 }
 
 export function observeLatestBodyWeight(db: Database): Observable<BodyWeightEntry | null> {

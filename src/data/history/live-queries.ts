@@ -1,11 +1,11 @@
 import { deepEqual } from 'rxdb';
 import { combineLatest, distinctUntilChanged, map, of, switchMap, type Observable } from 'rxjs';
-import { unique } from '../../domain/collections';
 import { fold, newRecordsFrom } from '../../domain/history/fold';
-import { logEntriesOf } from '../../domain/history/log-entries';
+import { logEntriesOf, positionOf } from '../../domain/history/log-entries';
 import type { Histories } from '../../domain/history/types';
 import type { PersonalRecord } from '../../domain/records/types';
-import type { FinishedSession, Session } from '../../domain/sessions/types';
+import { variationsIn } from '../../domain/sessions/sets';
+import type { FinishedSession } from '../../domain/sessions/types';
 import type { Day } from '../../domain/time/types';
 import { observeCatalogue } from '../catalogue';
 import type { Database } from '../database';
@@ -17,15 +17,14 @@ import { historiesOf, observeSurroundings } from './queries';
 // The cache leaves the active session out, so that a tick is one write. These queries replay it
 // on top, in its place by start time.
 
-type ActiveReplay = Map<string, ReturnType<typeof fold>>;
+const distinctByValue = <Value>() => distinctUntilChanged<Value>(deepEqual);
 
-const variationsIn = (session: Session): string[] =>
-  unique(session.blocks.map((block) => block.variationId));
+type ActiveReplay = Map<string, ReturnType<typeof fold>>;
 
 function observeActiveReplay(db: Database): Observable<ActiveReplay> {
   const surroundings$ = observeActiveSession(db).pipe(
-    map((s) => s && { sessionId: s.id, startedAt: s.startedAt, variationIds: variationsIn(s) }),
-    distinctUntilChanged(deepEqual),
+    map((session) => session && { ...positionOf(session), variationIds: variationsIn(session) }),
+    distinctByValue(),
     switchMap((place) => (place ? observeSurroundings(db, place, place.variationIds) : of(null))),
   );
   return combineLatest([observeActiveSession(db), surroundings$, observeCatalogue(db)]).pipe(
@@ -69,7 +68,7 @@ export function observeNewRecords(db: Database, today: Day): Observable<Personal
         .filter((record) => record.day >= since)
         .sort((a, b) => Number(a.day < b.day) - Number(a.day > b.day)),
     ),
-    distinctUntilChanged(deepEqual),
+    distinctByValue(),
   );
 }
 

@@ -105,3 +105,11 @@ export function observeSurroundings(
 export function historiesBefore(surroundings: ReadonlyMap<string, Surroundings>): Histories {
   return new Map([...surroundings].map(([variationId, { before }]) => [variationId, before]));
 }
+
+export function observeHistoriesBefore(
+  db: Database,
+  position: LogPosition,
+  variationIds: readonly string[],
+): Observable<Histories> {
+  return observeSurroundings(db, position, variationIds).pipe(map(historiesBefore));
+}

@@ -29,6 +29,10 @@ export function logEntriesOf(session: Session): Map<string, LogEntry> {
 
 export type LogPosition = Pick<LogEntry, 'sessionId' | 'startedAt'>;
 
+export function positionOf({ id, startedAt }: Session): LogPosition {
+  return { sessionId: id, startedAt };
+}
+
 /** By start, and by id for workouts that share one, so that every replay takes the same order. */
 export function compareEntries(a: LogPosition, b: LogPosition): number {
   if (a.startedAt !== b.startedAt) return a.startedAt - b.startedAt;

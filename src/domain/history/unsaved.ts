@@ -1,9 +1,8 @@
-import type { Catalogue } from '../catalogue/catalogue';
-import { replay } from '../records/replay';
-import type { PersonalRecord } from '../records/types';
-import { markDone } from '../sessions/edit-sets';
-import { canBeDone } from '../sessions/sets';
-import type { Session, SetEntry } from '../sessions/types';
+import type { Catalogue, Movement } from '../catalogue/catalogue';
+import { bestAtLoad, replay } from '../records/replay';
+import type { Best, PersonalRecord } from '../records/types';
+import { isWarmUp, type PlacedSet } from '../sessions/sets';
+import type { Session } from '../sessions/types';
 import { logEntriesOf } from './log-entries';
 import type { Histories } from './types';
 
@@ -20,15 +19,19 @@ export function recordsOfUnsaved(
   });
 }
 
-/** The records that a set holds, or would hold if it were ticked now. */
-export function recordsOfSet(
-  set: SetEntry,
+/** The reps or seconds that a set has to beat at its weight, the session's own sets included. */
+export function standingBest(
+  { set }: PlacedSet,
   session: Session,
   before: Histories,
-  catalogue: Catalogue,
-): PersonalRecord[] {
-  if (!canBeDone(set)) return [];
-  return recordsOfUnsaved(markDone(set.id)(session), before, catalogue).filter(
-    (record) => record.setEntryId === set.id,
+  movement: Movement,
+): Best | undefined {
+  const history = before.get(movement.variation.id);
+  if (!history || isWarmUp(set)) return undefined;
+  const entry = logEntriesOf(session).get(movement.variation.id);
+  const bests = entry ? replay(history.bests, entry, movement).bests : history.bests;
+  return bestAtLoad(
+    movement.exercise.type === 'hold' ? bests.holdsByLoad : bests.repsByLoad,
+    set.weightKg,
   );
 }

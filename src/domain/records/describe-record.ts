@@ -68,3 +68,12 @@ export function describeRecord(
   const sentence = `${name}: ${now.value}${now.load ? ` ${now.load}` : ''}, ${was}`;
   return { ...now, name, was, sentence };
 }
+
+/** Fits under a set's previous values. */
+export function abbreviateRecord({ metric, weightKg, beaten }: PersonalRecord): string {
+  if (metric === 'e1rm') return 'Best 1RM';
+  if (compareWeights(weightKg, beaten.weightKg) <= 0) {
+    return metric === 'maxReps' ? 'Most reps' : 'Longest';
+  }
+  return isAssistance(beaten.weightKg) ? 'Less help' : 'Heaviest';
+}

@@ -1,8 +1,9 @@
 import type { Exercise } from '../catalogue/types';
+import { formatClock } from '../format/durations';
 import type { Format } from '../format/format';
 import { isUnloaded, toShown } from '../units/weight';
 import { countOf } from '../words';
-import { isWarmUp, mainMeasure, setNumber, type Measure } from './sets';
+import { isWarmUp, mainMeasure, otherMeasure, setNumber, type Measure } from './sets';
 import type { SetKind, SetValues, Targets } from './types';
 
 export const SET_KIND_NAMES: Record<SetKind, string> = {
@@ -16,6 +17,17 @@ export const SET_KIND_NAMES: Record<SetKind, string> = {
 export function setName(sets: readonly SetValues[], index: number): string {
   const set = sets[index];
   return `${set && isWarmUp(set) ? 'Warm-up' : 'Set'} ${setNumber(sets, index)}`;
+}
+
+const KIND_LETTERS: Partial<Record<SetKind, string>> = { warmup: 'W', drop: 'D', failure: 'F' };
+
+/** "2" for a work set, and a letter for the other kinds. */
+export function setMark(sets: readonly SetValues[], index: number): string {
+  return KIND_LETTERS[sets[index]?.kind ?? 'work'] ?? String(setNumber(sets, index));
+}
+
+export function describeRest(restSec: number): string {
+  return restSec === 0 ? 'no rest' : `rest ${formatClock(restSec)}`;
 }
 
 export function describeAmount(value: number, measure: Measure): string {
@@ -37,7 +49,7 @@ export function describeSet(set: SetValues, exercise: Exercise, format: Format):
 /** For the narrow Previous column: "5", "11 s" or "+17.5 × 5". */
 export function abbreviateSet(set: SetValues, exercise: Exercise, format: Format): string {
   const main = mainMeasure(exercise);
-  const measure = set[main] === null ? (main === 'reps' ? 'holdSec' : 'reps') : main;
+  const measure = set[main] === null ? otherMeasure(exercise) : main;
   const number = set.sides ? `${set.sides.left ?? 0}/${set.sides.right ?? 0}` : set[measure];
   const amount = `${number ?? 0}${measure === 'holdSec' ? '\u00A0s' : ''}`;
   if (isUnloaded(set.weightKg)) return amount;

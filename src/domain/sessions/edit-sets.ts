@@ -1,5 +1,6 @@
 import { insertAt } from '../collections';
 import { Refusal } from '../refusal';
+import type { Band } from '../settings/types';
 import type { Instant } from '../time/types';
 import { editBlock, type SessionEdit } from './edit-blocks';
 import { BLANK_SET, canBeDone, findSet, isWarmUp, newSet } from './sets';
@@ -25,6 +26,22 @@ export function withWeight(set: SetEntry, weightKg: number | null): SetEntry {
   return weightKg === set.weightKg ? set : { ...unbanded, weightKg };
 }
 
+/** Copies what the band is now, so that editing it later changes no workout. */
+export function withBand(set: SetEntry, band: Band | null): SetEntry {
+  const { band: old, ...unbanded } = set;
+  if (!band) return old ? { ...unbanded, weightKg: null } : set;
+  return { ...set, weightKg: -band.assistanceKg, band: { name: band.name, colour: band.colour } };
+}
+
+export function withEffort({ rpe: old, ...set }: SetEntry, rpe: number | undefined): SetEntry {
+  return rpe === undefined ? set : { ...set, rpe };
+}
+
+/** Going back to one number keeps the weaker side's. */
+export function withoutSides({ sides, ...set }: SetEntry, measure: Measure): SetEntry {
+  return { ...set, [measure]: set[measure] ?? sides?.left ?? sides?.right ?? null };
+}
+
 export function withSides(set: SetEntry, measure: Measure, sides: Sides): SetEntry {
   const { left, right } = sides;
   const weaker = left === null || right === null ? null : Math.min(left, right);
@@ -45,6 +62,22 @@ export function addSet(blockId: string, setId: string): SessionEdit {
     const last = sets.filter((set) => !isWarmUp(set) && set.kind !== 'drop').at(-1) ?? BLANK_SET;
     return { sets: [...sets, newSet(setId, { ...last, kind: 'work' })] };
   });
+}
+
+/** The new row goes after any warm-ups that open the block. */
+export function addWarmUp(blockId: string, setId: string): SessionEdit {
+  return editBlock(blockId, ({ sets }) => {
+    const firstWorkSet = sets.findIndex((set) => !isWarmUp(set));
+    const index = firstWorkSet < 0 ? sets.length : firstWorkSet;
+    const values = sets[index - 1] ?? { ...BLANK_SET, kind: 'warmup' };
+    return { sets: insertAt(sets, index, newSet(setId, values)) };
+  });
+}
+
+export function editOpenSets(blockId: string, change: (set: SetEntry) => SetEntry): SessionEdit {
+  return editBlock(blockId, ({ sets }) => ({
+    sets: sets.map((set) => (set.done ? set : change(set))),
+  }));
 }
 
 export function removeSet({ block, set }: PlacedSet): SessionEdit {

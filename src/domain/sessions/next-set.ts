@@ -4,30 +4,43 @@ import { maxBy } from '../collections';
 import { factLine } from '../words';
 import { setName } from './describe-set';
 import { runsOf } from './groups';
-import { allSets, isWarmUp, setNumber, type PlacedSet } from './sets';
-import type { Session, SetEntry } from './types';
+import { allSets, findSet, isWarmUp, type PlacedSet } from './sets';
+import type { Block, Session, SetEntry } from './types';
 
 export function lastTicked(session: Session): SetEntry | undefined {
   const ticked = allSets(session).filter((set) => set.doneAt !== undefined);
   return maxBy(ticked, (set) => set.doneAt ?? 0);
 }
 
-/** A pair or circuit takes its warm-ups first, and then one set of each exercise in turn. */
-function trainingOrder(session: Session): PlacedSet[] {
-  const round = ({ block, set, index }: PlacedSet): number =>
-    isWarmUp(set) ? 0 : setNumber(block.sets, index);
-  return runsOf(session.blocks).flatMap((run) => {
-    const sets = run.flatMap((block) => block.sets.map((set, index) => ({ block, set, index })));
-    return run.length > 1 ? sets.sort((a, b) => round(a) - round(b)) : sets;
-  });
+function openSets(block: Block): PlacedSet[] {
+  return block.sets.map((set, index) => ({ block, set, index })).filter(({ set }) => !set.done);
 }
 
-/** The first open set after the one last ticked, or else the first that was passed over. */
+function startingAt<Item>(items: readonly Item[], index: number): Item[] {
+  return [...items.slice(index), ...items.slice(0, index)];
+}
+
+/** A pair or circuit takes its warm-ups first, and then one set of each exercise in turn. */
+function nextInRun(run: readonly Block[], last: PlacedSet | undefined): PlacedSet | undefined {
+  const following = last && openSets(last.block).find(({ index }) => index > last.index);
+  if (last && (run.length === 1 || following?.set.kind === 'drop')) return following;
+  const turn = last && !isWarmUp(last.set) ? run.indexOf(last.block) + 1 : 0;
+  const open = startingAt(run, turn).flatMap(openSets);
+  // Once the work has begun, a warm-up that was left out stays behind.
+  return (
+    open.find(({ set }) => isWarmUp(set) === (turn === 0)) ?? (turn === 0 ? open[0] : undefined)
+  );
+}
+
+/** The open set that follows the one last ticked, or else the first that was passed over. */
 export function nextSet(session: Session): PlacedSet | undefined {
-  const order = trainingOrder(session);
-  const last = lastTicked(session);
-  const from = order.findIndex(({ set }) => set === last) + 1;
-  return [...order.slice(from), ...order.slice(0, from)].find(({ set }) => !set.done);
+  const last = findSet(session, lastTicked(session)?.id ?? '');
+  const runs = runsOf(session.blocks);
+  const current = runs.findIndex((run) => run.some((block) => block === last?.block));
+  return (
+    (last && nextInRun(runs[current] ?? [], last)) ??
+    startingAt(runs, current + 1).flatMap((run) => nextInRun(run, undefined) ?? [])[0]
+  );
 }
 
 /** "Pull-up · set 2 of 3". */
@@ -37,4 +50,9 @@ export function describePlace({ block, set, index }: PlacedSet, catalogue: Catal
     movementName(catalogue.movement(block.variationId)),
     `${setName(block.sets, index).toLowerCase()} of ${total}`,
   );
+}
+
+export function describeUpNext(session: Session, catalogue: Catalogue): string {
+  const next = nextSet(session);
+  return next ? `Up next: ${describePlace(next, catalogue)}` : 'Add a set or finish your workout.';
 }

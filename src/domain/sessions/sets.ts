@@ -1,4 +1,5 @@
 import type { Exercise } from '../catalogue/types';
+import { unique } from '../collections';
 import type { Block, Session, SetEntry, SetValues } from './types';
 
 export type Measure = 'reps' | 'holdSec';
@@ -7,6 +8,14 @@ export const BLANK_SET: SetValues = { kind: 'work', reps: null, weightKg: null, 
 
 export function mainMeasure(exercise: Pick<Exercise, 'type'>): Measure {
   return exercise.type === 'hold' ? 'holdSec' : 'reps';
+}
+
+export function otherMeasure(exercise: Pick<Exercise, 'type'>): Measure {
+  return exercise.type === 'hold' ? 'reps' : 'holdSec';
+}
+
+export function hasOtherMeasure(sets: readonly SetValues[], exercise: Exercise): boolean {
+  return sets.some((set) => set[otherMeasure(exercise)] !== null);
 }
 
 export function canBeDone(set: SetValues): boolean {
@@ -32,6 +41,10 @@ export function newSet(id: string, values: SetValues): SetEntry {
 
 export function allSets(session: Pick<Session, 'blocks'>): SetEntry[] {
   return session.blocks.flatMap((block) => block.sets);
+}
+
+export function variationsIn(session: Pick<Session, 'blocks'>): string[] {
+  return unique(session.blocks.map((block) => block.variationId));
 }
 
 export interface PlacedSet {

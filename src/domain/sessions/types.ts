@@ -67,6 +67,7 @@ export interface HoldRun {
   setId: string;
   /** When the lead-in ends and the hold begins. */
   startsAt: Instant;
+  targetSec: number | null;
   side: keyof Sides | null;
   /** The left side's result, while the right side is timed. */
   leftSec: number | null;

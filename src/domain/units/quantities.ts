@@ -43,8 +43,11 @@ export function bodyWeightQuantity(unit: Unit): Quantity {
   return weightQuantity(LIMITS.bodyWeightKg, unit);
 }
 
-/** The value to store, null for an empty field, or what is wrong. */
-export type Reading = { value: number | null; error?: undefined } | { error: string };
+export interface Reading {
+  /** As it is stored. Null for an empty field, and with an error. */
+  value: number | null;
+  error?: string;
+}
 
 const TYPED_NUMBER = /^([-−–+]?)\s*(\d*)[.,٫]?(\d*)$/;
 
@@ -58,7 +61,7 @@ export function readQuantity(text: string, quantity: Quantity, format: Format): 
       return { value: quantity.toStored(shown) };
     }
   }
-  return { error: describeRange(quantity, format) };
+  return { value: null, error: describeRange(quantity, format) };
 }
 
 export function describeRange({ min, max, unit, whole }: Quantity, format: Format): string {
@@ -75,4 +78,10 @@ export function writeQuantity(stored: number | null, quantity: Quantity, format:
 export function stepQuantity(stored: number | null, quantity: Quantity, steps: number): number {
   const shown = quantity.toShown(stored ?? 0) + steps * quantity.step;
   return quantity.toStored(clamp(shown, quantity));
+}
+
+/** For the control that stands in for the minus key, which the iPhone's number pad lacks. */
+export function flipSign(text: string): string {
+  const unsigned = text.trim().replace(/^[-−–+]/, '');
+  return /^\s*[-−–]/.test(text) ? unsigned : `−${unsigned === '0' ? '' : unsigned}`;
 }
