@@ -10,10 +10,19 @@ interface ChipProps extends TouchableProps {
   label: string;
   selected: boolean;
   icon?: IconShape;
+  /** Takes the icon's place. */
+  leading?: ReactNode;
 }
 
 /** A checkbox by default. As a `button`, it opens a choice and `selected` shows that one is made. */
-export function Chip({ label, selected, icon, role = 'checkbox', ...props }: ChipProps): ReactNode {
+export function Chip({
+  label,
+  selected,
+  icon,
+  leading,
+  role = 'checkbox',
+  ...props
+}: ChipProps): ReactNode {
   const styles = useStyles();
   const tone = selected ? 'accentInk' : 'text';
   return (
@@ -24,7 +33,7 @@ export function Chip({ label, selected, icon, role = 'checkbox', ...props }: Chi
       style={styles.chipTarget}
     >
       <View style={[styles.chip, selected && styles.selected]}>
-        {icon && <Icon shape={icon} tone={tone} size={16} />}
+        {icon ? <Icon shape={icon} tone={tone} size={16} /> : leading}
         <Text variant="label" tone={tone}>
           {label}
         </Text>
@@ -52,7 +61,7 @@ export function ChipStrip({ children }: { children: ReactNode }): ReactNode {
 interface OneOfProps<Value> {
   /** The group's accessible name. */
   label: string;
-  options: readonly { value: Value; label: string }[];
+  options: readonly { value: Value; label: string; leading?: ReactNode }[];
   value: Value;
   onChange: (value: Value) => unknown;
 }
@@ -72,6 +81,7 @@ export function ChipChoice<Value>({
           key={option.label}
           role="radio"
           label={option.label}
+          leading={option.leading}
           selected={option.value === value}
           onPress={() => onChange(option.value)}
         />

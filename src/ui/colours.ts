@@ -65,3 +65,15 @@ export const lightColours: Colours = {
 
 /** The colours that text and icons may take. */
 export type Tone = 'text' | 'muted' | 'accentInk' | 'onAccent' | 'record' | 'danger';
+
+/** The colours of real things, which are the same in both themes. */
+export const swatches = {
+  yellow: '#F5C518',
+  orange: '#F2801F',
+  red: '#E5423A',
+  purple: '#9A5CF0',
+  blue: '#3B82F6',
+  green: '#2FB457',
+  grey: '#98A2B3',
+  black: '#05070A',
+};

@@ -12,7 +12,7 @@ export function Entrance({ style, children }: Pick<ViewProps, 'style' | 'childre
     const rise = Animated.timing(translateY, {
       toValue: 0,
       duration: 160,
-      easing: Easing.out(Easing.cubic),
+      easing: Easing.out(Easing.poly(3)),
       // A natively driven transform can leave the touch targets inside it where they started.
       useNativeDriver: false,
     });

@@ -1,4 +1,4 @@
-import { createContext, use, useState, type ReactNode } from 'react';
+import { createContext, use, useEffect, useState, type ReactNode } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { createStore, useStore, type StoreApi } from 'zustand';
 import { Button } from './button';
@@ -19,9 +19,9 @@ export interface Toast {
 }
 
 interface Toasts {
-  current: Toast | null;
-  /** Replaces the toast that is showing. Null only removes it. */
-  show: (toast: Toast | null) => void;
+  current: (Toast & { withdraw: () => void }) | null;
+  /** Replaces the toast that is showing. Returns a way to withdraw it early. */
+  show: (toast: Toast) => () => void;
 }
 
 const READING_MS = 4500;
@@ -30,21 +30,25 @@ const DECIDING_MS = 8000;
 const ToastsContext = createContext<StoreApi<Toasts> | null>(null);
 
 function createToasts(): StoreApi<Toasts> {
-  let timer: ReturnType<typeof setTimeout> | undefined;
-  return createStore<Toasts>((set) => ({
+  return createStore<Toasts>((set, get) => ({
     current: null,
     show(toast) {
-      clearTimeout(timer);
-      set({ current: toast });
-      if (!toast) return;
+      const withdraw = (): void => {
+        clearTimeout(timer);
+        if (get().current?.withdraw === withdraw) set({ current: null });
+      };
+      const timer = setTimeout(withdraw, toast.action ? DECIDING_MS : READING_MS);
+      get().current?.withdraw();
+      set({ current: { ...toast, withdraw } });
       AccessibilityInfo.announceForAccessibility(`${toast.title}. ${toast.detail ?? ''}`);
-      timer = setTimeout(() => set({ current: null }), toast.action ? DECIDING_MS : READING_MS);
+      return withdraw;
     },
   }));
 }
 
 export function ToastProvider({ children }: { children: ReactNode }): ReactNode {
   const [toasts] = useState(createToasts);
+  useEffect(() => () => toasts.getState().current?.withdraw(), [toasts]);
   return <ToastsContext value={toasts}>{children}</ToastsContext>;
 }
 
@@ -55,7 +59,7 @@ export function useToast(): Toasts['show'] {
 /** Where the toast appears. Touches pass through it, except on its button. */
 export function ToastOutlet(): ReactNode {
   const styles = useStyles();
-  const { current: toast, show } = useStore(provided(use(ToastsContext)));
+  const { current: toast } = useStore(provided(use(ToastsContext)));
   return (
     <View role="status" style={styles.outlet}>
       {toast && (
@@ -74,7 +78,7 @@ export function ToastOutlet(): ReactNode {
               tone="accentInk"
               label={toast.action.label}
               onPress={() => {
-                show(null);
+                toast.withdraw();
                 return toast.action?.onPress();
               }}
             />

@@ -1,9 +1,12 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Icon, type IconShape } from '../icon';
-import { ListRow } from '../list-row';
-import { space } from '../tokens';
+import { Stack, useIsCramped } from '../layout';
+import { Text } from '../text';
+import { themedStyles } from '../theme';
+import { radius, space } from '../tokens';
+import { Touchable } from '../touchable';
 
 export interface MenuItem {
   label: string;
@@ -17,34 +20,60 @@ export interface MenuItem {
   onPress: () => unknown;
 }
 
-interface MenuItemsProps {
-  items: readonly (MenuItem | false | null | undefined)[];
-  close: () => void;
-}
+/** What does not apply can be written as `condition && item`. */
+export type MenuEntries = readonly (MenuItem | false | null | undefined)[];
 
-export function MenuItems({ items, close }: MenuItemsProps): ReactNode {
+/** More commands than this stand in two columns, which keeps them all within a thumb's reach. */
+const LONGEST_COLUMN = 7;
+
+export function MenuItems({ items, close }: { items: MenuEntries; close: () => void }): ReactNode {
+  const styles = useStyles();
+  const shown = items.filter((item) => !!item);
+  const inColumns =
+    !useIsCramped() && shown.length > LONGEST_COLUMN && shown.every(({ icon }) => icon);
   return (
     <View style={styles.items}>
-      {items
-        .filter((item) => !!item)
-        .map(({ label, detail, icon, leading, danger, selected, onPress }, index) => (
-          <ListRow
-            key={index}
-            title={label}
-            detail={detail}
-            tone={danger ? 'danger' : 'text'}
-            role={selected === undefined ? 'button' : 'radio'}
-            aria-checked={selected}
-            leading={icon ? <Icon shape={icon} tone={danger ? 'danger' : 'muted'} /> : leading}
-            trailing={selected ? <Icon shape={Check} tone="accentInk" /> : null}
-            onPress={() => {
-              close();
-              return onPress();
-            }}
-          />
-        ))}
+      {shown.map(({ label, detail, icon, leading, danger, selected, onPress }, index) => (
+        <Touchable
+          key={index}
+          role={selected === undefined ? 'button' : 'radio'}
+          aria-checked={selected}
+          style={[styles.item, inColumns && styles.half]}
+          onPress={() => {
+            close();
+            return onPress();
+          }}
+        >
+          {icon ? <Icon shape={icon} tone={danger ? 'danger' : 'muted'} /> : leading}
+          <Stack grow>
+            <Text variant={inColumns ? 'label' : 'strong'} tone={danger ? 'danger' : 'text'}>
+              {label}
+            </Text>
+            {!!detail && (
+              <Text variant={inColumns ? 'caption' : 'detail'} tone="muted">
+                {detail}
+              </Text>
+            )}
+          </Stack>
+          {selected && <Icon shape={Check} tone="accentInk" />}
+        </Touchable>
+      ))}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ items: { marginHorizontal: -space.md } });
+const useStyles = themedStyles((colours) => ({
+  items: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  item: {
+    width: '100%',
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderRadius: radius.field,
+    backgroundColor: colours.field,
+  },
+  half: { width: '45%', flexGrow: 1 },
+}));

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { IconButton } from '../button';
 import { Entrance } from '../entrance';
+import { FULL_WINDOW } from '../full-window';
 import { Row, Stack } from '../layout';
 import { Text } from '../text';
 import { themedStyles } from '../theme';
@@ -20,14 +21,7 @@ export function SheetHost(): ReactNode {
   const top = stack.at(-1);
   if (!top) return null;
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={top.title}
-      onRequestClose={top.close}
-    >
+    <Modal {...FULL_WINDOW} aria-label={top.title} onRequestClose={top.close}>
       <View style={styles.scrim}>
         <KeyboardAvoidingView
           behavior="padding"

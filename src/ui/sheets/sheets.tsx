@@ -1,7 +1,7 @@
 import { createContext, use, type ReactNode } from 'react';
 import { createStore, type StoreApi } from 'zustand';
 import { provided } from '../provided';
-import { MenuItems, type MenuItem } from './menu-items';
+import { MenuItems, type MenuEntries } from './menu-items';
 import { Question, type QuestionProps } from './question';
 
 export interface Sheet {
@@ -24,12 +24,18 @@ export interface OpenSheet extends Sheet {
 type Heading = Pick<Sheet, 'title' | 'detail'>;
 type Asked<Answer> = Heading & Omit<QuestionProps<Answer>, 'onAnswer'>;
 
+interface Answerable<Answer> extends Omit<Sheet, 'render' | 'onClose'> {
+  render: (answer: (answer: Answer | null) => void) => ReactNode;
+}
+
 export interface Sheets {
   stack: StoreApi<OpenSheet[]>;
   open: (sheet: Sheet) => void;
-  menu: (menu: Heading & { items: readonly (MenuItem | false | null | undefined)[] }) => void;
+  menu: (menu: Heading & { items: MenuEntries }) => void;
   /** Resolves to the answer, or to null when the question is dismissed. */
   ask: <const Answer>(question: Asked<Answer>) => Promise<Answer | null>;
+  /** The same for a small form. */
+  form: <Answer>(sheet: Answerable<Answer>) => Promise<Answer | null>;
   /** Asks before something is lost. The message names what goes. */
   confirm: (question: Omit<Asked<true>, 'answers'> & { confirmLabel: string }) => Promise<boolean>;
 }
@@ -47,30 +53,33 @@ export function createSheets(): Sheets {
     stack.setState((sheets) => [...sheets, { ...sheet, key, close }], true);
   }
 
-  function ask<Answer>({ title, detail, ...question }: Asked<Answer>): Promise<Answer | null> {
+  function answered<Answer>({ render, ...sheet }: Answerable<Answer>): Promise<Answer | null> {
     return new Promise((resolve) =>
       open({
-        title,
-        detail,
-        bare: true,
+        ...sheet,
         onClose: () => resolve(null),
-        render: (close) => (
-          <Question
-            {...question}
-            onAnswer={(answer) => {
-              resolve(answer);
-              close();
-            }}
-          />
-        ),
+        render: (close) =>
+          render((answer) => {
+            resolve(answer);
+            close();
+          }),
       }),
     );
   }
+
+  const ask: Sheets['ask'] = ({ title, detail, ...question }) =>
+    answered({
+      title,
+      detail,
+      bare: true,
+      render: (answer) => <Question {...question} onAnswer={answer} />,
+    });
 
   return {
     stack,
     open,
     ask,
+    form: (sheet) => answered({ ...sheet, holdsInput: true }),
     menu: ({ items, ...heading }) =>
       open({ ...heading, render: (close) => <MenuItems items={items} close={close} /> }),
     confirm: async ({ confirmLabel: label, ...question }) =>

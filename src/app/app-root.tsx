@@ -1,0 +1,64 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import type { Runtime } from '../features/app-state/app-state';
+import { RuntimeContext, useRuntime } from '../features/app-state/hooks';
+import { TimerOverlay } from '../features/timers/timer-overlay';
+import { KitProvider } from '../ui/kit-provider';
+import { Page } from '../ui/page';
+import { SheetHost } from '../ui/sheets/sheet-host';
+import { LoadingState } from '../ui/states';
+import { ErrorBoundary } from './error-boundary';
+import { Navigator } from './navigator';
+import { RecoveryScreen } from './recovery-screen';
+import { startUp } from './start-up';
+
+export function AppRoot({ runtime }: { runtime: Runtime }): ReactNode {
+  const [attempt, setAttempt] = useState(0);
+  const retry = (): void => setAttempt(attempt + 1);
+  return (
+    <RuntimeContext value={runtime}>
+      <KitProvider key={attempt}>
+        <ErrorBoundary
+          fallback={(error) => (
+            <RecoveryScreen title="Something went wrong" error={error} onRetry={retry} />
+          )}
+        >
+          <Launch onRetry={retry} />
+        </ErrorBoundary>
+      </KitProvider>
+    </RuntimeContext>
+  );
+}
+
+function Launch({ onRetry }: { onRetry: () => void }): ReactNode {
+  const runtime = useRuntime();
+  const [stage, setStage] = useState<'opening' | 'open' | { error: unknown }>('opening');
+
+  useEffect(() => {
+    const running = startUp(runtime).subscribe({
+      next: () => setStage('open'),
+      error: (error: unknown) => setStage({ error }),
+    });
+    return () => running.unsubscribe();
+  }, [runtime]);
+
+  if (stage === 'opening') {
+    return (
+      <Page>
+        <LoadingState />
+      </Page>
+    );
+  }
+  if (stage !== 'open') {
+    return (
+      <RecoveryScreen title="Your log could not be opened" error={stage.error} onRetry={onRetry} />
+    );
+  }
+  return (
+    <>
+      <Navigator />
+      <TimerOverlay>
+        <SheetHost />
+      </TimerOverlay>
+    </>
+  );
+}

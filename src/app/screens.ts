@@ -1,0 +1,46 @@
+import type { ComponentType } from 'react';
+import { coachingScreens } from '../features/coaching/routes';
+import { pickerScreens } from '../features/exercise-picker/routes';
+import { exerciseScreens } from '../features/exercises/routes';
+import { historyScreens } from '../features/history/routes';
+import type { Routes } from '../features/navigation/routes';
+import { pastSessionScreens } from '../features/past-session/routes';
+import { routineScreens } from '../features/routines/routes';
+import { sessionScreens } from '../features/session/routes';
+import { settingsScreens } from '../features/settings/routes';
+import { skillScreens } from '../features/skills/routes';
+import { statsScreens } from '../features/stats/routes';
+import { transferScreens } from '../features/transfer/routes';
+import { lazyScreen } from './lazy-screen';
+
+const loaders = {
+  ...coachingScreens,
+  ...exerciseScreens,
+  ...historyScreens,
+  ...pastSessionScreens,
+  ...pickerScreens,
+  ...routineScreens,
+  ...sessionScreens,
+  ...settingsScreens,
+  ...skillScreens,
+  ...statsScreens,
+  ...transferScreens,
+};
+
+/** Every screen but Home. Each feature's `routes.ts` checks its screens against their parameters. */
+export const screens = new Map(
+  Object.entries(loaders).map(([name, load]) => [
+    name,
+    lazyScreen(load as () => Promise<ComponentType<object>>),
+  ]),
+);
+
+const EVERYDAY: (keyof Routes)[] = ['ActiveSession', 'SessionSummary', 'History', 'ExercisePicker'];
+
+/** Once Home is up, loads the screens of an ordinary visit, one in each idle moment. */
+export async function preloadScreens(): Promise<void> {
+  for (const name of EVERYDAY) {
+    await new Promise((resolve) => requestIdleCallback(resolve));
+    await screens.get(name)?.preload();
+  }
+}

@@ -1,0 +1,70 @@
+import { combineLatest, defer, distinctUntilChanged, Observable, switchMap } from 'rxjs';
+import { watchRest } from '../actions/watch-rest';
+import { observeCatalogue } from '../data/catalogue';
+import { observePreferences } from '../data/preferences';
+import { observeActiveSession } from '../data/sessions';
+import { createFormat } from '../domain/format/format';
+import { dateOf, dayOf, shiftDay } from '../domain/time/day';
+import type { Runtime } from '../features/app-state/app-state';
+
+function followCalendar({ services: { clock, presence }, state }: Runtime): () => void {
+  let cancelTimer: (() => void) | undefined;
+  function turnDay(): void {
+    const today = dayOf(clock.now());
+    state.setState({ today });
+    cancelTimer?.();
+    cancelTimer = clock.after(dateOf(shiftDay(today, 1)).getTime() - clock.now(), turnDay);
+  }
+  turnDay();
+  const stopListening = presence.onChange(turnDay);
+  return () => {
+    stopListening();
+    cancelTimer?.();
+  };
+}
+
+function followRest(runtime: Runtime): () => void {
+  const { setState } = runtime.state;
+  return watchRest(runtime, {
+    onRest: (rest) => setState({ rest }),
+    onRestOver: () => setState({ bulletin: { kind: 'rest-over' } }),
+    onPermissions: (alertPermissions) => setState({ alertPermissions }),
+    onAlertFailed: () => setState({ bulletin: { kind: 'alert-failed' } }),
+  });
+}
+
+function mirror(runtime: Runtime): Observable<void> {
+  const {
+    store,
+    state,
+    services: { region },
+  } = runtime;
+  const essentials$ = store.observe((db) =>
+    combineLatest({
+      catalogue: observeCatalogue(db),
+      preferences: observePreferences(db, region),
+      activeSession: observeActiveSession(db),
+    }),
+  );
+  return new Observable((subscriber) => {
+    subscriber.add(followCalendar(runtime));
+    subscriber.add(followRest(runtime));
+    return essentials$.subscribe((outcome) => {
+      if (outcome.status === 'failed') return subscriber.error(outcome.error);
+      const { unit } = outcome.data.preferences.settings;
+      state.setState(({ format }) => ({
+        ...outcome.data,
+        format: format.unit === unit ? format : createFormat(unit, region),
+      }));
+      subscriber.next();
+    });
+  });
+}
+
+/** Opens the database and keeps the app's state current. It emits once screens can be shown. */
+export function startUp(runtime: Runtime): Observable<void> {
+  return defer(runtime.store.open).pipe(
+    switchMap(() => mirror(runtime)),
+    distinctUntilChanged(),
+  );
+}

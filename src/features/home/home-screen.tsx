@@ -1,0 +1,66 @@
+import Settings from 'lucide-react-native/icons/settings';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { observeNewRecords } from '../../data/history/live-queries';
+import { observeRecentSessions } from '../../data/sessions';
+import { IconButton } from '../../ui/button';
+import { Row, Stack } from '../../ui/layout';
+import { Screen } from '../../ui/screen';
+import { Scroll } from '../../ui/scroll';
+import { Text } from '../../ui/text';
+import { space } from '../../ui/tokens';
+import { useAppState, useFormat, useToday } from '../app-state/hooks';
+import { Loaded } from '../app-state/loaded';
+import { useQuery } from '../app-state/use-query';
+import { useAppNavigation } from '../navigation/routes';
+import { ActiveSessionBanner } from './active-session-banner';
+import { Destinations } from './destinations';
+import { FirstVisit } from './first-visit';
+import { NewRecords } from './new-records';
+import { RecentWorkouts } from './recent-workouts';
+import { StartButtons } from './start-buttons';
+
+export function HomeScreen(): ReactNode {
+  const navigation = useAppNavigation();
+  const format = useFormat();
+  const today = useToday();
+  const training = useAppState((state) => state.activeSession !== null);
+  const recent = useQuery(observeRecentSessions, 3);
+  const records = useQuery(observeNewRecords, today);
+  return (
+    <Screen>
+      <Scroll>
+        <Row style={styles.heading}>
+          <Stack grow>
+            <Text variant="detail" tone="muted">
+              {format.longDay(today, today)}
+            </Text>
+            <Text role="heading" variant="display">
+              {training ? 'Keep going' : 'Ready to train'}
+            </Text>
+          </Stack>
+          <IconButton
+            label="Settings"
+            icon={Settings}
+            onPress={() => navigation.navigate('Settings')}
+          />
+        </Row>
+        <ActiveSessionBanner />
+        <Loaded query={recent}>
+          {(sessions) => (
+            <>
+              {sessions.length > 0 ? <StartButtons /> : <FirstVisit />}
+              <Destinations />
+              {records.status !== 'loading' && (
+                <Loaded query={records}>{(found) => <NewRecords records={found} />}</Loaded>
+              )}
+              {sessions.length > 0 && <RecentWorkouts sessions={sessions} />}
+            </>
+          )}
+        </Loaded>
+      </Scroll>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ heading: { marginTop: space.xl, marginRight: -space.sm } });

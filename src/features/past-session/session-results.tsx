@@ -1,0 +1,79 @@
+import type { ReactNode } from 'react';
+import { giveSessionBodyWeight } from '../../actions/body-weight';
+import type { JudgedSession } from '../../data/history/live-queries';
+import { formatDuration, formatHoldTime } from '../../domain/format/durations';
+import { bestRecords } from '../../domain/records/headline';
+import { runsOf } from '../../domain/sessions/groups';
+import { durationSec, totalsOf } from '../../domain/sessions/totals';
+import { bodyWeightQuantity } from '../../domain/units/quantities';
+import { Notice } from '../../ui/notice';
+import { Section } from '../../ui/section';
+import { TotalsGrid } from '../../ui/totals-grid';
+import { useCatalogue, useFormat } from '../app-state/hooks';
+import { useRun } from '../app-state/use-run';
+import { useNumberPrompt } from '../fields/use-number-prompt';
+import { RecordRows } from '../records/record-rows';
+import { BlockGroup } from '../session-editor/block-group';
+import { LoggedBlock } from './logged-block';
+
+/** A finished workout's totals, records and sets. `children` stand between totals and records. */
+export function SessionResults({
+  session,
+  records,
+  children,
+}: JudgedSession & { children?: ReactNode }): ReactNode {
+  const format = useFormat();
+  const run = useRun();
+  const askNumber = useNumberPrompt();
+  const { sets, reps, holdSec, volume, lacksBodyWeight } = totalsOf(
+    session,
+    useCatalogue(),
+    format.unit,
+  );
+
+  async function askForBodyWeight(): Promise<void> {
+    const label = `Body weight (${format.unit})`;
+    const weightKg = await askNumber({
+      title: 'Your body weight',
+      label,
+      quantity: bodyWeightQuantity(format.unit),
+      value: null,
+    });
+    if (weightKg !== null) await run(giveSessionBodyWeight, session.id, weightKg);
+  }
+
+  return (
+    <>
+      <TotalsGrid
+        totals={[
+          { label: 'Duration', value: formatDuration(durationSec(session)) },
+          { label: 'Total sets', value: format.number(sets) },
+          { label: 'Volume', value: `${format.number(Math.round(volume))} ${format.unit}` },
+          { label: 'Reps', value: format.number(reps) },
+          { label: 'Hold time', value: formatHoldTime(holdSec) },
+        ]}
+      />
+      {lacksBodyWeight && (
+        <Notice
+          message="This workout has no body weight, so its volume counts added weight only and bodyweight exercises get no estimated one-rep max."
+          action={{ label: 'Add body weight', onPress: askForBodyWeight }}
+        />
+      )}
+      {children}
+      {records.length > 0 && (
+        <Section title="Records">
+          <RecordRows records={bestRecords(records)} />
+        </Section>
+      )}
+      <Section title="Exercises">
+        {runsOf(session.blocks).map((blocks) => (
+          <BlockGroup key={blocks[0]?.id} size={blocks.length}>
+            {blocks.map((block) => (
+              <LoggedBlock key={block.id} block={block} records={records} />
+            ))}
+          </BlockGroup>
+        ))}
+      </Section>
+    </>
+  );
+}

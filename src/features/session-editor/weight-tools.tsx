@@ -1,0 +1,45 @@
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { Keyboard, StyleSheet } from 'react-native';
+import { WEIGHT_STEP } from '../../domain/units/weight';
+import { Button, IconButton } from '../../ui/button';
+import { Row } from '../../ui/layout';
+import { useFormat } from '../app-state/hooks';
+import { useEditor, type WeightFocus } from './editor-context';
+
+interface WeightToolsProps {
+  focus: WeightFocus;
+  canBeAssisted: boolean;
+}
+
+/** Sits above the keyboard while a weight is edited. */
+export function WeightTools({ focus, canBeAssisted }: WeightToolsProps): ReactNode {
+  const format = useFormat();
+  const { focusWeight } = useEditor();
+  return (
+    <Row wrap gap="xs" role="toolbar" aria-label="Weight">
+      {[-1, 1].map((steps) => (
+        <Button
+          key={steps}
+          small
+          style={styles.tool}
+          label={`${format.signed(steps * WEIGHT_STEP)} ${format.unit}`}
+          onPress={() => focus.step(steps)}
+        />
+      ))}
+      {canBeAssisted && (
+        <Button small style={styles.tool} label="± Assisted" onPress={focus.flipSign} />
+      )}
+      <IconButton
+        label="Close weight tools"
+        icon={X}
+        onPress={() => {
+          Keyboard.dismiss();
+          focusWeight(null);
+        }}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ tool: { flexGrow: 1, paddingHorizontal: 6 } });
