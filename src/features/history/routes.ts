@@ -2,4 +2,6 @@ import type { ScreenLoaders } from '../navigation/screen-loaders';
 
 export type HistoryRoutes = { History: undefined };
 
-export const historyScreens: Partial<ScreenLoaders<HistoryRoutes>> = {};
+export const historyScreens: ScreenLoaders<HistoryRoutes> = {
+  History: async () => (await import('./history-screen')).HistoryScreen,
+};
