@@ -1,0 +1,87 @@
+import GripVertical from 'lucide-react-native/icons/grip-vertical';
+import type { ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+import DraggableFlatList from 'react-native-draggable-flatlist';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { Icon } from './icon';
+import { themedStyles } from './theme';
+import { FLOATING_CLEARANCE, radius, space, TOUCH_TARGET } from './tokens';
+
+interface DraggableListProps<Item> {
+  items: Item[];
+  keyOf: (item: Item) => string;
+  /** The row places the `handle`. It also offers Move up and Move down, for those who cannot drag. */
+  renderItem: (item: Item, index: number, handle: ReactNode) => ReactNode;
+  onMove: (from: number, to: number) => void;
+  /** Whether the row at this index stands directly on the next, with no gap. */
+  joinsNext?: (index: number) => boolean;
+  header?: ReactNode;
+  footer?: ReactNode;
+}
+
+/** Without it, the list takes every swipe, including the one that goes back. */
+const ACTIVATION_DISTANCE = 12;
+
+/** A form's scrolling content with rows to reorder. Every row stays mounted, to be validated. */
+export function DraggableList<Item>(props: DraggableListProps<Item>): ReactNode {
+  const { items, keyOf, renderItem, onMove, joinsNext, header, footer } = props;
+  const styles = useStyles();
+  return (
+    <GestureHandlerRootView style={styles.fill}>
+      <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.fill}>
+        <DraggableFlatList
+          data={items}
+          keyExtractor={keyOf}
+          initialNumToRender={Math.max(items.length, 1)}
+          activationDistance={ACTIVATION_DISTANCE}
+          onDragEnd={({ from, to }) => from !== to && onMove(from, to)}
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="interactive"
+          containerStyle={styles.fill}
+          contentContainerStyle={styles.content}
+          ListHeaderComponent={<View style={styles.part}>{header}</View>}
+          ListFooterComponent={<View style={styles.part}>{footer}</View>}
+          renderItem={({ item, drag, isActive }) => {
+            const index = items.indexOf(item);
+            return (
+              <View style={[!joinsNext?.(index) && styles.part, isActive && styles.lifted]}>
+                {renderItem(item, index, <Handle onGrab={drag} active={isActive} />)}
+              </View>
+            );
+          }}
+        />
+      </KeyboardAvoidingView>
+    </GestureHandlerRootView>
+  );
+}
+
+function Handle({ onGrab, active }: { onGrab: () => void; active: boolean }): ReactNode {
+  const styles = useStyles();
+  return (
+    <Pressable
+      aria-hidden
+      tabIndex={-1}
+      testID="drag-handle"
+      onPressIn={onGrab}
+      style={styles.handle}
+    >
+      <Icon shape={GripVertical} tone={active ? 'accentInk' : 'muted'} />
+    </Pressable>
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  fill: { flex: 1 },
+  content: { paddingHorizontal: space.lg, paddingBottom: FLOATING_CLEARANCE },
+  part: { gap: space.md, marginBottom: space.md },
+  lifted: { borderRadius: radius.card, boxShadow: colours.shadow, transform: [{ scale: 1.02 }] },
+  handle: {
+    width: TOUCH_TARGET,
+    minHeight: TOUCH_TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+    touchAction: 'none',
+  },
+}));
