@@ -1,4 +1,3 @@
-import type { AppContext } from '../../src/actions/context';
 import type { App } from '../../src/app/create-app';
 import type { Instant } from '../../src/domain/time/types';
 import type { RestAlert, RestAlertAction } from '../../src/ports/rest-alerts';
@@ -55,7 +54,7 @@ export function createPreviewControls(app: App, services: BrowserServices): Prev
   return {
     async loadSample(sample) {
       const { loadSample } = await import('../sample/load-sample');
-      await loadSample((app as App & { context: AppContext }).context, sample);
+      await loadSample(app.context, sample);
     },
 
     events: (type) => (type ? log.ofType(type) : log.store.getState()),

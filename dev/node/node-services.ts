@@ -17,9 +17,9 @@ export interface NodeServicesOptions {
   region?: Partial<Region>;
 }
 
-const MONDAY_NOON = Date.UTC(2026, 5, 15, 12);
+export const MONDAY_NOON = Date.UTC(2026, 5, 15, 12);
 
-const BRITAIN: Region = {
+export const BRITAIN: Region = {
   decimalSeparator: '.',
   groupingSeparator: ',',
   weekStartsOn: 1,

@@ -14,7 +14,7 @@ export function Stage({ phone }: { phone: RunningPhone | null }): ReactElement {
 
   return (
     <div className="stage">
-      <main className="phone">
+      <main className="phone" aria-label="Phone">
         <iframe title="Rung" src="?phone" inert={isAway} />
         {phone && isAway && <LockScreen {...phone} />}
       </main>

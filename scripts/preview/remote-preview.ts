@@ -13,7 +13,7 @@ type Remote<Call> = Call extends (...args: infer Args) => infer Result
   : never;
 
 export type RemotePreview = { [Name in keyof PreviewControls]: Remote<PreviewControls[Name]> } & {
-  /** Launches the app, or launches it again on the data that it has. */
+  /** Launches the app on whatever data it has, and waits for its first screen. */
   open: (options?: OpenOptions) => Promise<void>;
 };
 
@@ -28,6 +28,7 @@ export function remotePreview(page: Page, url: string): RemotePreview {
     address.searchParams.set(CONDITIONS_PARAMETER, JSON.stringify(conditions));
     await page.goto(address.href);
     await started();
+    await page.waitForFunction(() => window.preview.events('splash-hidden').length > 0);
   }
 
   async function call(name: keyof PreviewControls, args: unknown[]): Promise<unknown> {

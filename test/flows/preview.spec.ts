@@ -39,6 +39,29 @@ test('a wide window shows a phone-sized app, which the panel steers', async ({ p
   expect(await preview.now()).toBeGreaterThan(Date.now() + 3_500_000);
 });
 
+test('a history loaded from the panel survives a killed browser', async ({ launchKillable }) => {
+  const first = await launchKillable();
+  await first.page.setViewportSize({ width: 1280, height: 900 });
+  await first.preview.open();
+  await first.page.getByRole('button', { name: 'Twelve weeks' }).click();
+  await first.page.getByRole('button', { name: 'Replace' }).click();
+  await expect(first.page.getByRole('status')).toHaveText('Loaded.');
+  await first.kill();
+
+  const { page } = await launchKillable();
+  await expect(page.getByText('Push and balance').first()).toBeVisible();
+});
+
+test('a second tab is told of the first, and opens once that closes', async ({ page, preview }) => {
+  await preview.open();
+  const second = await page.context().newPage();
+  await second.goto('./');
+  await expect(second.getByText('Rung is open in another tab')).toBeVisible({ timeout: 20_000 });
+  await page.close();
+  await second.getByRole('button', { name: 'Retry' }).click();
+  await expect(second.getByText('No workouts yet')).toBeVisible();
+});
+
 test('a picked photo is shrunk, and survives a killed browser', async ({ launchKillable }) => {
   const first = await launchKillable();
   await openWithServices(first);

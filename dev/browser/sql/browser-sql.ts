@@ -1,3 +1,4 @@
+import { Refusal } from '../../../src/domain/refusal';
 import type { OpenSql, SqlRow } from '../../../src/ports/sql';
 import type { SqlCommand, SqlReply, SqlRequest } from './messages';
 
@@ -10,14 +11,14 @@ export function startBrowserSql(): OpenSql {
 
   worker.onmessage = ({ data }: MessageEvent<SqlReply>) => waiting.shift()?.(data);
   worker.onerror = () => {
-    crash = { error: 'SQLite did not load in this browser. Reload the page.' };
+    crash = { error: 'SQLite did not load in this browser. Reload the page.', isRefusal: true };
     for (const answer of waiting.splice(0)) answer(crash);
   };
 
   async function ask(request: SqlRequest): Promise<SqlRow[]> {
     worker.postMessage(request);
     const reply = crash ?? (await new Promise<SqlReply>((answer) => waiting.push(answer)));
-    if ('error' in reply) throw new Error(reply.error);
+    if ('error' in reply) throw new (reply.isRefusal ? Refusal : Error)(reply.error);
     return reply.rows;
   }
 

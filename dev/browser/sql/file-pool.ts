@@ -1,4 +1,5 @@
 import loadSqlite, { type SAHPoolUtil } from '@sqlite.org/sqlite-wasm';
+import { Refusal } from '../../../src/domain/refusal';
 
 const LOCK_PATIENCE_MS = 5000;
 const OPEN_ELSEWHERE = 'Rung is open in another tab of this browser. Close that tab and try again.';
@@ -21,9 +22,9 @@ function holdLock(): Promise<void> {
         resolve();
         return new Promise(() => {});
       })
-      .catch((cause: unknown) => {
+      .catch(() => {
         lock = null;
-        reject(new Error(OPEN_ELSEWHERE, { cause }));
+        reject(new Refusal(OPEN_ELSEWHERE));
       });
   });
 }

@@ -7,4 +7,4 @@ export type SqlCommand =
 export type SqlRequest = SqlCommand & { connection: number };
 
 /** The worker answers requests in the order they came. */
-export type SqlReply = { rows: SqlRow[] } | { error: string };
+export type SqlReply = { rows: SqlRow[] } | { error: string; isRefusal: boolean };

@@ -1,4 +1,5 @@
 import type { Database } from '@sqlite.org/sqlite-wasm';
+import { Refusal } from '../../../src/domain/refusal';
 import type { SqlRow } from '../../../src/ports/sql';
 import { acquireFilePool } from './file-pool';
 import type { SqlReply, SqlRequest } from './messages';
@@ -32,7 +33,7 @@ async function perform(request: SqlRequest): Promise<SqlRow[]> {
 async function answer(request: SqlRequest): Promise<void> {
   const reply: SqlReply = await perform(request).then(
     (rows) => ({ rows }),
-    (error: Error) => ({ error: error.message }),
+    (error: Error) => ({ error: error.message, isRefusal: error instanceof Refusal }),
   );
   postMessage(reply);
 }
