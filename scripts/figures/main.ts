@@ -1,4 +1,4 @@
-import { mkdirSync, rmSync } from 'node:fs';
+import { mkdirSync, rmSync, writeFileSync } from 'node:fs';
 import { parseArgs } from 'node:util';
 import sharp from 'sharp';
 import { z } from 'zod';
@@ -8,14 +8,22 @@ import { findFaults } from '../../src/domain/figures/faults';
 import { figureSchema } from '../../src/domain/figures/format';
 import { darkColours, lightColours } from '../../src/ui/colours';
 import { describePoses } from './describe-poses';
+import { packStills } from './pack-stills';
 import { contactSheets, type Entry } from './sheets';
 
 const FOLDER = '.output/figures';
+const STILLS = 'src/catalogue/stills.generated.json';
 const flag = { type: 'boolean', default: false } as const;
 const { values: options, positionals: filters } = parseArgs({
   allowPositionals: true,
-  options: { light: flag, mid: flag, stills: flag, grid: flag, numbers: flag },
+  options: { light: flag, mid: flag, stills: flag, grid: flag, numbers: flag, write: flag },
 });
+
+if (options.write) {
+  writeFileSync(STILLS, `${JSON.stringify(packStills(), null, 2)}\n`);
+  console.log(STILLS);
+  process.exit();
+}
 
 function complain(id: string, fault: string): void {
   console.error(`${id}: ${fault}`);

@@ -27,14 +27,14 @@ const LABEL = 22;
 const ROW = LABEL + CELL + GAP;
 
 function picture(
-  { viewBox, shapes }: Drawing,
+  { viewBox, shapes, zoom }: Drawing,
   x: number,
   size: number,
   colours: Colours,
   extra = '',
 ): string {
   const paths = shapes.map(({ paint, path }) => {
-    const attributes = Object.entries(inkFor(paint, colours)).map(
+    const attributes = Object.entries(inkFor(paint, colours, zoom)).map(
       ([name, value]) => `${name.replace(/[A-Z]/g, '-$&').toLowerCase()}="${value}"`,
     );
     return `<path d="${path}" ${attributes.join(' ')}/>`;

@@ -2,6 +2,7 @@ import { drawStill, filmFigure } from '../domain/figures/draw-figure';
 import { findFaults } from '../domain/figures/faults';
 import { figureSchema } from '../domain/figures/format';
 import { positionsThrough } from '../domain/figures/motion';
+import { bundledCatalogue } from './bundled-catalogue';
 import { findFigure } from './figures';
 import { figuresByFile } from './figures-by-file';
 
@@ -29,6 +30,11 @@ test.each(sources)('%s keeps to the format, has sound geometry and moves', (id, 
   expect(frames.join()).not.toMatch(/NaN|Infinity|null/);
   expect(frames[1]).not.toBe(frames[0]);
   expect(drawStill(figure).shapes.length).toBeLessThanOrEqual(48);
+});
+
+test('each bundled variation has a figure, and no figure is left over', () => {
+  const wanted = bundledCatalogue.variations.map(({ figureId }) => figureId);
+  expect(new Set(ids)).toEqual(new Set(wanted));
 });
 
 test('no two figures share an id or a still', () => {

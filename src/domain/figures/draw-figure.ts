@@ -1,5 +1,5 @@
 import { apparatusSolids } from './apparatus';
-import { type Camera, cameraFor, nearness } from './camera';
+import { type Camera, cameraFor, nearness, ZOOM } from './camera';
 import { drawApparatus } from './draw-apparatus';
 import { drawBody } from './draw-body';
 import { type Drawing, stack } from './drawing';
@@ -36,7 +36,7 @@ function film(figure: Figure, framedPositions: number[], margin: number): Film {
       ...drawApparatus(camera, skeleton, solids),
       ...drawBody(camera, skeleton, shaded),
     ];
-    return { viewBox, shapes: stack([...floor, ...layers]) };
+    return { zoom: ZOOM, viewBox, shapes: stack([...floor, ...layers]) };
   };
 }
 

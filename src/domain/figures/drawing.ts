@@ -25,6 +25,8 @@ export interface Layer {
 }
 
 export interface Drawing {
+  /** Path units to one unit of the body. */
+  zoom: number;
   /** Left, top, width and height. */
   viewBox: [number, number, number, number];
   /** Back to front. */

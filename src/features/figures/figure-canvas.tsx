@@ -14,7 +14,7 @@ export const FigureCanvas = memo(function FigureCanvas({
   return (
     <Svg width="100%" height="100%" viewBox={drawing.viewBox.join(' ')}>
       {drawing.shapes.map(({ paint, path }, index) => (
-        <Path key={index} d={path} {...inkFor(paint, colours)} />
+        <Path key={index} d={path} {...inkFor(paint, colours, drawing.zoom)} />
       ))}
     </Svg>
   );

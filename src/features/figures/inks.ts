@@ -1,4 +1,3 @@
-import { ZOOM } from '../../domain/figures/camera';
 import type { Paint } from '../../domain/figures/drawing';
 
 const COLOUR_OF = {
@@ -29,9 +28,9 @@ export interface Ink {
 }
 
 /** The SVG attributes that give a paint its look in a theme. */
-export function inkFor(paint: Paint, colours: FigureColours): Ink {
+export function inkFor(paint: Paint, colours: FigureColours, zoom: number): Ink {
   const fill = colours[COLOUR_OF[paint]];
   if (paint === 'outline')
-    return { fill, stroke: fill, strokeWidth: 1.1 * ZOOM, strokeLinejoin: 'round' };
+    return { fill, stroke: fill, strokeWidth: 1.1 * zoom, strokeLinejoin: 'round' };
   return { fill, fillOpacity: OPACITY[paint] ?? 1 };
 }
