@@ -17,3 +17,8 @@ export function listOf(items: readonly string[], conjunction = 'and'): string {
 export function factLine(...facts: readonly (string | false | null | undefined)[]): string {
   return facts.filter(Boolean).join(' · ');
 }
+
+/** Keeps a short phrase, such as "3 × 15 s", on one line. */
+export function unbroken(phrase: string): string {
+  return phrase.replaceAll(' ', '\u00A0');
+}

@@ -1,7 +1,7 @@
 import type { Catalogue } from '../catalogue/catalogue';
 import { movementName } from '../catalogue/movement-name';
 import { maxBy } from '../collections';
-import { factLine } from '../words';
+import { factLine, unbroken } from '../words';
 import { setName } from './describe-set';
 import { runsOf } from './groups';
 import { allSets, findSet, isWarmUp, type PlacedSet } from './sets';
@@ -48,7 +48,7 @@ export function describePlace({ block, set, index }: PlacedSet, catalogue: Catal
   const total = block.sets.filter((other) => isWarmUp(other) === isWarmUp(set)).length;
   return factLine(
     movementName(catalogue.movement(block.variationId)),
-    `${setName(block.sets, index).toLowerCase()} of ${total}`,
+    unbroken(`${setName(block.sets, index).toLowerCase()} of ${total}`),
   );
 }
 

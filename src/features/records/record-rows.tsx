@@ -2,7 +2,7 @@ import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { movementName } from '../../domain/catalogue/movement-name';
-import { describeRecord } from '../../domain/records/describe-record';
+import { describeRecord, METRIC_NAMES } from '../../domain/records/describe-record';
 import type { PersonalRecord } from '../../domain/records/types';
 import { factLine } from '../../domain/words';
 import { RowGroup } from '../../ui/card';
@@ -33,18 +33,20 @@ export function RecordRows({ records, onOpen }: RecordRowsProps): ReactNode {
             <Text variant="figure" tone="record">
               {value}
             </Text>
-            {load && (
-              <Text variant="caption" tone="muted">
-                {load}
-              </Text>
-            )}
+            <Text variant="caption" tone="muted">
+              {load ?? name}
+            </Text>
           </Stack>
         );
         return (
           <ListRow
             key={`${record.metric} ${record.variationId}`}
             title={movementName(movement)}
-            detail={`${name}\n${factLine(onOpen && format.recentDay(record.day, today), was)}`}
+            detail={factLine(
+              onOpen && format.recentDay(record.day, today),
+              load && name !== METRIC_NAMES[record.metric] && name,
+              was,
+            )}
             leading={<Icon shape={Trophy} tone="record" />}
             trailing={!cramped && result}
             onPress={onOpen && (() => onOpen(record))}

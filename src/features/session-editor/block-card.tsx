@@ -16,7 +16,7 @@ import { addSet } from '../../domain/sessions/edit-sets';
 import { matchPrevious, previousSets } from '../../domain/sessions/previous';
 import { hasOtherMeasure } from '../../domain/sessions/sets';
 import type { Block } from '../../domain/sessions/types';
-import { factLine } from '../../domain/words';
+import { factLine, unbroken } from '../../domain/words';
 import { Button } from '../../ui/button';
 import { useReveal, type ViewHandle } from '../../ui/scroll';
 import { themedStyles } from '../../ui/theme';
@@ -68,8 +68,8 @@ export const BlockCard = memo(function BlockCard(props: BlockCardProps): ReactNo
         movement={movement}
         detail={factLine(
           variationLabel(movement.variation),
-          targets && describeTargets(targets),
-          restSec !== null && describeRest(restSec),
+          targets && unbroken(describeTargets(targets)),
+          restSec !== null && unbroken(describeRest(restSec)),
         )}
         note={block.note}
         hasOpenSets={sets.some((set) => !set.done)}

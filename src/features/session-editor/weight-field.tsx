@@ -56,7 +56,7 @@ export function WeightField({
       {...draft.inputProps}
       ref={input}
       aria-label={`${name} weight`}
-      placeholder="0"
+      placeholder="–"
       selectTextOnFocus={draft.text !== '−'}
       maxFontSizeMultiplier={wide ? LARGEST_NUMBER_SCALE : 1}
       onFocus={() => {
