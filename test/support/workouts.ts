@@ -1,3 +1,4 @@
+import { BRITAIN, MONDAY_NOON } from '../../dev/node/node-services';
 import { bundledCatalogue } from '../../src/catalogue/bundled-catalogue';
 import { createCatalogue } from '../../src/domain/catalogue/catalogue';
 import { createFormat } from '../../src/domain/format/format';
@@ -9,18 +10,10 @@ import { openSession } from '../../src/domain/sessions/start';
 export const MINUTE = 60_000;
 export const HOUR = 60 * MINUTE;
 export const DAY = 24 * HOUR;
-export const MONDAY_NOON = Date.UTC(2026, 5, 15, 12);
+export { BRITAIN, MONDAY_NOON };
 
 export const catalogue = createCatalogue(bundledCatalogue);
 
-export const BRITAIN = {
-  decimalSeparator: '.',
-  groupingSeparator: ',',
-  weekStartsOn: 1,
-  dateOrder: 'dmy',
-  uses24HourClock: true,
-  usesMetric: true,
-};
 export const inKg = createFormat('kg', BRITAIN);
 export const inLb = createFormat('lb', BRITAIN);
 

@@ -1,0 +1,25 @@
+import { readSchedule } from './past';
+
+const at = (day, hour, minute) => new Date(2026, 5, day, hour, minute).getTime();
+
+test.each(['18:30', '1830', '18.30', '6:30 pm', '6:30PM'])(
+  '%s is half past six in the evening',
+  (start) => {
+    expect(readSchedule('2026-06-12', start, '19')).toEqual({
+      day: '2026-06-12',
+      startedAt: at(12, 18, 30),
+      endedAt: at(12, 19, 0),
+    });
+  },
+);
+
+test('a workout that ends after midnight belongs to the day it started', () => {
+  expect(readSchedule('2026-06-12', '23:30', '12:15 am')).toMatchObject({
+    day: '2026-06-12',
+    endedAt: at(13, 0, 15),
+  });
+});
+
+test.each(['', '24:00', '9:75', '13 pm', 'noon'])('%j is not a time', (start) => {
+  expect(readSchedule('2026-06-12', start, '19:00')).toBeNull();
+});
