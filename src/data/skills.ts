@@ -1,6 +1,9 @@
 import { combineLatest, map, of, switchMap, type Observable } from 'rxjs';
-import type { Catalogue } from '../domain/catalogue/catalogue';
+import type { Catalogue, PlacedStep } from '../domain/catalogue/catalogue';
 import type { Skill } from '../domain/catalogue/types';
+import { unique } from '../domain/collections';
+import { variationsIn } from '../domain/sessions/sets';
+import { currentStepsByVariation, earningsOf, type Earnings } from '../domain/skills/choose-steps';
 import { standingOf, variationsBehind } from '../domain/skills/standing';
 import type { SkillStanding, Standings } from '../domain/skills/standing';
 import type { SkillProgress } from '../domain/skills/types';
@@ -8,6 +11,7 @@ import { getCatalogue, observeCatalogue } from './catalogue';
 import type { Database } from './database';
 import { getAll, observeAll } from './documents';
 import { getHistories, observeHistories } from './history/queries';
+import { observeFinishedSession } from './sessions';
 
 type ChooseSkills = (catalogue: Catalogue, progress: readonly SkillProgress[]) => readonly Skill[];
 
@@ -51,4 +55,29 @@ export function observeActiveGoals(db: Database): Observable<SkillStanding[]> {
       .flatMap(({ skillId }) => catalogue.findSkill(skillId) ?? [])
       .filter((skill) => !skill.archived),
   ).pipe(map((goals) => goals.filter(({ goalStatus }) => goalStatus === 'active')));
+}
+
+function observeSkillsUsing(
+  db: Database,
+  variationIds: readonly string[],
+): Observable<SkillStanding[]> {
+  return observeChosen(db, ({ stepsUsing }) =>
+    unique(variationIds.flatMap(stepsUsing).map(({ skill }) => skill)),
+  );
+}
+
+/** By variation id. Nothing that it reads changes during a workout, so a tick costs it nothing. */
+export function observeCurrentSteps(
+  db: Database,
+  variationIds: readonly string[],
+): Observable<Map<string, PlacedStep>> {
+  return observeSkillsUsing(db, variationIds).pipe(map(currentStepsByVariation));
+}
+
+/** The steps that a finished workout mastered, and the goals that this achieved. */
+export function observeEarnings(db: Database, sessionId: string): Observable<Earnings> {
+  return observeFinishedSession(db, sessionId).pipe(
+    switchMap((session) => observeSkillsUsing(db, session ? variationsIn(session) : [])),
+    map((standings) => earningsOf(sessionId, standings)),
+  );
 }

@@ -15,6 +15,14 @@ export function criterionAmount(set: SetValues, step: SkillStep): number {
 /** Pounds are rounded for storage twice here, once for the load and once for the body. */
 const ROUNDING_ALLOWANCE_KG = 0.05;
 
+export function isHeavyEnough(
+  weightKg: number | null,
+  share: number,
+  bodyWeightKg: number,
+): boolean {
+  return compareWeights(weightKg, share * (bodyWeightKg - ROUNDING_ALLOWANCE_KG)) >= 0;
+}
+
 export function judgeSet(
   set: SetValues,
   step: SkillStep,
@@ -25,8 +33,7 @@ export function judgeSet(
   if (isAssistance(set.weightKg) && !variation.assisted) return 'assisted';
   if (step.bodyWeightShare !== null) {
     if (bodyWeightKg === null) return 'no-body-weight';
-    const neededKg = step.bodyWeightShare * (bodyWeightKg - ROUNDING_ALLOWANCE_KG);
-    if (compareWeights(set.weightKg, neededKg) < 0) return 'too-light';
+    if (!isHeavyEnough(set.weightKg, step.bodyWeightShare, bodyWeightKg)) return 'too-light';
   }
   return criterionAmount(set, step) >= step.criterionValue ? 'counts' : 'short';
 }

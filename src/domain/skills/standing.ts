@@ -43,13 +43,11 @@ function progressIn(skill: Skill, { progress }: StandingSources): SkillProgress 
   return progress.find(({ skillId }) => skillId === skill.id);
 }
 
-/** A step that was both marked and earned goes by whichever came first. */
+/** A mark wins over evidence, so that marking never brings back a workout that was disowned. */
 function masteryOf(skill: Skill, step: SkillStep, sources: StandingSources): StepMastery | null {
   const decision = progressIn(skill, sources)?.decisions[step.id];
+  if (decision?.mastered) return { source: 'manual', masteredOn: dayOf(decision.decidedAt) };
   const evidence = sources.histories.get(step.variationId)?.earned[step.id];
-  if (decision?.mastered && decision.decidedAt < (evidence?.startedAt ?? Infinity)) {
-    return { source: 'manual', masteredOn: dayOf(decision.decidedAt) };
-  }
   return evidence ? { source: 'auto', masteredOn: evidence.day, evidence } : null;
 }
 

@@ -1,0 +1,72 @@
+import { getCatalogue } from '../../data/catalogue';
+import type { Database } from '../../data/database';
+import { getByIds, putAll } from '../../data/documents';
+import { refreshHistory } from '../../data/history/refresh';
+import { groupBy } from '../../domain/collections';
+import type { MasteryDecision, SkillProgress } from '../../domain/skills/types';
+import type { AppContext } from '../context';
+
+/** By step id. Null stands for no decision. */
+export type Decisions = Record<string, MasteryDecision | null>;
+
+async function getProgress(db: Database, skillId: string): Promise<SkillProgress> {
+  const [progress] = await getByIds(db.progress, [skillId]);
+  return progress ?? { skillId, goal: null, decisions: {} };
+}
+
+export function setGoal({ store, services }: AppContext, skillId: string): Promise<void> {
+  return store.write(async (db) => {
+    const progress = await getProgress(db, skillId);
+    if (progress.goal && !progress.goal.archived) return;
+    const goal = { createdAt: services.clock.now(), archived: false };
+    await putAll(db.progress, [{ ...progress, goal }]);
+  });
+}
+
+export async function archiveGoal(db: Database, skillId: string): Promise<void> {
+  const { goal, ...progress } = await getProgress(db, skillId);
+  if (goal) await putAll(db.progress, [{ ...progress, goal: { ...goal, archived: true } }]);
+}
+
+export function removeGoal({ store }: AppContext, skillId: string): Promise<void> {
+  return store.write((db) => archiveGoal(db, skillId));
+}
+
+/** Resolves to the decisions that it replaced. Putting those back undoes it. */
+export function putDecisions({ store }: AppContext, changes: Decisions): Promise<Decisions> {
+  return store.write(async (db) => {
+    const catalogue = await getCatalogue(db);
+    const steps = Object.keys(changes).flatMap((id) => catalogue.findStep(id) ?? []);
+    const replaced: Decisions = {};
+    const revised: SkillProgress[] = [];
+    for (const [skillId, own] of groupBy(steps, ({ skill }) => skill.id)) {
+      const progress = await getProgress(db, skillId);
+      const decisions = new Map(Object.entries(progress.decisions));
+      for (const { step } of own) {
+        const change = changes[step.id];
+        replaced[step.id] = decisions.get(step.id) ?? null;
+        if (change) decisions.set(step.id, change);
+        else decisions.delete(step.id);
+      }
+      revised.push({ ...progress, decisions: Object.fromEntries(decisions) });
+    }
+    await putAll(db.progress, revised);
+
+    // Only an unmastering, made or taken back, changes which workouts count.
+    const rejudge = steps
+      .filter(({ step }) => [changes, replaced].some((one) => one[step.id]?.mastered === false))
+      .map(({ step }) => step.variationId);
+    await refreshHistory(db, { rejudge });
+    return replaced;
+  });
+}
+
+/** Marks the steps as mastered or unmastered. `putDecisions` undoes it with the result. */
+export function markSteps(
+  app: AppContext,
+  stepIds: readonly string[],
+  mastered: boolean,
+): Promise<Decisions> {
+  const decision = { mastered, decidedAt: app.services.clock.now() };
+  return putDecisions(app, Object.fromEntries(stepIds.map((id) => [id, decision])));
+}
