@@ -7,6 +7,7 @@ import { Refusal } from '../../domain/refusal';
 import {
   carryProgress,
   describeCycle,
+  describeStepsProblem,
   skillsRequiring,
   stepIdsOf,
   unneededSkills,
@@ -41,8 +42,8 @@ export function saveSkill({ store }: AppContext, draft: SkillDraft): Promise<voi
     const catalogue = await getCatalogue(db);
     const before = catalogue.findSkill(skill.id) ?? skill;
     refuseBundled(before);
-    const cycle = describeCycle(skill, catalogue.skills);
-    if (cycle) throw new Refusal(cycle);
+    const problem = describeStepsProblem(skill.steps) ?? describeCycle(skill, catalogue.skills);
+    if (problem) throw new Refusal(problem);
 
     const removedIds = stepIdsOf(before).filter((id) => !stepIdsOf(skill).includes(id));
     const released = skillsRequiring(removedIds, catalogue.skills).map((other) => ({

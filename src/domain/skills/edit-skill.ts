@@ -3,7 +3,7 @@ import type { NewId } from '../new-id';
 import { findPrerequisiteCycle } from './prerequisite-cycle';
 import type { SkillProgress } from './types';
 
-export const MAX_STEPS = 30;
+const MAX_STEPS = 30;
 
 /** What a copy was made from. */
 export interface SkillOrigin {
@@ -51,6 +51,11 @@ export function carryProgress(from: SkillProgress, { skill, origin }: SkillDraft
     return decision ? [[id, decision] as const] : [];
   });
   return { skillId: skill.id, goal: from.goal, decisions: Object.fromEntries(decisions) };
+}
+
+export function describeStepsProblem({ length }: readonly SkillStep[]): string | undefined {
+  if (length === 0) return 'Add at least one step.';
+  return length > MAX_STEPS ? `Use at most ${MAX_STEPS} steps.` : undefined;
 }
 
 /** Names the cycle that saving the skill among the stored ones would make, if any. */
