@@ -1,6 +1,8 @@
+import type { Catalogue } from '../catalogue/catalogue';
 import type { Exercise } from '../catalogue/types';
 import { MAX_NAME_LENGTH } from '../limits';
 import type { NewId } from '../new-id';
+import { mainMeasure } from '../sessions/sets';
 import type { Targets } from '../sessions/types';
 import type { Instant } from '../time/types';
 import type { Routine, RoutineItem } from './types';
@@ -14,9 +16,7 @@ export const OPEN_TARGETS: Targets = {
 };
 
 export function usualTargets({ type }: Exercise): Targets {
-  if (type === 'hold') return { ...OPEN_TARGETS, targetHoldSec: 10 };
-  const [targetReps, targetRepsMax] = type === 'weighted' ? [8, 12] : [5, 8];
-  return { ...OPEN_TARGETS, targetReps, targetRepsMax };
+  return { ...OPEN_TARGETS, ...(type === 'hold' ? { targetHoldSec: 10 } : { targetReps: 8 }) };
 }
 
 export function newItem(
@@ -50,4 +50,27 @@ export function freeName(wanted: string, routines: readonly Routine[]): string {
 export function copyRoutine(source: Routine, name: string, now: Instant, newId: NewId): Routine {
   const items = source.items.map((item) => ({ ...item, id: newId() }));
   return newRoutine(newId(), now, { name, notes: source.notes, items });
+}
+
+export function sameTargets(a: Targets, b: Targets): boolean {
+  return (Object.keys(OPEN_TARGETS) as (keyof Targets)[]).every((field) => a[field] === b[field]);
+}
+
+/** Keeps the item's place, sets, rest and note. Its load and saved rows were the old exercise's. */
+export function replaceVariation(
+  item: RoutineItem,
+  variationId: string,
+  catalogue: Catalogue,
+): RoutineItem {
+  const { exercise } = catalogue.movement(variationId);
+  const sameMeasure =
+    mainMeasure(exercise) === mainMeasure(catalogue.movement(item.variationId).exercise);
+  return {
+    ...item,
+    ...(!sameMeasure && { ...usualTargets(exercise), targetSets: item.targetSets }),
+    variationId,
+    targetWeightKg: null,
+    targetsEditedAt: null,
+    setPlan: [],
+  };
 }

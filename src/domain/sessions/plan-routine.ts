@@ -19,13 +19,16 @@ function plannedRows(item: RoutineItem): SetValues[] {
   const saved = item.setPlan.filter((set) => !isWarmUp(set));
   const workRows = Array.from({ length: item.targetSets }, (_, index): SetValues => {
     const row = saved[index];
-    if (row && item.targetsEditedAt === null) return row;
+    // A drop set is lighter than the targets by its nature.
+    if (row && (item.targetsEditedAt === null || row.kind === 'drop')) return row;
+    const amount = item.targetHoldSec ?? item.targetReps;
     return {
       kind: row?.kind ?? 'work',
       reps: item.targetReps,
       holdSec: item.targetHoldSec,
       weightKg: item.targetWeightKg,
       ...(row?.band && row.weightKg === item.targetWeightKg && { band: row.band }),
+      ...(row?.sides && amount !== null && { sides: { left: amount, right: amount } }),
     };
   });
   return [...item.setPlan.filter(isWarmUp), ...workRows];

@@ -7,4 +7,7 @@ export type RoutineRoutes = {
   RoutineEditor: { routineId?: string; draft?: Routine };
 };
 
-export const routineScreens: Partial<ScreenLoaders<RoutineRoutes>> = {};
+export const routineScreens: ScreenLoaders<RoutineRoutes> = {
+  Routines: async () => (await import('./routines-screen')).RoutinesScreen,
+  RoutineEditor: async () => (await import('./routine-editor-screen')).RoutineEditorScreen,
+};

@@ -1,0 +1,61 @@
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
+import { observeListedRoutines } from '../../data/routines';
+import { dueRoutine } from '../../domain/routines/due';
+import { Button } from '../../ui/button';
+import { Screen } from '../../ui/screen';
+import { Scroll } from '../../ui/scroll';
+import { EmptyState } from '../../ui/states';
+import { Loaded } from '../app-state/loaded';
+import { useQuery } from '../app-state/use-query';
+import { useAppNavigation } from '../navigation/routes';
+import { useStartWorkout } from '../session/use-start-workout';
+import { RoutineCard } from './routine-card';
+import { RoutineIdeas } from './routine-ideas';
+
+export function RoutinesScreen(): ReactNode {
+  const navigation = useAppNavigation();
+  const start = useStartWorkout();
+  const query = useQuery(observeListedRoutines);
+  const due = dueRoutine(query.data ?? []);
+  return (
+    <Screen
+      title="Routines"
+      actions={
+        <Button
+          label="Create"
+          icon={Plus}
+          kind={query.data?.length === 0 ? 'primary' : 'secondary'}
+          small
+          onPress={() => navigation.navigate('RoutineEditor', {})}
+        />
+      }
+    >
+      <Scroll>
+        <Loaded query={query}>
+          {(routines) => (
+            <>
+              {routines.length === 0 && (
+                <EmptyState
+                  icon={ListChecks}
+                  title="No routines yet"
+                  message="A routine is a workout that you start in one tap. Create your own, or begin with one of these."
+                />
+              )}
+              {routines.map((listed) => (
+                <RoutineCard
+                  key={listed.routine.id}
+                  {...listed}
+                  due={listed.routine === due}
+                  onStart={() => start({ from: 'routine', routineId: listed.routine.id })}
+                />
+              ))}
+              <RoutineIdeas />
+            </>
+          )}
+        </Loaded>
+      </Scroll>
+    </Screen>
+  );
+}
