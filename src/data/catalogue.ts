@@ -44,15 +44,27 @@ export function observeCatalogue(db: Database): Observable<Catalogue> {
 async function replaceBundled<Entry extends Exercise | Variation | Skill>(
   collection: RxCollection<Entry>,
   bundled: readonly Entry[],
+  stillListedIds: readonly string[] = [],
 ): Promise<void> {
   const ids = new Set(bundled.map((entry) => entry.id));
-  const dropped = (await getAll(collection)).filter((entry) => entry.builtIn && !ids.has(entry.id));
-  await putAll(collection, [...bundled, ...dropped.map((entry) => ({ ...entry, archived: true }))]);
+  const dropped = (await getAll(collection))
+    .filter((entry) => entry.builtIn && !ids.has(entry.id))
+    .map((entry) => ({ ...entry, archived: !stillListedIds.includes(entry.id) }));
+  await putAll(collection, [...bundled, ...dropped]);
 }
 
-/** An entry that the new catalogue no longer has is archived, since workouts may refer to it. */
+/**
+ * An entry that the new catalogue no longer has is archived, since workouts may refer to it. One
+ * that carries a variation or a goal of the trainee's stays listed, or it would take that along.
+ */
 export async function installCatalogue(db: Database, bundled: CatalogueContent): Promise<void> {
-  await replaceBundled(db.exercises, bundled.exercises);
+  const extendedIds = (await getAll(db.variations))
+    .filter(({ builtIn }) => !builtIn)
+    .map(({ exerciseId }) => exerciseId);
+  const goalIds = (await getAll(db.progress))
+    .filter(({ goal }) => goal && !goal.archived)
+    .map(({ skillId }) => skillId);
+  await replaceBundled(db.exercises, bundled.exercises, extendedIds);
   await replaceBundled(db.variations, bundled.variations);
-  await replaceBundled(db.skills, bundled.skills);
+  await replaceBundled(db.skills, bundled.skills, goalIds);
 }

@@ -10,8 +10,10 @@ export async function bringUpToDate(db: Database): Promise<void> {
   const { installed } = await getStoredValues(db);
   if (installed?.catalogue === CATALOGUE_VERSION && installed.cache === CACHE_VERSION) return;
 
-  const { bundledCatalogue } = await import('../catalogue/bundled-catalogue');
-  await installCatalogue(db, bundledCatalogue);
+  if (installed?.catalogue !== CATALOGUE_VERSION) {
+    const { bundledCatalogue } = await import('../catalogue/bundled-catalogue');
+    await installCatalogue(db, bundledCatalogue);
+  }
   await rebuildHistory(db);
   await putStoredValues(db, { installed: { catalogue: CATALOGUE_VERSION, cache: CACHE_VERSION } });
 }

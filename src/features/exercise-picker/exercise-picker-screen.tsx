@@ -1,33 +1,30 @@
-import Plus from 'lucide-react-native/icons/plus';
-import SearchX from 'lucide-react-native/icons/search-x';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { observeTrainedHistories } from '../../data/history/queries';
-import type { Movement } from '../../domain/catalogue/catalogue';
-import { CATEGORY_LABELS, EXERCISE_TYPE_LABELS } from '../../domain/catalogue/labels';
-import { movementName } from '../../domain/catalogue/movement-name';
 import type { Category } from '../../domain/catalogue/types';
-import { countOf, factLine } from '../../domain/words';
+import { countOf } from '../../domain/words';
 import { Button } from '../../ui/button';
-import { RowGroup } from '../../ui/card';
-import { Checkbox } from '../../ui/checkbox';
 import { ChipStrip } from '../../ui/choices';
 import { List } from '../../ui/list';
-import { ListRow } from '../../ui/list-row';
 import { Screen } from '../../ui/screen';
 import { SearchField } from '../../ui/search-field';
 import { Section } from '../../ui/section';
-import { EmptyState } from '../../ui/states';
 import { useCatalogue } from '../app-state/hooks';
 import { Loaded } from '../app-state/loaded';
 import { useQuery } from '../app-state/use-query';
+import { useStableCallback } from '../app-state/use-stable-callback';
 import { CategoryFilter } from '../exercises/category-filter';
-import { MovementThumbnail } from '../exercises/movement-thumbnail';
+import { ResultsEnd } from '../exercises/results-end';
 import { useAppNavigation } from '../navigation/routes';
-import { pickerRows } from './picker-rows';
+import { MovementRow } from './movement-row';
+import { pickerRows, type PickerRow } from './picker-rows';
 import type { PickerRoutes } from './routes';
 import { answerPicker } from './use-exercise-picker';
 
 const RECENT_COUNT = 15;
+
+const typeOf = (row: PickerRow): string => typeof row;
+
+const keyOf = (row: PickerRow): string => (typeof row === 'string' ? row : row.variation.id);
 
 export function ExercisePickerScreen({
   title,
@@ -48,40 +45,36 @@ export function ExercisePickerScreen({
     answerPicker(variationIds);
     if (navigation.isFocused()) navigation.goBack();
   }
+  const create = (): void =>
+    navigation.navigate('PickNewExercise', { name: search, category, selected });
+  const toggle = useStableCallback((id: string) =>
+    setSelected(
+      selected.includes(id) ? selected.filter((other) => other !== id) : [...selected, id],
+    ),
+  );
+  const press = useStableCallback((id: string) =>
+    selected.length > 0 ? toggle(id) : choose([id]),
+  );
 
-  function renderMovement(movement: Movement): ReactNode {
-    const {
-      exercise,
-      variation: { id },
-    } = movement;
-    const name = movementName(movement);
-    const checked = selected.includes(id);
-    const toggle = (): void =>
-      setSelected(checked ? selected.filter((other) => other !== id) : [...selected, id]);
-    return (
-      <ListRow
-        title={name}
-        detail={factLine(CATEGORY_LABELS[exercise.category], EXERCISE_TYPE_LABELS[exercise.type])}
-        leading={<MovementThumbnail movement={movement} />}
-        trailing={null}
-        onPress={selected.length > 0 ? toggle : () => choose([id])}
-        action={
-          multiple && (
-            <Checkbox
-              label={`Select ${name}`}
-              checked={checked}
-              uncheckedIcon={Plus}
-              onToggle={toggle}
-            />
-          )
-        }
-      />
-    );
-  }
+  const renderRow = useCallback(
+    ({ item }: { item: PickerRow }) =>
+      typeof item === 'string' ? (
+        <Section title={item} />
+      ) : (
+        <MovementRow
+          movement={item}
+          checked={selected.includes(item.variation.id)}
+          onPress={press}
+          onToggle={multiple ? toggle : undefined}
+        />
+      ),
+    [selected, multiple, press, toggle],
+  );
 
   return (
     <Screen
       title={title}
+      actions={<Button label="Create" small onPress={create} />}
       toolbar={
         <>
           <SearchField label="Search exercises" value={search} onChange={setSearch} />
@@ -105,20 +98,15 @@ export function ExercisePickerScreen({
           <List
             data={rows}
             resetKey={`${category} ${search}`}
-            getItemType={(row) => typeof row}
-            keyExtractor={(row) => (typeof row === 'string' ? row : row.variation.id)}
-            renderItem={({ item }) =>
-              typeof item === 'string' ? (
-                <Section title={item} />
-              ) : (
-                <RowGroup>{renderMovement(item)}</RowGroup>
-              )
-            }
-            ListEmptyComponent={
-              <EmptyState
-                icon={SearchX}
-                title="No exercise matches"
-                message="Try another name or category."
+            getItemType={typeOf}
+            keyExtractor={keyOf}
+            renderItem={renderRow}
+            ListFooterComponent={
+              <ResultsEnd
+                search={search}
+                empty={rows.length === 0}
+                onCreate={create}
+                onClearFilters={category ? () => setCategory(null) : undefined}
               />
             }
           />

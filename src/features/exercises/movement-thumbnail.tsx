@@ -6,6 +6,7 @@ import { Icon } from '../../ui/icon';
 import { themedStyles } from '../../ui/theme';
 import { radius } from '../../ui/tokens';
 import { Figure } from '../figures/figure';
+import { PhotoImage } from '../photos/photo-image';
 
 interface MovementThumbnailProps {
   movement: Movement;
@@ -18,8 +19,11 @@ export const MovementThumbnail = memo(function MovementThumbnail({
 }: MovementThumbnailProps): ReactNode {
   const styles = useStyles();
   const { figureId } = movement.variation;
+  const { imageUri } = movement.exercise;
+  const style = [styles.well, { width: size, height: size }];
+  if (imageUri) return <PhotoImage name={imageUri} style={style} />;
   return (
-    <View style={[styles.well, { width: size, height: size }]}>
+    <View style={style}>
       {figureId ? (
         <Figure figureId={figureId} size={size} />
       ) : (

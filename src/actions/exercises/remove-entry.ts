@@ -1,0 +1,76 @@
+import { firstValueFrom } from 'rxjs';
+import { getCatalogue } from '../../data/catalogue';
+import type { Database } from '../../data/database';
+import { putAll, removeByIds } from '../../data/documents';
+import { getStoredValues, putStoredValues } from '../../data/preferences';
+import type { Store } from '../../data/store';
+import { isReferredTo } from '../../data/variation-uses';
+import { listedVariations } from '../../domain/catalogue/browse';
+import type { Catalogue } from '../../domain/catalogue/catalogue';
+import { Refusal } from '../../domain/refusal';
+import type { AppContext } from '../context';
+import { sweepPhotos } from '../photos';
+import { own, variationIdsOf, type EntryIds } from './own-entries';
+
+export type Removal = 'delete' | 'archive';
+
+/** The variations that would go. */
+function affectedIds(catalogue: Catalogue, { exerciseId, variationId }: EntryIds): string[] {
+  if (!variationId) return variationIdsOf(catalogue, own(catalogue.findExercise(exerciseId)).id);
+  const { id } = own(catalogue.findMovement(variationId)?.variation);
+  if (listedVariations(catalogue, exerciseId).every((listed) => listed.id === id)) {
+    throw new Refusal(
+      'An exercise needs one variation. Add another first, or delete the exercise.',
+    );
+  }
+  return [id];
+}
+
+async function removalOf(store: Store, db: Database, variationIds: string[]): Promise<Removal> {
+  if (await isReferredTo(db, variationIds)) return 'archive';
+  // What cannot be read may refer to it too.
+  return (await firstValueFrom(store.unreadable$)).length > 0 ? 'archive' : 'delete';
+}
+
+async function setArchived(db: Database, ids: EntryIds, archived: boolean): Promise<void> {
+  const { findExercise, findMovement } = await getCatalogue(db);
+  await (ids.variationId
+    ? putAll(db.variations, [{ ...own(findMovement(ids.variationId)?.variation), archived }])
+    : putAll(db.exercises, [{ ...own(findExercise(ids.exerciseId)), archived }]));
+}
+
+async function deleteVariations(db: Database, variationIds: string[]): Promise<void> {
+  const stays = (id: string): boolean => !variationIds.includes(id);
+  const { variationNotes = {}, importMatches = [] } = await getStoredValues(db);
+  await removeByIds(db.variations, variationIds);
+  await putStoredValues(db, {
+    variationNotes: Object.fromEntries(Object.entries(variationNotes).filter(([id]) => stays(id))),
+    importMatches: importMatches.filter(({ variationId }) => stays(variationId)),
+  });
+}
+
+/** What removing would come to, so that the trainee can be asked the right question. */
+export function planRemoval({ store }: AppContext, ids: EntryIds): Promise<Removal> {
+  return store.read(async (db) => removalOf(store, db, affectedIds(await getCatalogue(db), ids)));
+}
+
+/** Whatever was agreed, anything that is referred to by now is archived. */
+export async function removeEntry(app: AppContext, ids: EntryIds, agreed: Removal): Promise<void> {
+  await app.store.write(async (db) => {
+    const variationIds = affectedIds(await getCatalogue(db), ids);
+    if (agreed === 'archive' || (await removalOf(app.store, db, variationIds)) === 'archive') {
+      return setArchived(db, ids, true);
+    }
+    await deleteVariations(db, variationIds);
+    if (!ids.variationId) await removeByIds(db.exercises, [ids.exerciseId]);
+  });
+  await sweepPhotos(app);
+}
+
+/** Lists the variation's exercise again if that is archived, and otherwise the variation. */
+export function bringBack({ store }: AppContext, variationId: string): Promise<void> {
+  return store.write(async (db) => {
+    const { id: exerciseId, archived } = (await getCatalogue(db)).movement(variationId).exercise;
+    await setArchived(db, archived ? { exerciseId } : { exerciseId, variationId }, false);
+  });
+}

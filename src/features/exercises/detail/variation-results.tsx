@@ -1,0 +1,87 @@
+import Flag from 'lucide-react-native/icons/flag';
+import Trophy from 'lucide-react-native/icons/trophy';
+import type { ReactNode } from 'react';
+import { observeStanding, type VariationStanding } from '../../../data/standing';
+import { METRIC_NAMES } from '../../../domain/records/describe-record';
+import { capitalise, factLine } from '../../../domain/words';
+import { Badge } from '../../../ui/badge';
+import { RowGroup } from '../../../ui/card';
+import { Icon } from '../../../ui/icon';
+import { ListRow } from '../../../ui/list-row';
+import { Notice } from '../../../ui/notice';
+import { Section } from '../../../ui/section';
+import { useAppState, useFormat, useToday } from '../../app-state/hooks';
+import { Loaded } from '../../app-state/loaded';
+import { useQuery } from '../../app-state/use-query';
+import { useAppNavigation } from '../../navigation/routes';
+import { describeBest, describeEntry } from './describe-results';
+import { NoEstimate } from './no-estimate';
+
+const RECENT_WORKOUTS = 3;
+
+/** A variation's standing bests and latest sets, the workout in progress included. */
+export function VariationResults({ variationId }: { variationId: string }): ReactNode {
+  const standing = useQuery(observeStanding, variationId);
+  return <Loaded query={standing}>{(data) => <Results {...data} />}</Loaded>;
+}
+
+function Results({ movement, bests, noEstimate, recent }: VariationStanding): ReactNode {
+  const navigation = useAppNavigation();
+  const format = useFormat();
+  const today = useToday();
+  const activeId = useAppState((state) => state.activeSession?.id);
+
+  function open(sessionId: string): void {
+    if (sessionId === activeId) navigation.navigate('ActiveSession', undefined, { pop: true });
+    else navigation.navigate('SessionDetail', { sessionId });
+  }
+  const openStats = (): void =>
+    navigation.navigate('Stats', { variationId: movement.variation.id });
+
+  return (
+    <>
+      <Section
+        title="Records"
+        action={recent.length > 0 ? { label: 'Stats', onPress: openStats } : undefined}
+      >
+        {bests.length === 0 ? (
+          <Notice icon={Trophy} message="None yet. Your first set of it becomes the baseline." />
+        ) : (
+          <RowGroup>
+            {bests.map((best) => (
+              <ListRow
+                key={best.metric}
+                title={capitalise(describeBest(best, movement, format))}
+                detail={factLine(METRIC_NAMES[best.metric], format.recentDay(best.day, today))}
+                leading={
+                  best.isBaseline ? (
+                    <Icon shape={Flag} tone="muted" />
+                  ) : (
+                    <Icon shape={Trophy} tone="record" />
+                  )
+                }
+                trailing={best.isBaseline ? <Badge label="Baseline" /> : undefined}
+                onPress={() => open(best.sessionId)}
+              />
+            ))}
+          </RowGroup>
+        )}
+        {noEstimate && <NoEstimate reason={noEstimate} />}
+      </Section>
+      {recent.length > 0 && (
+        <Section title="Recent sets">
+          <RowGroup>
+            {recent.slice(0, RECENT_WORKOUTS).map((entry) => (
+              <ListRow
+                key={entry.sessionId}
+                title={entry.endedAt === null ? 'This workout' : format.recentDay(entry.day, today)}
+                detail={describeEntry(entry, movement.exercise, format)}
+                onPress={() => open(entry.sessionId)}
+              />
+            ))}
+          </RowGroup>
+        </Section>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,97 @@
+import type { ReactNode } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import type { AppContext } from '../../../actions/context';
+import type { ExerciseDraft } from '../../../domain/catalogue/drafts';
+import { exerciseNameClash } from '../../../domain/catalogue/names';
+import type { Exercise } from '../../../domain/catalogue/types';
+import { MAX_NOTES_LENGTH } from '../../../domain/limits';
+import { ChipChoice } from '../../../ui/choices';
+import { useCatalogue } from '../../app-state/hooks';
+import { useRun } from '../../app-state/use-run';
+import { FormField } from '../../fields/form-fields';
+import { nameRule } from '../../fields/rules';
+import { useUnsavedGuard } from '../../navigation/use-unsaved-guard';
+import { PhotoField } from '../../photos/photo-field';
+import { CATEGORY_OPTIONS } from '../category-filter';
+import { EditorScreen } from './editor-screen';
+import { toDraft, toValues } from './exercise-values';
+import { GuideFields } from './guide-fields';
+import { KindFields } from './kind-fields';
+import { Labelled } from './labelled';
+
+interface ExerciseFormProps<Result> {
+  subtitle?: string;
+  start: ExerciseDraft;
+  /** The exercise as it is stored, unless it is new. */
+  saved?: Exercise;
+  action: (app: AppContext, draft: ExerciseDraft) => Promise<Result>;
+  /** Leaves the screen. */
+  onSaved: (result: Result) => void;
+}
+
+export function ExerciseForm<Result>({
+  subtitle,
+  start,
+  saved,
+  action,
+  onSaved,
+}: ExerciseFormProps<Result>): ReactNode {
+  const catalogue = useCatalogue();
+  const run = useRun('The exercise was not saved');
+  const { control, handleSubmit, formState } = useForm({ defaultValues: toValues(start) });
+  const { value: category, onChange: setCategory } = useController({
+    control,
+    name: 'category',
+  }).field;
+  const { value: imageUri, onChange: setImageUri } = useController({
+    control,
+    name: 'imageUri',
+  }).field;
+  const allowLeaving = useUnsavedGuard(formState.isDirty);
+
+  const save = handleSubmit(async (values) => {
+    const result = await run(action, toDraft(values));
+    if (!result.ok) return;
+    allowLeaving();
+    onSaved(result.value);
+  });
+
+  return (
+    <EditorScreen
+      title={saved ? 'Edit exercise' : 'New exercise'}
+      subtitle={subtitle}
+      onSave={save}
+    >
+      <FormField
+        control={control}
+        name="name"
+        label="Name"
+        autoFocus={start.name === ''}
+        rule={(name) => nameRule(name) ?? exerciseNameClash(catalogue, name, saved)}
+      />
+      <Labelled label="Category">
+        <ChipChoice
+          label="Category"
+          options={CATEGORY_OPTIONS}
+          value={category}
+          onChange={setCategory}
+        />
+      </Labelled>
+      <KindFields control={control} saved={saved} />
+      <FormField
+        control={control}
+        name="explanation"
+        label="Explanation"
+        placeholder="How to set up, and how to move"
+        multiline
+        maxLength={MAX_NOTES_LENGTH}
+        style={styles.explanation}
+      />
+      <PhotoField value={imageUri} onChange={setImageUri} />
+      <GuideFields control={control} />
+    </EditorScreen>
+  );
+}
+
+const styles = StyleSheet.create({ explanation: { minHeight: 132 } });
