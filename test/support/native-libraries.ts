@@ -11,3 +11,6 @@ jest.mock(
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 );
+
+// React Native has this, but its Jest preset does not.
+global.requestIdleCallback = (callback) => setImmediate(callback);
