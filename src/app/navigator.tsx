@@ -1,6 +1,7 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState, type ReactNode } from 'react';
+import { sweepPhotos } from '../actions/photos';
 import { useRuntime } from '../features/app-state/hooks';
 import { HomeScreen } from '../features/home/home-screen';
 import { RestPill } from '../features/timers/rest-pill';
@@ -20,7 +21,8 @@ const floating = (
 );
 
 export function Navigator(): ReactNode {
-  const { state, services } = useRuntime();
+  const runtime = useRuntime();
+  const { state, services } = runtime;
   const { dark, colours } = useTheme();
   const animation = useReducedMotion() ? 'fade' : 'default';
   const base = dark ? DarkTheme : DefaultTheme;
@@ -39,7 +41,7 @@ export function Navigator(): ReactNode {
         documentTitle={{ enabled: false }}
         onReady={() => {
           services.hideSplash();
-          void preloadScreens();
+          void preloadScreens().then(() => sweepPhotos(runtime));
         }}
       >
         <Stack.Navigator screenOptions={{ headerShown: false, animation }}>

@@ -13,6 +13,7 @@ import { useAppState, useFormat, useToday } from '../app-state/hooks';
 import { Loaded } from '../app-state/loaded';
 import { useQuery } from '../app-state/use-query';
 import { useAppNavigation } from '../navigation/routes';
+import { GoalsSection } from '../skills/goals-section';
 import { ActiveSessionBanner } from './active-session-banner';
 import { Destinations } from './destinations';
 import { FirstVisit } from './first-visit';
@@ -51,6 +52,7 @@ export function HomeScreen(): ReactNode {
             <>
               {sessions.length > 0 ? <StartButtons /> : <FirstVisit />}
               <Destinations />
+              <GoalsSection />
               {records.status !== 'loading' && (
                 <Loaded query={records}>{(found) => <NewRecords records={found} />}</Loaded>
               )}

@@ -22,6 +22,7 @@ import { useQuery } from '../app-state/use-query';
 import { useRun } from '../app-state/use-run';
 import { useAppNavigation } from '../navigation/routes';
 import { useStartWorkout } from '../session/use-start-workout';
+import { EarnedSteps } from '../skills/earned-steps';
 import type { PastSessionRoutes } from './routes';
 import { SessionResults } from './session-results';
 
@@ -90,6 +91,7 @@ export function SessionDetailScreen({ sessionId }: PastSessionRoutes['SessionDet
                     </Card>
                   </Section>
                 )}
+                <EarnedSteps sessionId={sessionId} />
               </SessionResults>
             ) : (
               <EmptyState

@@ -22,6 +22,7 @@ import { useReveal, type ViewHandle } from '../../ui/scroll';
 import { themedStyles } from '../../ui/theme';
 import { radius, space } from '../../ui/tokens';
 import { useCatalogue, useFormat, useServices } from '../app-state/hooks';
+import { StepProgress } from '../skills/step-progress';
 import { BlockHeading } from './block-heading';
 import { ColumnHeadings } from './columns';
 import { useEditor } from './editor-context';
@@ -37,6 +38,7 @@ interface BlockCardProps {
   revealsOtherMeasure: boolean;
   /** It was not there when the screen opened. */
   isNew: boolean;
+  bodyWeightKg: number | null;
   cramped: boolean;
 }
 
@@ -75,6 +77,7 @@ export const BlockCard = memo(function BlockCard(props: BlockCardProps): ReactNo
         hasOpenSets={sets.some((set) => !set.done)}
         cramped={cramped}
       />
+      <StepProgress block={block} bodyWeightKg={props.bodyWeightKg} previous={previous} />
       <ColumnHeadings movement={movement} cramped={cramped} />
       {sets.map((set, index) => {
         const record = records?.find(({ setEntryId }) => setEntryId === set.id);

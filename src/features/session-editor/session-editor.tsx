@@ -20,6 +20,7 @@ import { useCatalogue, useServices } from '../app-state/hooks';
 import { Loaded } from '../app-state/loaded';
 import { useStableCallback } from '../app-state/use-stable-callback';
 import { useExercisePicker } from '../exercise-picker/use-exercise-picker';
+import { CurrentStepsProvider } from '../skills/step-progress';
 import { BlockCard } from './block-card';
 import { BlockGroup } from './block-group';
 import { DetailsFields } from './details-fields';
@@ -104,6 +105,7 @@ export function SessionEditor({
       nextSetId={next?.block === block ? next.set.id : undefined}
       revealsOtherMeasure={revealedIds.includes(block.id)}
       isNew={!firstIds.includes(block.id)}
+      bodyWeightKg={session.bodyWeightKg}
       cramped={cramped}
     />
   );
@@ -127,7 +129,7 @@ export function SessionEditor({
           {opening}
           <Loaded query={histories}>
             {() => (
-              <>
+              <CurrentStepsProvider session={session}>
                 {runsOf(blocks).map((run) => (
                   <BlockGroup key={run[0]?.id} size={run.length}>
                     {run.map(renderBlock)}
@@ -152,7 +154,7 @@ export function SessionEditor({
                   />
                   {closing}
                 </Row>
-              </>
+              </CurrentStepsProvider>
             )}
           </Loaded>
         </Scroll>

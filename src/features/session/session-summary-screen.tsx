@@ -10,6 +10,7 @@ import { Loaded } from '../app-state/loaded';
 import { useQuery } from '../app-state/use-query';
 import { useAppNavigation } from '../navigation/routes';
 import { SessionResults } from '../past-session/session-results';
+import { EarnedSteps } from '../skills/earned-steps';
 import type { SessionRoutes } from './routes';
 
 export function SessionSummaryScreen({ sessionId }: SessionRoutes['SessionSummary']): ReactNode {
@@ -31,7 +32,9 @@ export function SessionSummaryScreen({ sessionId }: SessionRoutes['SessionSummar
                   <Text variant="display">{judged.session.title}</Text>
                   <Text tone="muted">Saved · {format.longDay(judged.session.day, today)}</Text>
                 </Stack>
-                <SessionResults {...judged} />
+                <SessionResults {...judged}>
+                  <EarnedSteps sessionId={sessionId} />
+                </SessionResults>
               </>
             )
           }
