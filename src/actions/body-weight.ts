@@ -1,10 +1,11 @@
 import { getBodyWeightOn } from '../data/body-weights';
 import type { Database } from '../data/database';
-import { getAll, getByIds, putAll } from '../data/documents';
+import { getAll, getByIds, putAll, removeByIds } from '../data/documents';
 import { putFinishedSessions } from '../data/history/finished-sessions';
 import { isFinished } from '../data/sessions';
 import type { Session } from '../domain/sessions/types';
 import type { BodyWeightEntry } from '../domain/settings/types';
+import type { Day } from '../domain/time/types';
 import type { AppContext } from './context';
 
 const WITHOUT_BODY_WEIGHT = { selector: { bodyWeightKg: { $eq: null } } };
@@ -21,6 +22,22 @@ export function logBodyWeight({ store }: AppContext, entry: BodyWeightEntry): Pr
     await putAll(db.weights, [entry]);
     return db.sessions.count(WITHOUT_BODY_WEIGHT).exec();
   });
+}
+
+/** Corrects an entry, which takes the place of any on its new day. Changes no workout. */
+export function editBodyWeight(
+  { store }: AppContext,
+  day: Day,
+  entry: BodyWeightEntry,
+): Promise<void> {
+  return store.write(async (db) => {
+    if (day !== entry.day) await removeByIds(db.weights, [day]);
+    await putAll(db.weights, [entry]);
+  });
+}
+
+export function deleteBodyWeight({ store }: AppContext, day: Day): Promise<void> {
+  return store.write((db) => removeByIds(db.weights, [day]));
 }
 
 /** Each workout without a body weight takes that of its date, or else the first one logged. */

@@ -22,3 +22,8 @@ export function observeLatestBodyWeight(db: Database): Observable<BodyWeightEntr
     map(([entry]) => entry ?? null),
   );
 }
+
+/** Oldest first. */
+export function observeBodyWeights(db: Database): Observable<BodyWeightEntry[]> {
+  return observeAll(db.weights, { sort: [{ day: 'asc' }] });
+}

@@ -12,6 +12,7 @@ import type { Database } from '../database';
 import { observeAll, observeByIds } from '../documents';
 import { observeActiveSession, observeFinishedSession } from '../sessions';
 import { isYear, yearId, yearOf } from './cache-documents';
+import { unpackEntry } from './packing';
 import { historiesOf, observeSurroundings } from './queries';
 
 // The cache leaves the active session out, so that a tick is one write. These queries replay it
@@ -84,7 +85,8 @@ function observeRecordsOf(db: Database, session: FinishedSession): Observable<Ju
     map(([logs, replay]) => {
       const records = variationIds.flatMap((variationId, index) => {
         const stored = logs.filter(isYear).find(({ id }) => id === logIds[index]);
-        const entries = [...(replay.get(variationId)?.entries ?? []), ...(stored?.entries ?? [])];
+        const own = stored?.entries.filter(([sessionId]) => sessionId === session.id) ?? [];
+        const entries = [...(replay.get(variationId)?.entries ?? []), ...own.map(unpackEntry)];
         return entries.find(({ sessionId }) => sessionId === session.id)?.records ?? [];
       });
       return { session, records };

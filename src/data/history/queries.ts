@@ -6,7 +6,7 @@ import type { Histories, LogEntry, Surroundings } from '../../domain/history/typ
 import { getCatalogue } from '../catalogue';
 import type { Database } from '../database';
 import { observeAll, observeByIds } from '../documents';
-import { getSummaries, getYears, isSummary, summaryId, yearOf } from './cache-documents';
+import { entriesIn, getSummaries, getYears, isSummary, summaryId, yearOf } from './cache-documents';
 import type { CacheDocument, SummaryDocument } from './cache-documents';
 
 // These read finished sessions only. `live-queries.ts` adds the active session.
@@ -55,7 +55,7 @@ export function observeLog(
 ): Observable<LogEntry[]> {
   return observeSummaries(db, [variationId]).pipe(
     switchMap(([summary]) => getYears(db, summary, fromYear)),
-    map((years) => years.flatMap(({ entries }) => entries)),
+    map(entriesIn),
   );
 }
 
@@ -68,7 +68,7 @@ async function surroundingsIn(
   if (!last || compareEntries(last, position) < 0) return { before: summary.history, later: [] };
 
   const years = await getYears(db, summary, yearOf(position.startedAt));
-  const entries = years.flatMap((year) => year.entries);
+  const entries = entriesIn(years);
   const earlier = entries.filter((entry) => compareEntries(entry, position) < 0);
   const movement = (await getCatalogue(db)).movement(summary.history.variationId);
   return {

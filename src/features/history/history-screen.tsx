@@ -1,68 +1,73 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState, type ReactNode } from 'react';
-import { observeRecentSessions } from '../../data/sessions';
-import { groupBy } from '../../domain/collections';
+import { memo, useDeferredValue, useState, type ReactNode } from 'react';
+import { observeMonths } from '../../data/history/months';
+import { searchWords } from '../../domain/catalogue/search-words';
 import { Button } from '../../ui/button';
-import { RowGroup } from '../../ui/card';
-import { List } from '../../ui/list';
 import { Screen } from '../../ui/screen';
-import { Section } from '../../ui/section';
+import { SearchField } from '../../ui/search-field';
 import { EmptyState } from '../../ui/states';
-import { useFormat } from '../app-state/hooks';
 import { Loaded } from '../app-state/loaded';
 import { useQuery } from '../app-state/use-query';
 import { useAppNavigation } from '../navigation/routes';
-import { SessionRow } from '../past-session/session-row';
+import { SearchResults } from './search-results';
+import { WorkoutList } from './workout-list';
 
-const PAGE = 20;
+const FIRST_MONTHS = 3;
 
 export function HistoryScreen(): ReactNode {
   const navigation = useAppNavigation();
-  const format = useFormat();
-  const [limit, setLimit] = useState(PAGE);
-  const query = useQuery(observeRecentSessions, limit);
+  const [typed, setTyped] = useState('');
+  const search = useDeferredValue(typed);
+  const searching = searchWords(search).length > 0;
   return (
     <Screen
       title="History"
-      footer={
+      actions={
         <Button
-          label="Log past workout"
-          icon={Plus}
-          onPress={() => navigation.navigate('EditSession', {})}
+          label="Calendar"
+          icon={CalendarDays}
+          small
+          onPress={() => navigation.navigate('Calendar')}
         />
       }
-    >
-      <Loaded query={query}>
-        {(sessions) => (
-          <List
-            data={[...groupBy(sessions, ({ day }) => format.month(day))].flat(2)}
-            keyExtractor={(row) => (typeof row === 'string' ? row : row.id)}
-            getItemType={(row) => typeof row}
-            onEndReached={() => setLimit(sessions.length + PAGE)}
-            renderItem={({ item }) =>
-              typeof item === 'string' ? (
-                <Section title={item} />
-              ) : (
-                <RowGroup>
-                  <SessionRow
-                    session={item}
-                    listsExercises
-                    onPress={() => navigation.navigate('SessionDetail', { sessionId: item.id })}
-                  />
-                </RowGroup>
-              )
-            }
-            ListEmptyComponent={
-              <EmptyState
-                icon={CalendarDays}
-                title="No workouts yet"
-                message="Each workout that you finish is listed here. You can also log one that you did earlier."
-              />
-            }
+      toolbar={
+        <SearchField label="Search exercise, title or note" value={typed} onChange={setTyped} />
+      }
+      footer={
+        !searching && (
+          <Button
+            label="Log past workout"
+            icon={Plus}
+            onPress={() => navigation.navigate('EditSession', {})}
           />
-        )}
-      </Loaded>
+        )
+      }
+    >
+      {searching ? <SearchResults search={search} /> : <LatestWorkouts />}
     </Screen>
   );
 }
+
+const LatestWorkouts = memo(function LatestWorkouts(): ReactNode {
+  const [limit, setLimit] = useState(FIRST_MONTHS);
+  const query = useQuery(observeMonths, limit);
+  return (
+    <Loaded query={query}>
+      {(months) => (
+        <WorkoutList
+          workouts={months.flat()}
+          // Doubling keeps the reading in proportion to the scrolling, though each read starts over.
+          onEndReached={() => months.length === limit && setLimit(limit * 2)}
+          empty={
+            <EmptyState
+              icon={CalendarDays}
+              title="No workouts yet"
+              message="Each workout that you finish is listed here. You can also log one that you did earlier."
+            />
+          }
+        />
+      )}
+    </Loaded>
+  );
+});

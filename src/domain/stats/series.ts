@@ -1,0 +1,66 @@
+import type { Format } from '../format/format';
+import { shiftDay } from '../time/day';
+import type { Day } from '../time/types';
+import { countOf } from '../words';
+
+export type ChartKind = 'line' | 'bar';
+
+/** One point or bar. Its value is in the unit that is shown. */
+export interface Datum {
+  key: string;
+  day: Day;
+  value: number;
+  /** The workouts that it leads to. */
+  workouts?: readonly { sessionId: string; day: Day }[];
+  record?: boolean;
+  assisted?: boolean;
+  /** A step was mastered here. */
+  milestone?: boolean;
+  /** Thinning never leaves it out. */
+  pinned?: boolean;
+}
+
+/** A datum in words: "9 reps", "5 Jan", "at +10 kg". */
+export interface Reading {
+  value: string;
+  when: string;
+  detail?: string;
+  /** What only the list has room for. */
+  more?: string;
+}
+
+export interface Series<Item extends Datum = Datum> {
+  name: string;
+  /** Of the value axis, as in "kg". Empty where the name says it. */
+  unit: string;
+  /** Its axis has no fractions. */
+  whole: boolean;
+  /** What one datum stands for, as in "session". */
+  noun: string;
+  /** Oldest first. */
+  data: Item[];
+  /** Words are made on demand, since only a screenful of thousands is ever read. */
+  describe(this: void, datum: Item): Reading;
+}
+
+/** For screen readers: "Best reps, line chart of 2 points, from 5 reps (8 Jun) to 6 reps (12 Jun)". */
+export function summarise({ name, data, describe }: Series, kind: ChartKind): string {
+  const ends = data
+    .filter((_, index) => index === 0 || index === data.length - 1)
+    .map(describe)
+    .map(({ value, when }) => `${value} (${when})`);
+  const count = countOf(data.length, kind === 'bar' ? 'bar' : 'point');
+  return `${name}, ${kind} chart of ${count}, ${ends.length > 1 ? 'from' : 'at'} ${ends.join(' to ')}`;
+}
+
+/** "This week", "Last week" or "Week of 14 Dec". */
+export function describeWeek(firstDay: Day, today: Day, format: Format): string {
+  if (firstDay > today || firstDay <= shiftDay(today, -14)) {
+    return `Week of ${format.day(firstDay, today)}`;
+  }
+  return firstDay > shiftDay(today, -7) ? 'This week' : 'Last week';
+}
+
+export function describeVolume(volume: number, format: Format): string {
+  return `${format.number(Math.round(volume))} ${format.unit}`;
+}

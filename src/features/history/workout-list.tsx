@@ -1,0 +1,47 @@
+import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { monthOf } from '../../domain/stats/session-digest';
+import type { Day } from '../../domain/time/types';
+import { List } from '../../ui/list';
+import { Section } from '../../ui/section';
+import { useFormat } from '../app-state/hooks';
+import { WorkoutRow, type ListedWorkout } from './workout-row';
+
+interface WorkoutListProps {
+  /** Newest first. */
+  workouts: readonly ListedWorkout[];
+  header?: ReactElement;
+  empty: ReactElement;
+  resetKey?: string;
+  onEndReached?: () => void;
+}
+
+/** A day stands for the heading of its month. */
+function withHeadings(workouts: readonly ListedWorkout[]): (ListedWorkout | Day)[] {
+  return workouts.flatMap((workout, index) => {
+    const opensMonth = monthOf(workout.day) !== monthOf(workouts[index - 1]?.day ?? '');
+    return opensMonth ? [workout.day, workout] : workout;
+  });
+}
+
+export function WorkoutList({ workouts, header, empty, ...list }: WorkoutListProps): ReactNode {
+  const format = useFormat();
+  const rows = useMemo(() => withHeadings(workouts), [workouts]);
+  return (
+    <List
+      {...list}
+      data={rows}
+      getItemType={(row) => typeof row}
+      keyExtractor={(row) => (typeof row === 'string' ? monthOf(row) : row.id)}
+      renderItem={({ item }) =>
+        typeof item === 'string' ? (
+          <Section title={format.month(item)} />
+        ) : (
+          <WorkoutRow workout={item} />
+        )
+      }
+      onEndReachedThreshold={1}
+      ListHeaderComponent={header}
+      ListEmptyComponent={empty}
+    />
+  );
+}

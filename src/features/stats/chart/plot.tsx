@@ -1,0 +1,101 @@
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { BarChart, LineChart } from 'react-native-gifted-charts';
+import { yOf, type ChartLayout } from '../../../domain/stats/chart-layout';
+import { useTheme } from '../../../ui/theme';
+
+/** The library leaves this much above its highest value, for dots that sit on it. */
+const HEADROOM = 10;
+const WIDEST_BAR = 28;
+/** Nearer than this, dots would only thicken the line. */
+const ROOM_FOR_DOTS = 8;
+
+/** The axes are ours, because the library labels data by position and ours stand by date. */
+const BARE = {
+  hideAxesAndRules: true,
+  disableScroll: true,
+  yAxisLabelWidth: 0,
+  yAxisThickness: 0,
+  xAxisThickness: 0,
+  yAxisExtraHeight: HEADROOM,
+  endSpacing: 0,
+};
+
+const gapAfter = ({ points, width }: ChartLayout, index: number): number =>
+  (points[index + 1]?.x ?? width) - (points[index]?.x ?? 0);
+
+function Line({ layout }: { layout: ChartLayout }): ReactNode {
+  const { colours, dark } = useTheme();
+  const { points, axis, width, height, smallestGap } = layout;
+  return (
+    <LineChart
+      {...BARE}
+      // Counted from the foot of the axis, a negative weight is a value like any other.
+      data={points.map(({ datum }, index) => ({
+        value: datum.value - axis.min,
+        spacing: gapAfter(layout, index),
+      }))}
+      maxValue={axis.max - axis.min}
+      width={width}
+      height={height}
+      initialSpacing={points[0]?.x}
+      color={colours.accentInk}
+      thickness={2}
+      strokeLinecap="round"
+      areaChart
+      startFillColor={colours.accent}
+      endFillColor={colours.accent}
+      startOpacity={dark ? 0.22 : 0.4}
+      endOpacity={0.01}
+      hideDataPoints={smallestGap < ROOM_FOR_DOTS}
+      dataPointsColor={colours.accentInk}
+      dataPointsRadius={3}
+    />
+  );
+}
+
+function Bars({ layout }: { layout: ChartLayout }): ReactNode {
+  const { colours } = useTheme();
+  const { points, axis, width, height, smallestGap } = layout;
+  const barWidth = Math.min(WIDEST_BAR, smallestGap * 0.7);
+  const stepHeight = height / (axis.ticks.length - 1);
+  // The library needs a section above zero, also where every bar hangs below it.
+  const above = Math.max(1, Math.round(axis.max / axis.step));
+  const rounding = Math.min(5, barWidth / 2);
+  return (
+    <View style={{ top: yOf(above * axis.step, layout) }}>
+      <BarChart
+        {...BARE}
+        data={points.map(({ datum: { value } }, index) => ({
+          value,
+          spacing: gapAfter(layout, index) - barWidth,
+          frontColor: value === 0 ? colours.outline : colours.figureShirt,
+        }))}
+        noOfSections={above}
+        noOfSectionsBelowXAxis={Math.round(-axis.min / axis.step)}
+        stepValue={axis.step}
+        stepHeight={stepHeight}
+        width={width}
+        initialSpacing={(points[0]?.x ?? 0) - barWidth / 2}
+        barWidth={barWidth}
+        minHeight={2}
+        barBorderTopLeftRadius={rounding}
+        barBorderTopRightRadius={rounding}
+        disablePress
+      />
+    </View>
+  );
+}
+
+/** The line or the bars. Nothing else in the app knows the chart library. */
+export const Plot = memo(function Plot({ layout }: { layout: ChartLayout }): ReactNode {
+  return (
+    <View style={styles.plot}>
+      {layout.kind === 'line' ? <Line layout={layout} /> : <Bars layout={layout} />}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  plot: { position: 'absolute', top: -HEADROOM, left: 0, right: 0 },
+});

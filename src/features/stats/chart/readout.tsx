@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import type { Datum, Reading } from '../../../domain/stats/series';
+import { factLine } from '../../../domain/words';
+import { Button } from '../../../ui/button';
+import { Row, Stack } from '../../../ui/layout';
+import { Text } from '../../../ui/text';
+import { useOpenWorkouts } from '../use-open-workouts';
+
+/** Two lines, whatever the point, so that the plot never moves under a finger. */
+export function Readout({ datum, reading }: { datum: Datum; reading: Reading }): ReactNode {
+  const openWorkouts = useOpenWorkouts();
+  const { length = 0 } = datum.workouts ?? {};
+  return (
+    <Row>
+      <Stack grow accessible role="status">
+        <Text variant="title" tone={datum.record ? 'record' : 'text'} numberOfLines={1}>
+          {reading.value}
+        </Text>
+        <Text variant="detail" tone="muted" numberOfLines={1}>
+          {factLine(reading.when, reading.detail)}
+        </Text>
+      </Stack>
+      {length > 0 && (
+        <Button
+          small
+          label="Open"
+          aria-label={length === 1 ? 'Open workout' : 'Open workouts'}
+          onPress={() => openWorkouts(datum, reading)}
+        />
+      )}
+    </Row>
+  );
+}
