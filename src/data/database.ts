@@ -21,6 +21,13 @@ export async function prepareFile(driver: SqlDriver): Promise<void> {
   await Promise.all(pragmas.map((pragma) => driver.execute(`PRAGMA ${pragma}`)));
 }
 
+export async function dropTables(driver: SqlDriver): Promise<void> {
+  const tables = await driver.execute(
+    "SELECT name FROM sqlite_schema WHERE type = 'table' AND name NOT LIKE 'sqlite%'",
+  );
+  for (const { name } of tables) await driver.execute(`DROP TABLE "${name}"`);
+}
+
 export async function openDatabase(
   driver: SqlDriver,
   options: SqliteStorageOptions,

@@ -2,7 +2,7 @@ import { audit, BehaviorSubject, catchError, defer, filter, map, NEVER, of, swit
 import type { Observable } from 'rxjs';
 import { Refusal } from '../domain/refusal';
 import type { OpenSql, SqlDriver } from '../ports/sql';
-import { openDatabase, prepareFile, type Database } from './database';
+import { dropTables, openDatabase, prepareFile, type Database } from './database';
 import { bringUpToDate } from './up-to-date';
 
 export type Outcome<Data> = { status: 'ready'; data: Data } | { status: 'failed'; error: unknown };
@@ -23,6 +23,11 @@ export interface Store {
   unreadable$: Observable<Unreadable[]>;
   /** Opens the database, afresh if it is open. A failed read needs this to be tried again. */
   open: () => Promise<void>;
+  /**
+   * A write that starts from a fresh install's data. Nothing of what was there stays in the file,
+   * damaged documents included, and all of it stays if this rejects.
+   */
+  replace: (fill: (db: Database) => Promise<void>) => Promise<void>;
   /** Deletes the file and opens an empty one. */
   erase: () => Promise<void>;
   close: () => Promise<void>;
@@ -51,15 +56,17 @@ export function createStore(openSql: OpenSql): Store {
     unreadable$.next([...known, { collection, id }]);
   }
 
-  async function connect(): Promise<Connection> {
+  async function connect(replacement?: (db: Database) => Promise<void>): Promise<Connection> {
     if (connection$.value) return connection$.value;
     const driver = await openSql();
     let db: Database | undefined;
     try {
       await prepareFile(driver);
       await driver.execute('BEGIN IMMEDIATE');
+      if (replacement) await dropTables(driver);
       db = await openDatabase(driver, { onUnreadable });
       await bringUpToDate(db);
+      await replacement?.(db);
       await driver.execute('COMMIT');
     } catch (error) {
       await db?.close();
@@ -95,13 +102,25 @@ export function createStore(openSql: OpenSql): Store {
       } else {
         // RxDB's caches still hold what was rolled back. If reopening fails too, the next call
         // tries again, and the first error is the one to report.
-        await Promise.allSettled([disconnect('close').then(connect)]);
+        await Promise.allSettled([disconnect('close').then(() => connect())]);
       }
       throw error;
     } finally {
       changes.unsubscribe();
       writing$.next(false);
     }
+  }
+
+  async function replace(fill: (db: Database) => Promise<void>): Promise<void> {
+    await disconnect('close');
+    const { driver } = await connect(fill).catch(async (error: unknown) => {
+      await Promise.allSettled([connect()]);
+      throw error;
+    });
+    unreadable$.next([]);
+    // Until a checkpoint the old pages stay in the file and its log. If this one finds no room,
+    // the data is replaced all the same, and SQLite makes its own later.
+    await Promise.allSettled([driver.execute('PRAGMA wal_checkpoint(TRUNCATE)')]);
   }
 
   function observeCommitted<Data>(query: () => Observable<Data>): Observable<Outcome<Data>> {
@@ -125,6 +144,7 @@ export function createStore(openSql: OpenSql): Store {
         await disconnect('close');
         await connect();
       }),
+    replace: (fill) => enqueue(() => replace(fill)),
     erase: () =>
       enqueue(async () => {
         await connect();
