@@ -1,23 +1,36 @@
 import { map, type Observable } from 'rxjs';
+import type { PastImport } from '../domain/import/types';
 import { defaultPreferences } from '../domain/settings/defaults';
 import type { Preferences, Region } from '../domain/settings/types';
 import type { Database } from './database';
 import { getAll, observeAll, putAll } from './documents';
 import type { Documents } from './schemas';
 
+interface Bookkeeping {
+  installed: { catalogue: number; cache: number };
+  imports: PastImport[];
+}
+
 /** Only what was set is stored, so a fresh install holds nothing of the trainee's. */
-type StoredValues = Partial<Preferences & { installed: { catalogue: number; cache: number } }>;
+type StoredValues = Partial<Preferences & Bookkeeping>;
 
 function valuesOf(documents: readonly Documents['keyed'][]): StoredValues {
   return Object.fromEntries(documents.map(({ key, value }) => [key, value]));
 }
 
-function withDefaults({ installed, ...stored }: StoredValues, defaults: Preferences): Preferences {
+function withDefaults(
+  { installed, imports, ...stored }: StoredValues,
+  defaults: Preferences,
+): Preferences {
   return { ...defaults, ...stored };
 }
 
 export async function getStoredValues(db: Database): Promise<StoredValues> {
   return valuesOf(await getAll(db.keyed));
+}
+
+export function observeStoredValues(db: Database): Observable<StoredValues> {
+  return observeAll(db.keyed).pipe(map(valuesOf));
 }
 
 export function putStoredValues(db: Database, values: StoredValues): Promise<void> {
@@ -31,5 +44,5 @@ export async function getPreferences(db: Database, region: Region): Promise<Pref
 
 export function observePreferences(db: Database, region: Region): Observable<Preferences> {
   const defaults = defaultPreferences(region);
-  return observeAll(db.keyed).pipe(map((documents) => withDefaults(valuesOf(documents), defaults)));
+  return observeStoredValues(db).pipe(map((values) => withDefaults(values, defaults)));
 }

@@ -1,0 +1,111 @@
+import type { Movement } from '../catalogue/catalogue';
+import { groupBy, unique } from '../collections';
+import { isWithin, LIMITS, MAX_NAME_LENGTH, MAX_NOTES_LENGTH } from '../limits';
+import { newBlock } from '../sessions/add-exercise';
+import { tidyGroups } from '../sessions/groups';
+import { defaultTitle } from '../sessions/start';
+import type { Block, FinishedSession, SetEntry } from '../sessions/types';
+import type { Unit } from '../units/types';
+import { clip } from './read/text';
+import type { SettledName, SettledWorkout } from './settle';
+import type { SkippedRow, SourceBlock, SourceName, SourceSet } from './types';
+import { addedKg, toKg } from './weights';
+
+const YEAR_SEC = 365 * 86_400;
+
+/** What all the workouts of one import are built with. */
+export interface Building {
+  importId: string;
+  unit: Unit;
+  placements: ReadonlyMap<SourceName, SettledName>;
+  /** The variation for a set, by whether it had help that the file does not measure. */
+  variationIdFor: (movement: Movement, unmeasuredHelp: boolean) => string;
+  skip: (row: SkippedRow) => void;
+}
+
+const byNumber = (a: { number: number | null }, b: { number: number | null }): number =>
+  (a.number ?? 0) - (b.number ?? 0);
+
+const joinNotes = (notes: readonly string[]): string =>
+  notes.length === 0 ? '' : clip(unique(notes).join('\n'), MAX_NOTES_LENGTH);
+
+/** The weight to store, or the reason why it cannot be. */
+function weigh(
+  { weight }: SourceSet,
+  { movement, weights }: SettledName,
+  { bodyWeightKg }: SettledWorkout,
+  unit: Unit,
+): number | null | string {
+  if (!weight) return null;
+  const kg = addedKg(toKg(weight, unit), weights, bodyWeightKg);
+  if (!isWithin(kg, LIMITS.weightKg)) {
+    return `A weight of ${weight.value} ${weight.unit ?? unit} is beyond the limit.`;
+  }
+  if (kg >= 0 || movement.exercise.usesBodyWeight) return kg;
+  return 'The weight is negative, and the exercise does not use body weight.';
+}
+
+function buildBlocks(workout: SettledWorkout, building: Building): Block[] {
+  // These ids need only be unique within the session, and short ones keep a long history small.
+  let count = 0;
+  const newId = (): string => `i${++count}`;
+
+  function build(source: SourceBlock, run: number): Block[] {
+    const placement = building.placements.get(source.name);
+    if (!placement) return [];
+    const blocks: Block[] = [];
+    for (const set of source.number === null ? source.sets : [...source.sets].sort(byNumber)) {
+      const weightKg = weigh(set, placement, workout, building.unit);
+      if (typeof weightKg === 'string') {
+        building.skip({ line: set.line, name: source.name.text, reason: weightKg });
+        continue;
+      }
+      const unmeasured = placement.weights === 'assistance' && !weightKg;
+      const variationId = building.variationIdFor(placement.movement, unmeasured);
+      let block = blocks.find((one) => one.variationId === variationId);
+      if (!block) {
+        block = newBlock(variationId, [], newId);
+        block.restSec = source.restSec;
+        block.groupId = source.group && `g${run}`;
+        block.note = blocks.length === 0 ? joinNotes(source.notes) : '';
+        blocks.push(block);
+      }
+      const entry: SetEntry = { id: newId(), weightKg, ...set.values };
+      if (set.doneAfterSec !== null && Math.abs(set.doneAfterSec) < 100 * YEAR_SEC) {
+        entry.doneAt = workout.startedAt + Math.round(set.doneAfterSec * 1000);
+      }
+      block.sets.push(entry);
+    }
+    return blocks;
+  }
+
+  // A pair or circuit has to stand together.
+  const runs = groupBy([...workout.blocks].sort(byNumber), (block) => block.group ?? block);
+  return tidyGroups(
+    [...runs.values()].flatMap((run, index) => run.flatMap((block) => build(block, index))),
+  );
+}
+
+export function buildSession(
+  id: string,
+  workout: SettledWorkout,
+  building: Building,
+): FinishedSession {
+  const { title, start, startedAt, notes } = workout;
+  const untitled = (): string => (start.secondOfDay === null ? 'Workout' : defaultTitle(startedAt));
+  return {
+    id,
+    status: 'finished',
+    title: clip(title, MAX_NAME_LENGTH) || untitled(),
+    notes: joinNotes(title.length > MAX_NAME_LENGTH ? [title, ...notes] : notes),
+    startedAt,
+    endedAt: workout.endedAt,
+    day: workout.day,
+    bodyWeightKg: workout.bodyWeightKg,
+    sourceRoutineId: null,
+    clonedFromSessionId: null,
+    importKey: workout.importKey,
+    importId: building.importId,
+    blocks: buildBlocks(workout, building),
+  };
+}

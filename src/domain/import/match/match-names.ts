@@ -1,0 +1,64 @@
+import type { Catalogue, Movement } from '../../catalogue/catalogue';
+import { groupBy } from '../../collections';
+import type { ImportChoices, Match, RememberedMatch, WeightMeaning } from '../types';
+import type { SourceName, SourceSet, SourceWorkout } from '../types';
+import { matchName, mentionsAssistance } from './match-name';
+import type { MovementMaker } from './new-movements';
+import { suggestTraits } from './traits';
+
+export interface MatchedName {
+  name: SourceName;
+  sets: SourceSet[];
+  target: Match['target'];
+  movement: Movement;
+  /** Null while only the answer about body weight can tell. */
+  weights: WeightMeaning | null;
+}
+
+interface Known {
+  catalogue: Catalogue;
+  remembered: readonly RememberedMatch[];
+}
+
+function suggest(name: SourceName, sets: SourceSet[], { catalogue, remembered }: Known): Match {
+  const earlier = remembered.find((match) => match.name === name.key);
+  if (earlier && catalogue.findMovement(earlier.variationId)) {
+    return { target: { variationId: earlier.variationId }, weights: earlier.weights };
+  }
+  // "Squats" could be a barbell's, but not when none of them has a weight.
+  const unloaded = !name.origin && sets.every(({ weight, values }) => !weight && values.reps);
+  const found =
+    matchName(name, catalogue) ??
+    (unloaded ? matchName({ ...name, text: `bodyweight ${name.text}` }, catalogue) : null);
+  return { target: found ? { variationId: found.variation.id } : suggestTraits(name, sets) };
+}
+
+function meaningOf(name: SourceName, match: Match, movement: Movement): WeightMeaning | null {
+  if (!movement.exercise.usesBodyWeight) return 'added';
+  if (match.weights) return match.weights;
+  // The word "assisted" in a name that nothing matched proves nothing.
+  if (name.origin || !('variationId' in match.target)) return 'added';
+  return movement.variation.assisted || mentionsAssistance(name.text) ? 'assistance' : null;
+}
+
+/** Each name in the workouts, the most used first, with what it becomes. */
+export function matchNames(
+  workouts: readonly SourceWorkout[],
+  choices: ImportChoices,
+  known: Known,
+  maker: MovementMaker,
+): MatchedName[] {
+  const blocks = workouts.flatMap((workout) => workout.blocks);
+  return [...groupBy(blocks, (block) => block.name)]
+    .map(([name, named]) => {
+      const sets = named.flatMap((block) => block.sets);
+      const match = choices.matches?.get(name.key) ?? suggest(name, sets, known);
+      const { target } = match;
+      const movement =
+        'variationId' in target
+          ? known.catalogue.movement(target.variationId)
+          : maker.make(name, sets, target);
+      return { name, sets, target, movement, weights: meaningOf(name, match, movement) };
+    })
+    .sort((a, b) => b.sets.length - a.sets.length);
+}

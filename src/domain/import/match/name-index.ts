@@ -1,0 +1,52 @@
+import type { Catalogue, Movement } from '../../catalogue/catalogue';
+import { searchWords } from '../../catalogue/search-words';
+import { usualVariation } from '../../catalogue/usual-variation';
+import { unique } from '../../collections';
+
+/** Null where the words could mean two things. */
+type Index = Map<string, Movement | null>;
+
+/** The same words in any order, or the same letters however they are spaced. */
+function keysOf(words: readonly string[]): string[] {
+  return words.length === 0 ? [] : [unique(words).sort().join(' '), `=${words.join('')}`];
+}
+
+function buildIndexes(catalogue: Catalogue): Index[] {
+  const own: Index = new Map();
+  const named: Index = new Map();
+  const combined: Index = new Map();
+  for (const exercise of catalogue.exercises.filter(({ archived }) => !archived)) {
+    const names = [exercise.name, ...exercise.aliases].map(searchWords);
+    const usual = usualVariation(catalogue, exercise);
+    for (const variation of catalogue.variationsOf(exercise.id)) {
+      if (variation.archived) continue;
+      const movement = { exercise, variation };
+      const add = (bundled: Index, words: readonly string[]): void => {
+        const index = variation.builtIn ? bundled : own;
+        for (const key of keysOf(words)) {
+          index.set(key, index.has(key) && index.get(key) !== movement ? null : movement);
+        }
+      };
+      const qualifier = searchWords(variation.name);
+      for (const alias of variation.aliases) add(named, searchWords(alias));
+      for (const name of names) {
+        if (variation === usual) add(named, name);
+        add(combined, [...qualifier, ...name]);
+      }
+    }
+  }
+  return [own, named, combined];
+}
+
+const built = new WeakMap<Catalogue, Index[]>();
+
+/** The one movement that has exactly these words. The trainee's own come first. */
+export function findByWords(catalogue: Catalogue, words: readonly string[]): Movement | null {
+  const indexes = built.get(catalogue) ?? buildIndexes(catalogue);
+  built.set(catalogue, indexes);
+  for (const key of keysOf(words)) {
+    const index = indexes.find((one) => one.has(key));
+    if (index) return index.get(key) ?? null;
+  }
+  return null;
+}

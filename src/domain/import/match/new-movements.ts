@@ -1,0 +1,66 @@
+import type { Catalogue, Movement } from '../../catalogue/catalogue';
+import { newExercise, newVariation } from '../../catalogue/new-entries';
+import { STANDARD_VARIATION, type Exercise, type Variation } from '../../catalogue/types';
+import { MAX_NAME_LENGTH } from '../../limits';
+import type { NewId } from '../../new-id';
+import type { Instant } from '../../time/types';
+import { clip } from '../read/text';
+import type { SourceName, SourceSet, Traits } from '../types';
+import { assistedTwin, findOriginExercise } from './match-name';
+
+/** Makes the user exercises and variations that one import needs, each once. */
+export interface MovementMaker {
+  make: (name: SourceName, sets: readonly SourceSet[], traits: Traits) => Movement;
+  /** Where an assisted set goes when it has no weight, so that it never passes for unassisted. */
+  unmeasured: (movement: Movement) => Variation;
+}
+
+export function createMovementMaker(
+  catalogue: Catalogue,
+  newId: NewId,
+  now: Instant,
+): MovementMaker {
+  const exercisesByOrigin = new Map<string, Exercise>();
+  const twins = new Map<string, Variation>();
+  const nextOrders = new Map<string, number>();
+
+  function addVariation({ id }: Exercise, name: string, more: Partial<Variation>): Variation {
+    const sortOrder =
+      nextOrders.get(id) ?? (catalogue.variationsOf(id).at(-1)?.sortOrder ?? -1) + 1;
+    nextOrders.set(id, sortOrder + 1);
+    return { ...newVariation(newId(), id, clip(name, MAX_NAME_LENGTH)), sortOrder, ...more };
+  }
+
+  function exerciseFor({ text, origin }: SourceName, traits: Traits): Exercise {
+    const known =
+      origin && (exercisesByOrigin.get(origin.exerciseId) ?? findOriginExercise(origin, catalogue));
+    if (known?.type === traits.type && known.usesBodyWeight === traits.usesBodyWeight) return known;
+    const name = clip(origin?.exerciseName ?? text, MAX_NAME_LENGTH);
+    const exercise = { ...newExercise(newId(), name, now), ...traits };
+    if (origin) exercisesByOrigin.set(origin.exerciseId, exercise);
+    return exercise;
+  }
+
+  return {
+    make(name, sets, traits) {
+      const exercise = exerciseFor(name, traits);
+      const variation = addVariation(exercise, name.origin?.variationName ?? STANDARD_VARIATION, {
+        assisted: name.origin?.assisted ?? false,
+        perSide: sets.some(({ values }) => values.sides),
+      });
+      return { exercise, variation };
+    },
+
+    unmeasured(movement) {
+      const { id, name, assisted, figureId, equipment, perSide } = movement.variation;
+      if (assisted) return movement.variation;
+      const twinName = name === STANDARD_VARIATION ? 'assisted' : `assisted ${name}`;
+      const twin =
+        twins.get(id) ??
+        assistedTwin(movement, catalogue) ??
+        addVariation(movement.exercise, twinName, { assisted: true, figureId, equipment, perSide });
+      twins.set(id, twin);
+      return twin;
+    },
+  };
+}

@@ -1,0 +1,74 @@
+import type { Format } from '../format/format';
+import type { Day } from '../time/types';
+import { capitalise, factLine, listOf } from '../words';
+import { quoted } from './read/text';
+import type { ImportChoices } from './types';
+
+/** Something that the file cannot tell. `about` is the choice that answers it. */
+export type Question =
+  | { about: 'dateOrder'; text: string; dmy: Day; mdy: Day }
+  | { about: 'unit'; name: string; value: number }
+  | { about: 'weightsIncludeBody'; names: string[] }
+  | { about: 'bodyWeightKg' };
+
+export function describeQuestion(question: Question): { title: string; message: string } {
+  switch (question.about) {
+    case 'dateOrder':
+      return {
+        title: 'Does the day or the month come first?',
+        message: `Dates such as ${quoted(question.text)} can be read either way.`,
+      };
+    case 'unit':
+      return {
+        title: 'Are the weights in kilograms or pounds?',
+        message: `The file gives no unit. It has ${question.name} at ${question.value}.`,
+      };
+    case 'weightsIncludeBody':
+      return {
+        title: 'Do the weights include your body?',
+        message: `The weights for ${listOf(question.names)} are about as much as a person weighs.`,
+      };
+    case 'bodyWeightKg':
+      return {
+        title: 'What was your body weight then?',
+        message: 'It is taken off the weights that include it, which leaves what you added.',
+      };
+  }
+}
+
+export function answersTo(
+  question: Exclude<Question, { about: 'bodyWeightKg' }>,
+  format: Format,
+): [label: string, answer: ImportChoices][] {
+  switch (question.about) {
+    case 'dateOrder':
+      return [
+        [`Day first: ${format.day(question.dmy)}`, { dateOrder: 'dmy' }],
+        [`Month first: ${format.day(question.mdy)}`, { dateOrder: 'mdy' }],
+      ];
+    case 'unit':
+      return [
+        ['Kilograms', { unit: 'kg' }],
+        ['Pounds', { unit: 'lb' }],
+      ];
+    case 'weightsIncludeBody':
+      return [
+        ['They include my body', { weightsIncludeBody: true }],
+        ['They are added weight', { weightsIncludeBody: false }],
+      ];
+  }
+}
+
+/** The answers given so far in one line, or empty when nothing was asked. */
+export function describeAnswers(choices: ImportChoices, format: Format): string {
+  const { dateOrder, unit, weightsIncludeBody, bodyWeightKg } = choices;
+  return capitalise(
+    factLine(
+      dateOrder && (dateOrder === 'dmy' ? 'day first' : 'month first'),
+      unit && (unit === 'kg' ? 'kilograms' : 'pounds'),
+      weightsIncludeBody === true && 'weights include your body',
+      weightsIncludeBody === false && 'weights are added',
+      bodyWeightKg !== undefined && `body weight ${format.weight(bodyWeightKg)}`,
+    ),
+  );
+}

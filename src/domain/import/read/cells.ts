@@ -1,0 +1,65 @@
+import type { WrittenDate, WrittenWeight } from '../types';
+import { readDate } from './dates';
+import type { Header } from './header';
+import type { Field, Layout, Row } from './layouts';
+import { findDecimalMark, readNumber, readSeconds, readWeight, WEIGHT_UNITS } from './numbers';
+import { keyword, readLine, readText } from './text';
+
+type Reader<Value> = (cell: string | undefined) => Value;
+
+/** Reads the cells of one file, by its layout, its columns' units and its decimal mark. */
+export interface Cells {
+  layout: Layout;
+  text: Reader<string>;
+  line: Reader<string>;
+  keyword: Reader<string>;
+  date: Reader<WrittenDate | null>;
+  number: Reader<number | null>;
+  hold: Reader<number | null>;
+  rest: Reader<number | null>;
+  duration: Reader<number | null>;
+  weight: Reader<WrittenWeight | null>;
+  otherWeight: Reader<WrittenWeight | null>;
+  bodyWeight: Reader<WrittenWeight | null>;
+}
+
+/** A log repeats the same few cells thousands of times, so each is read once. */
+function once<Value extends object | string | number | null>(
+  read: (cell: string) => Value,
+): Reader<Value> {
+  const known = new Map<string, Value>();
+  return (cell = '') => {
+    let value = known.get(cell);
+    if (value === undefined) known.set(cell, (value = read(cell)));
+    return value;
+  };
+}
+
+export function createCells({ layout, columns }: Header, rows: readonly Row[]): Cells {
+  const findMark = once(() =>
+    findDecimalMark(rows.flatMap(({ weight, reps, hold, rpe }) => [weight, reps, hold, rpe])),
+  );
+  const mark = () => findMark('');
+  const unitOf = (field: Field): string => columns[field]?.unit ?? '';
+  const secondsIn = (unit: string) => once((cell) => readSeconds(cell, unit, mark));
+  const weightIn = (field: Field) =>
+    once((cell) => {
+      const weight = readWeight(cell, mark);
+      return weight && { ...weight, unit: weight.unit ?? WEIGHT_UNITS.get(unitOf(field)) ?? null };
+    });
+
+  return {
+    layout,
+    text: once((cell) => readText(cell, layout)),
+    line: once((cell) => readLine(cell, layout)),
+    keyword: once(keyword),
+    date: once(readDate),
+    number: once((cell) => readNumber(cell, mark)),
+    hold: secondsIn(unitOf('hold')),
+    rest: secondsIn(unitOf('rest')),
+    duration: secondsIn(layout.handKept ? unitOf('hold') || 'min' : unitOf('duration')),
+    weight: weightIn('weight'),
+    otherWeight: weightIn('otherWeight'),
+    bodyWeight: weightIn('bodyWeight'),
+  };
+}

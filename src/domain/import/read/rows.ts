@@ -1,0 +1,90 @@
+import Papa from 'papaparse';
+import type { Pace } from '../../pace';
+import { Refusal } from '../../refusal';
+import { checkRowCount } from '../limits';
+import type { Column, Header } from './header';
+import type { Field, Row } from './layouts';
+
+/** How much text is parsed between pauses, and so the most that one row can hold. */
+const WINDOW = 100_000;
+const MAX_BROKEN_ROWS = 200;
+const BROKEN = 'A quotation mark is not closed, or the row is too long.';
+const TOO_WIDE = 'It has more cells than the header, so a separator is inside a value.';
+const TOTAL = /^\s*((grand |sub|weekly )?totals?|sum|average)[:.]?\s*$/i;
+
+/** Totals, repeated headers and stray captions were never meant as sets, so they are not listed. */
+function isFurniture(row: Row, cells: readonly string[], header: Header): boolean {
+  const { exercise, start = '' } = row;
+  if (!exercise) {
+    return !/\d/.test(`${start}${row.reps}${row.hold}`) || cells.some((cell) => TOTAL.test(cell));
+  }
+  const heading = header.cells[header.columns.exercise?.index ?? 0];
+  return TOTAL.test(exercise) || TOTAL.test(start) || exercise === heading?.trim();
+}
+
+/** The rows below the header that hold something, each with the line that it starts on. */
+export async function readRows(text: string, header: Header, pace: Pace): Promise<Row[]> {
+  const columns = (Object.entries(header.columns) as [Field, Column | undefined][]).flatMap(
+    ([field, column]) => (column ? [{ field, index: column.index }] : []),
+  );
+  const width = header.cells.length;
+  const rows: Row[] = [];
+  let position = header.end;
+  let line = header.line + 1;
+  let brokenRows = 0;
+
+  function take(cells: readonly string[]): void {
+    let row: Row | undefined;
+    for (const { field, index } of columns) {
+      const cell = cells[index]?.trim();
+      if (cell) (row ??= { line })[field] = cell;
+    }
+    if (!row || isFurniture(row, cells, header)) return;
+    if (cells.length > width && cells.slice(width).join('').trim()) row.problem = TOO_WIDE;
+    rows.push(row);
+  }
+
+  /** Stops short of a row that the window cuts off or that a stray quotation mark runs on from. */
+  function readWindow(): void {
+    const from = position;
+    const window = text.slice(from, from + WINDOW);
+    const isLast = from + WINDOW >= text.length;
+    Papa.parse<string[]>(window, {
+      delimiter: header.delimiter,
+      newline: '\n',
+      step({ data: cells, errors, meta: { cursor } }, parser) {
+        const isCutOff = cursor >= window.length && !isLast;
+        const runsOn = errors.length > 0 && (cells.length < width || cells.join().includes('\n'));
+        if (isCutOff || runsOn) return parser.abort();
+        take(cells);
+        line += countBreaks(window, position - from, cursor);
+        position = from + cursor;
+      },
+    });
+  }
+
+  function skipBrokenLine(): void {
+    if (++brokenRows > MAX_BROKEN_ROWS) {
+      throw new Refusal(`Too many rows are broken, such as line ${line}. ${BROKEN}`);
+    }
+    rows.push({ line: line++, problem: BROKEN });
+    position = text.indexOf('\n', position) + 1 || text.length;
+  }
+
+  while (position < text.length) {
+    const before = position;
+    readWindow();
+    if (position === before) skipBrokenLine();
+    checkRowCount(rows.length);
+    await pace(position / text.length);
+  }
+  return rows;
+}
+
+function countBreaks(text: string, from: number, to: number): number {
+  let breaks = 0;
+  for (let at = text.indexOf('\n', from); at >= 0 && at < to; at = text.indexOf('\n', at + 1)) {
+    breaks++;
+  }
+  return breaks;
+}
