@@ -1,0 +1,73 @@
+import type { ReactNode } from 'react';
+import type { Imported } from '../../actions/transfer/import-csv';
+import { groupBy } from '../../domain/collections';
+import { countOf, factLine } from '../../domain/words';
+import { useAnnouncement } from '../../ui/announce';
+import { Button } from '../../ui/button';
+import { Row, Stack } from '../../ui/layout';
+import { List } from '../../ui/list';
+import { Screen } from '../../ui/screen';
+import { Section } from '../../ui/section';
+import { Text } from '../../ui/text';
+import { useAppNavigation } from '../navigation/routes';
+import { EarnedRecords, EarnedSteps } from './earned-rows';
+import { useUndoImport } from './use-undo-import';
+import type { Progress } from './use-work';
+import { WorkProgress } from './work-progress';
+
+interface ImportResultProps {
+  imported: Imported;
+  progress: Progress;
+}
+
+export function ImportResult({ imported, progress }: ImportResultProps): ReactNode {
+  const { workouts, sets, records, steps } = imported;
+  const navigation = useAppNavigation();
+  const undo = useUndoImport(progress);
+  const headline = `${countOf(workouts, 'workout')} imported`;
+  useAnnouncement(headline);
+
+  const skills = [...groupBy(steps, ({ skill }) => skill).values()];
+  const items = [
+    ...(skills.length > 0 ? ['Skill steps mastered', ...skills] : []),
+    ...(records.length > 0 ? ['Records', ...records] : []),
+  ];
+  return (
+    <Screen
+      title="Import"
+      footer={
+        <WorkProgress progress={progress}>
+          <Row>
+            <Button
+              label="Undo import"
+              grow
+              onPress={async () => (await undo(imported)) && navigation.goBack()}
+            />
+            <Button label="Done" kind="primary" grow onPress={() => navigation.popToTop()} />
+          </Row>
+        </WorkProgress>
+      }
+    >
+      <List
+        data={items}
+        getItemType={(item) => (Array.isArray(item) ? 'steps' : typeof item)}
+        ListHeaderComponent={
+          <Stack>
+            <Text variant="display">{headline}</Text>
+            <Text tone="muted">
+              {factLine(
+                countOf(sets, 'set'),
+                steps.length > 0 && countOf(steps.length, 'skill step'),
+                items.length === 0 && 'your records stand as they were',
+              )}
+            </Text>
+          </Stack>
+        }
+        renderItem={({ item }) => {
+          if (typeof item === 'string') return <Section title={item} />;
+          return Array.isArray(item) ? <EarnedSteps steps={item} /> : <EarnedRecords {...item} />;
+        }}
+      />
+    </Screen>
+  );
+}

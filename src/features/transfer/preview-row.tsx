@@ -1,0 +1,79 @@
+import type { ReactNode } from 'react';
+import { EXERCISE_TYPE_LABELS } from '../../domain/catalogue/labels';
+import { movementName } from '../../domain/catalogue/movement-name';
+import type { SettledName } from '../../domain/import/settle';
+import type { SkippedRow, WeightMeaning } from '../../domain/import/types';
+import { allSets } from '../../domain/sessions/sets';
+import type { FinishedSession } from '../../domain/sessions/types';
+import { countOf, factLine } from '../../domain/words';
+import { Badge } from '../../ui/badge';
+import { RowGroup } from '../../ui/card';
+import { Row } from '../../ui/layout';
+import { ListRow } from '../../ui/list-row';
+import { useFormat } from '../app-state/hooks';
+import { MovementThumbnail } from '../exercises/movement-thumbnail';
+
+export type PreviewItem = SettledName | FinishedSession | SkippedRow;
+
+const WEIGHT_BADGES: Record<WeightMeaning, string | null> = {
+  added: null,
+  assistance: 'Assisted',
+  total: 'Body weight taken off',
+};
+
+interface PreviewRowProps {
+  item: PreviewItem;
+  onChange: (name: SettledName) => unknown;
+}
+
+export function PreviewRow({ item, onChange }: PreviewRowProps): ReactNode {
+  const format = useFormat();
+  return (
+    <RowGroup>
+      {'movement' in item && <NameRow matched={item} onPress={() => onChange(item)} />}
+      {'blocks' in item && (
+        <ListRow
+          title={item.title}
+          detail={factLine(
+            format.day(item.day),
+            countOf(item.blocks.length, 'exercise'),
+            countOf(allSets(item).length, 'set'),
+          )}
+        />
+      )}
+      {'reason' in item && (
+        <ListRow title={factLine(`Line ${item.line}`, item.name)} detail={item.reason} />
+      )}
+    </RowGroup>
+  );
+}
+
+function NameRow({
+  matched,
+  onPress,
+}: {
+  matched: SettledName;
+  onPress: () => unknown;
+}): ReactNode {
+  const { name, sets, target, movement, weights } = matched;
+  const isNew = !('variationId' in target);
+  const weightBadge = WEIGHT_BADGES[weights];
+  return (
+    <ListRow
+      title={name.text}
+      detail={factLine(
+        isNew ? EXERCISE_TYPE_LABELS[target.type] : `As ${movementName(movement)}`,
+        countOf(sets.length, 'set'),
+      )}
+      leading={<MovementThumbnail movement={movement} />}
+      onPress={onPress}
+    >
+      {(isNew || weightBadge) && (
+        <Row wrap gap="xs">
+          {isNew && <Badge label="New exercise" tone="accentInk" />}
+          {weightBadge && <Badge label={weightBadge} />}
+        </Row>
+      )}
+    </ListRow>
+  );
+}

@@ -1,0 +1,27 @@
+import { undoImport } from '../../actions/transfer/undo-import';
+import type { PastImport } from '../../domain/import/types';
+import { countOf } from '../../domain/words';
+import { useSheets } from '../../ui/sheets/sheets';
+import { useToast } from '../../ui/toasts';
+import { useWork, type Progress } from './use-work';
+
+/** Asks first, and resolves to whether the import was undone. */
+export function useUndoImport(progress: Progress): (past: PastImport) => Promise<boolean> {
+  const sheets = useSheets();
+  const toast = useToast();
+  const work = useWork(progress, { doing: 'Undoing', failed: 'The import was not undone' });
+  return async ({ id, fileName, workouts }) => {
+    const confirmed = await sheets.confirm({
+      title: 'Undo this import?',
+      detail: fileName,
+      message:
+        `This removes its ${countOf(workouts, 'workout')}, with any changes you have made since, ` +
+        'and the exercises it added that nothing else uses. Your other workouts stay.',
+      confirmLabel: 'Remove workouts',
+    });
+    const undone =
+      confirmed && (await work((app, pace) => undoImport(app, id, pace).then(() => true)));
+    if (undone) toast({ title: 'Import undone' });
+    return undone ?? false;
+  };
+}
