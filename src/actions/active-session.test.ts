@@ -65,6 +65,21 @@ describe('ticking', () => {
     expect(allSets(await activeSession(app))).toMatchObject([{ done: false }]);
   });
 
+  test.each([
+    ['back-squat.barbell', [reps(5, 60), reps(4, 60), reps(5, 60), reps(3, 70)]],
+    [NEGATIVE, [reps(5, 60), reps(4), reps(5, 60), reps(3, 70)]],
+  ])('fills only the blanks of the later rows of %s', async (variationId, expected) => {
+    const app = await launch();
+    const [first] = await addOpenSets(app, variationId, [
+      reps(5, 60),
+      reps(4),
+      reps(null),
+      reps(3, 70),
+    ]);
+    await completeSet(app, first);
+    expect(allSets(await activeSession(app))).toMatchObject(expected);
+  });
+
   test('twice at once announces the record once', async () => {
     const app = await launchAfterFiveNegatives();
     const [setId] = await addOpenSets(app, NEGATIVE, [reps(6)]);

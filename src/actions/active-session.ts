@@ -56,10 +56,14 @@ export async function completeSet(
 ): Promise<PersonalRecord[]> {
   const now = services.clock.now();
   const records = await store.write(async (db) => {
-    const { settings } = await getPreferences(db, services.region);
-    const ticked = await updateActiveSession(db, (session) =>
-      tick(prepare(session), setId, now, settings.defaultRestSec),
-    );
+    const [catalogue, { settings }] = await Promise.all([
+      getCatalogue(db),
+      getPreferences(db, services.region),
+    ]);
+    const ticked = await updateActiveSession(db, (session) => {
+      const changed = tick(prepare(session), setId, now, settings.defaultRestSec);
+      return changed === session ? session : fillBlanksAfter(setId, catalogue)(changed);
+    });
     return ticked && getRecordsOfSet(db, ticked, setId);
   });
   if (records) services.haptics.signal(records.length > 0 ? 'record' : 'set-done');

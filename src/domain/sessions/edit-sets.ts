@@ -1,9 +1,10 @@
+import type { Catalogue } from '../catalogue/catalogue';
 import { insertAt } from '../collections';
 import { Refusal } from '../refusal';
 import type { Band } from '../settings/types';
 import type { Instant } from '../time/types';
 import { editBlock, type SessionEdit } from './edit-blocks';
-import { BLANK_SET, canBeDone, findSet, isWarmUp, newSet } from './sets';
+import { BLANK_SET, canBeDone, findSet, isWarmUp, newSet, valuesOf } from './sets';
 import type { Measure, PlacedSet } from './sets';
 import type { SetEntry, Sides } from './types';
 
@@ -78,6 +79,24 @@ export function editOpenSets(blockId: string, change: (set: SetEntry) => SetEntr
   return editBlock(blockId, ({ sets }) => ({
     sets: sets.map((set) => (set.done ? set : change(set))),
   }));
+}
+
+/** Spares typing the same numbers again: a done set fills what the later rows of its kind lack. */
+export function fillBlanksAfter(setId: string, catalogue: Catalogue): SessionEdit {
+  return (session) => {
+    const placed = findSet(session, setId);
+    if (!placed) return session;
+    const { block, set: done, index } = placed;
+    // On the body, a blank weight beside a number of reps is a value: no added weight.
+    const needsWeight = !catalogue.movement(block.variationId).exercise.usesBodyWeight;
+    return editOpenSets(block.id, (set) => {
+      if (set.kind !== done.kind || block.sets.indexOf(set) < index || set.weightKg !== null)
+        return set;
+      if (set.reps === null && set.holdSec === null && !set.sides)
+        return { ...set, ...valuesOf(done) };
+      return needsWeight ? withWeight(set, done.weightKg) : set;
+    })(session);
+  };
 }
 
 export function removeSet({ block, set }: PlacedSet): SessionEdit {
