@@ -17,8 +17,16 @@ export function useReveal(): Reveal {
   return provided(use(RevealContext));
 }
 
+interface ScrollProps extends Pick<ViewProps, 'children' | 'style'> {
+  /** Its rows need all the width they can get, so it gives up some margin on a narrow phone. */
+  dense?: boolean;
+}
+
+const ROOMY_WIDTH = 385;
+
 /** A screen's scrolling content, which keeps the field in use above the keyboard. */
-export function Scroll({ children, style }: Pick<ViewProps, 'children' | 'style'>): ReactNode {
+export function Scroll({ children, dense, style }: ScrollProps): ReactNode {
+  const narrow = useWindowDimensions().width < ROOMY_WIDTH;
   const frame = useRef<ViewHandle>(null);
   const content = useRef<ViewHandle>(null);
   const scroller = useRef<ComponentRef<typeof KeyboardAwareScrollView>>(null);
@@ -47,7 +55,11 @@ export function Scroll({ children, style }: Pick<ViewProps, 'children' | 'style'
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="interactive"
       >
-        <View ref={content} collapsable={false} style={[styles.content, style]}>
+        <View
+          ref={content}
+          collapsable={false}
+          style={[styles.content, dense && narrow && styles.tight, style]}
+        >
           <RevealContext value={reveal}>{children}</RevealContext>
         </View>
       </KeyboardAwareScrollView>
@@ -64,5 +76,6 @@ function span(view: ViewHandle | null): Promise<{ top: number; bottom: number }>
 
 const styles = StyleSheet.create({
   frame: { flex: 1 },
+  tight: { paddingHorizontal: 6 },
   content: { gap: space.md, paddingHorizontal: space.lg, paddingBottom: FLOATING_CLEARANCE },
 });

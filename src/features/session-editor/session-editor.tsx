@@ -77,12 +77,22 @@ export function SessionEditor({
       reveal: (id) => setRevealedIds([...revealedIds, id]),
     }),
   );
-  const editor = useMemo(
-    () => ({ ...commands, openSetMenu, openBlockMenu, focusWeight }),
-    [commands, openSetMenu, openBlockMenu],
-  );
+  const editor = useMemo(() => {
+    // The weight tools close with any menu, so they never act on a row that was left behind.
+    const leavingWeight = (open: (id: string) => void) => (id: string) => {
+      focusWeight(null);
+      open(id);
+    };
+    return {
+      ...commands,
+      focusWeight,
+      openSetMenu: leavingWeight(openSetMenu),
+      openBlockMenu: leavingWeight(openBlockMenu),
+    };
+  }, [commands, openSetMenu, openBlockMenu]);
 
   async function addExercises(): Promise<void> {
+    focusWeight(null);
     for (const variationId of await pickExercises()) {
       const history = await readHistoryBefore(variationId);
       if (!history || !(await edit(addExercise(variationId, history, newId)))) return;
@@ -125,7 +135,7 @@ export function SessionEditor({
           )
         }
       >
-        <Scroll>
+        <Scroll dense>
           {opening}
           <Loaded query={histories}>
             {() => (

@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 import { WEIGHT_STEP } from '../../domain/units/weight';
 import { Button, IconButton } from '../../ui/button';
@@ -16,6 +16,10 @@ interface WeightToolsProps {
 export function WeightTools({ focus, canBeAssisted }: WeightToolsProps): ReactNode {
   const format = useFormat();
   const { focusWeight } = useEditor();
+  useEffect(() => {
+    const hiding = Keyboard.addListener('keyboardDidHide', () => focusWeight(null));
+    return () => hiding.remove();
+  }, [focusWeight]);
   return (
     <Row wrap gap="xs" role="toolbar" aria-label="Weight">
       {[-1, 1].map((steps) => (

@@ -98,5 +98,5 @@ const useStyles = themedStyles((colours) => ({
     marginLeft: space.lg,
     marginRight: space.sm,
   },
-  content: { gap: space.md, paddingTop: space.xs, paddingHorizontal: space.lg },
+  content: { gap: space.md, paddingTop: space.sm, paddingHorizontal: space.lg },
 }));
