@@ -16,7 +16,7 @@ export function describeStatus(
     const what = goalStatus === 'achieved' ? 'goal achieved' : 'mastered';
     return `${what} ${format.day(achievedOn, today)}`;
   }
-  if (current && reached > 0) return `now ${stepName(current, catalogue)}`;
+  if (current && reached > 0) return `next: ${stepName(current, catalogue)}`;
   const { length } = prerequisites.filter(({ met }) => !met);
   return length > 0 ? `${countOf(length, 'prerequisite')} unmet` : 'ready to start';
 }

@@ -10,17 +10,17 @@ export function describeLiveAttempt(
   movement: Movement,
   format: Format,
 ): { met: boolean; lines: [string, string] } {
-  const now = nearnessOf(today, step, movement, format);
-  const before = previous && nearnessOf(previous, step, movement, format);
+  const needs = `Needs ${describeCriterion(step)}`;
   const place = `step ${number} of ${skill.name}`;
-  const nearness =
-    (now.summary && `Today ${now.summary}`) ??
-    (before?.summary && `Last time ${before.summary}`) ??
-    `Needs ${describeCriterion(step)}`;
-  if (now.share === 1) return { met: true, lines: [nearness, `Finishing masters ${place}`] };
+  const towards = `Towards ${place}`;
 
-  // Last time's assistance is pre-filled, so it is worth knowing before the first set.
-  const earlier = today.sets.length === 0 && !before?.disowned && before?.reason;
-  const reason = now.reason ?? (earlier && `Last time ${earlier}`);
-  return { met: false, lines: [nearness, reason || `Towards ${place}`] };
+  if (previous && today.sets.length === 0) {
+    const { summary, reason, disowned } = nearnessOf(previous, step, movement, format);
+    const why = reason && !disowned ? `Last time ${reason}` : towards;
+    return { met: false, lines: [summary ? `Last time ${summary}` : needs, why] };
+  }
+  const { summary, reason, share } = nearnessOf(today, step, movement, format);
+  const met = share === 1;
+  const outcome = met ? `Finishing masters ${place}` : (reason ?? towards);
+  return { met, lines: [summary ? `Today ${summary}` : needs, outcome] };
 }

@@ -34,7 +34,6 @@ export interface PathLayout {
 const NODE_GAP = 6;
 const LANE_WIDTH = 10;
 const ROW_GAP = 36;
-const SETTLING_ROUNDS = 12;
 
 /** The centres nearest the wanted ones at which neighbours neither overlap nor leave the frame. */
 function spread(row: readonly { wanted: number; size: number }[], width: number): number[] {
@@ -53,21 +52,19 @@ function spread(row: readonly { wanted: number; size: number }[], width: number)
   return push(row).map((centre, index) => (centre + width - (mirrored.at(-1 - index) ?? 0)) / 2);
 }
 
-/** Draws each slot towards those it is joined to, which straightens the lines. */
+/** Each slot hangs as nearly as it can under those that rest on it. */
 function centres(rows: readonly Slot[][], nodeSize: number, width: number): (slot: Slot) => number {
   const found = new Map<Slot, number>();
   const centreOf = (slot: Slot): number => found.get(slot) ?? width / 2;
-  for (let round = 0; round < SETTLING_ROUNDS; round++) {
-    for (const row of rows.slice(1)) {
-      const { nodes, lanes } = countSlots(row);
-      const laneSize = Math.min(2 * LANE_WIDTH, (width - nodes * nodeSize) / lanes);
-      const wishes = row.map(({ node, above, below }) => ({
-        wanted: sumBy([...above, ...below], centreOf) / Math.max(1, above.length + below.length),
-        size: node ? nodeSize : laneSize,
-      }));
-      const granted = spread(wishes, width);
-      row.forEach((slot, index) => found.set(slot, granted[index] ?? 0));
-    }
+  for (const row of rows.slice(1)) {
+    const { nodes, lanes } = countSlots(row);
+    const laneSize = Math.min(2 * LANE_WIDTH, (width - nodes * nodeSize) / lanes);
+    const wishes = row.map(({ node, above }) => ({
+      wanted: sumBy(above, centreOf) / above.length,
+      size: node ? nodeSize : laneSize,
+    }));
+    const granted = spread(wishes, width);
+    row.forEach((slot, index) => found.set(slot, granted[index] ?? 0));
   }
   return centreOf;
 }

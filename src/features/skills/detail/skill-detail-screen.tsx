@@ -1,5 +1,4 @@
 import ChartLine from 'lucide-react-native/icons/chart-line';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Network from 'lucide-react-native/icons/network';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -10,7 +9,7 @@ import { placedSteps, stepsToImport } from '../../../domain/skills/choose-steps'
 import { describeReached } from '../../../domain/skills/describe-step';
 import { isGoal, type SkillStanding, type Standings } from '../../../domain/skills/standing';
 import { factLine } from '../../../domain/words';
-import { Button, IconButton } from '../../../ui/button';
+import { Button } from '../../../ui/button';
 import { Row } from '../../../ui/layout';
 import { Notice } from '../../../ui/notice';
 import { Screen } from '../../../ui/screen';
@@ -25,16 +24,14 @@ import { useAppNavigation } from '../../navigation/routes';
 import { useImportIntoRoutine } from '../../routines/use-import-into-routine';
 import type { SkillRoutes } from '../routes';
 import { SkillGone } from '../skill-gone';
-import { GoalStrip } from './goal-strip';
+import { HeaderActions } from './header-actions';
 import { Prerequisites } from './prerequisites';
 import { SkillPicture } from './skill-picture';
 import { StepCard } from './step-card';
 import { useMasteryCommands } from './use-mastery-commands';
-import { useSkillMenu } from './use-skill-menu';
 
 export function SkillDetailScreen({ skillId }: SkillRoutes['SkillDetail']): ReactNode {
   const skill = useCatalogue().findSkill(skillId);
-  const openMenu = useSkillMenu();
   const query = useQuery(observeStandings);
   const standing = query.data?.get(skillId);
   return (
@@ -45,11 +42,7 @@ export function SkillDetailScreen({ skillId }: SkillRoutes['SkillDetail']): Reac
         skill?.level && LEVEL_LABELS[skill.level],
         standing && describeReached(standing),
       )}
-      actions={
-        skill && (
-          <IconButton label="Skill options" icon={Ellipsis} onPress={() => openMenu(skill)} />
-        )
-      }
+      actions={standing && <HeaderActions standing={standing} />}
       footer={standing && <MainButtons standing={standing} />}
     >
       <Scroll>
@@ -76,13 +69,16 @@ function Content(props: { standing: SkillStanding; standings: Standings }): Reac
         <Notice message="This skill is archived. It is kept only for what still rests on it." />
       )}
       <SkillPicture skill={skill} />
-      {!!skill.explanation && <Text tone="muted">{skill.explanation}</Text>}
+      {!!skill.explanation && (
+        <Text variant="detail" tone="muted">
+          {skill.explanation}
+        </Text>
+      )}
       <Row wrap>
         <Button label="Path map" icon={Network} small grow onPress={link('SkillPath')} />
         <Button label="Skill journey" icon={ChartLine} small grow onPress={link('SkillJourney')} />
       </Row>
-      {isGoal(standing) && <GoalStrip standing={standing} />}
-      <Prerequisites standing={standing} />
+      <Prerequisites required={standing.prerequisites} />
       <Section
         title="Steps"
         action={
@@ -103,7 +99,7 @@ function MainButtons({ standing }: { standing: SkillStanding }): ReactNode {
   const { skill } = standing;
   const run = useRun();
   const importIntoRoutine = useImportIntoRoutine();
-  const offersGoal = !isGoal(standing) && !skill.archived && standing.current !== null;
+  const offersGoal = !isGoal(standing) && !skill.archived;
   return (
     <Row wrap>
       {offersGoal && (

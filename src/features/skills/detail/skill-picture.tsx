@@ -2,21 +2,22 @@ import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Skill } from '../../../domain/catalogue/types';
+import { emblemOf } from '../../../domain/skills/emblem';
 import { themedStyles } from '../../../ui/theme';
 import { radius } from '../../../ui/tokens';
 import { useCatalogue } from '../../app-state/hooks';
 import { AnimatedFigure } from '../../figures/animated-figure';
 import { PhotoImage } from '../../photos/photo-image';
 
-const HEIGHT = 190;
+const HEIGHT = 170;
 
-/** The skill's photo, or else its final step in motion or in a photo. */
+/** A photo where the trainee gave one, or else the figure in motion. */
 export function SkillPicture({ skill }: { skill: Skill }): ReactNode {
   const styles = useStyles();
   const focused = useIsFocused();
-  const final = useCatalogue().findMovement(skill.steps.at(-1)?.variationId ?? '');
-  const photo = skill.imageUri ?? final?.exercise.imageUri;
-  const figureId = final?.variation.figureId;
+  const emblem = emblemOf(skill, useCatalogue());
+  const photo = skill.imageUri ?? emblem?.exercise.imageUri;
+  const figureId = emblem?.variation.figureId;
   if (photo) {
     return <PhotoImage name={photo} label={skill.name} style={[styles.well, styles.photo]} />;
   }

@@ -1,20 +1,23 @@
 import Copy from 'lucide-react-native/icons/copy';
+import FlagOff from 'lucide-react-native/icons/flag-off';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { deleteSkill } from '../../../actions/skills/edit-skills';
+import { removeGoal } from '../../../actions/skills/progress';
 import type { Skill } from '../../../domain/catalogue/types';
 import { skillsRequiring, stepIdsOf } from '../../../domain/skills/edit-skill';
+import { isGoal, type SkillStanding } from '../../../domain/skills/standing';
 import { countOf, listOf } from '../../../domain/words';
 import { useSheets } from '../../../ui/sheets/sheets';
 import { useCatalogue } from '../../app-state/hooks';
 import { useRun } from '../../app-state/use-run';
 import { useAppNavigation } from '../../navigation/routes';
 
-export function useSkillMenu(): (skill: Skill) => void {
+export function useSkillMenu(): (standing: SkillStanding) => void {
   const navigation = useAppNavigation();
   const { skills } = useCatalogue();
   const sheets = useSheets();
-  const run = useRun('The skill was not deleted');
+  const run = useRun();
 
   async function confirmDelete(skill: Skill): Promise<void> {
     const dependants = skillsRequiring(stepIdsOf(skill), skills).map(({ name }) => name);
@@ -30,13 +33,20 @@ export function useSkillMenu(): (skill: Skill) => void {
     if (confirmed && (await run(deleteSkill, skill.id)).ok) navigation.goBack();
   }
 
-  return (skill) => {
+  return (standing) => {
+    const { skill } = standing;
     const editable = !skill.builtIn && !skill.archived;
     const edit = (duplicate: boolean) => () =>
       navigation.navigate('SkillEditor', { skillId: skill.id, duplicate });
     sheets.menu({
       title: skill.name,
       items: [
+        isGoal(standing) && {
+          label: 'Remove goal',
+          detail: 'Mastered steps stay',
+          icon: FlagOff,
+          onPress: () => run(removeGoal, skill.id),
+        },
         editable && { label: 'Edit', icon: Pencil, onPress: edit(false) },
         {
           label: 'Duplicate to edit',

@@ -2,17 +2,21 @@ import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useController, type Control } from 'react-hook-form';
+import { movementName } from '../../../domain/catalogue/movement-name';
 import type { Skill } from '../../../domain/catalogue/types';
 import { unique } from '../../../domain/collections';
 import { placedSteps } from '../../../domain/skills/choose-steps';
+import { describeCriterion } from '../../../domain/skills/describe-step';
 import { describeCycle, stepIdsOf } from '../../../domain/skills/edit-skill';
+import { factLine } from '../../../domain/words';
 import { Button, IconButton } from '../../../ui/button';
 import { RowGroup } from '../../../ui/card';
+import { ListRow } from '../../../ui/list-row';
 import { Section } from '../../../ui/section';
 import { useSheets } from '../../../ui/sheets/sheets';
 import { Text } from '../../../ui/text';
 import { useCatalogue } from '../../app-state/hooks';
-import { PrerequisiteRow } from '../prerequisite-row';
+import { MovementThumbnail } from '../../exercises/movement-thumbnail';
 import { stepMenuItem } from '../step-menu-item';
 import { SkillChoice } from './skill-choice';
 
@@ -64,19 +68,25 @@ export function PrerequisitesField({ control, getSkill }: PrerequisitesFieldProp
         Steps of other skills that come first. They advise, and lock nothing.
       </Text>
       <RowGroup>
-        {required.map((placed) => (
-          <PrerequisiteRow
-            key={placed.step.id}
-            required={placed}
-            action={
-              <IconButton
-                label={`Remove ${placed.skill.name}, step ${placed.number}`}
-                icon={X}
-                onPress={() => onChange(stepIds.filter((id) => id !== placed.step.id))}
-              />
-            }
-          />
-        ))}
+        {required.map(({ skill, step, number }) => {
+          const movement = catalogue.movement(step.variationId);
+          const place = `${skill.name}, step ${number}`;
+          return (
+            <ListRow
+              key={step.id}
+              title={movementName(movement)}
+              detail={factLine(describeCriterion(step), place)}
+              leading={<MovementThumbnail movement={movement} />}
+              action={
+                <IconButton
+                  label={`Remove ${place}`}
+                  icon={X}
+                  onPress={() => onChange(stepIds.filter((id) => id !== step.id))}
+                />
+              }
+            />
+          );
+        })}
       </RowGroup>
       <Button label="Add prerequisite" icon={Plus} onPress={add} />
     </Section>

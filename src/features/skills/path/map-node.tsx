@@ -11,6 +11,8 @@ import { Text } from '../../../ui/text';
 import { themedStyles } from '../../../ui/theme';
 import { radius, typeScale } from '../../../ui/tokens';
 import { Touchable } from '../../../ui/touchable';
+import { useCatalogue } from '../../app-state/hooks';
+import { MovementThumbnail } from '../../exercises/movement-thumbnail';
 import { SkillThumbnail } from '../skill-thumbnail';
 import { useOpenSkill } from '../use-open-skill';
 
@@ -46,6 +48,8 @@ export function MapNode({ node, frame }: MapNodeProps): ReactNode {
   const { label, icon, tone } = STATE_LOOKS[state];
   const styles = useStyles();
   const openSkill = useOpenSkill();
+  const catalogue = useCatalogue();
+  const partway = needed < skill.steps.length && skill.steps[needed - 1];
   const progress = `${Math.min(standing.reached, needed)} of ${needed}`;
   return (
     <Touchable
@@ -53,7 +57,11 @@ export function MapNode({ node, frame }: MapNodeProps): ReactNode {
       style={[styles.node, styles[state], frame]}
       onPress={() => openSkill(skill.id)}
     >
-      <SkillThumbnail skill={skill} size={PICTURE} />
+      {partway ? (
+        <MovementThumbnail movement={catalogue.movement(partway.variationId)} size={PICTURE} />
+      ) : (
+        <SkillThumbnail skill={skill} size={PICTURE} />
+      )}
       <View style={styles.name}>
         <Text variant="caption" centred numberOfLines={2} maxFontSizeMultiplier={MAX_FONT_SCALE}>
           {skill.name}
