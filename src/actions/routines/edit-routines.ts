@@ -22,6 +22,22 @@ export function saveRoutine({ store, services }: AppContext, routine: Routine): 
   );
 }
 
+/** The change is made to the routine as it stands when its turn comes. */
+export function changeRoutine(
+  { store, services }: AppContext,
+  id: string,
+  change: (routine: Routine, db: Database) => Routine | Promise<Routine>,
+): Promise<Routine> {
+  return store.write(async (db) => {
+    const changed = {
+      ...(await change(await requireRoutine(db, id), db)),
+      updatedAt: services.clock.now(),
+    };
+    await putAll(db.routines, [changed]);
+    return changed;
+  });
+}
+
 export function duplicateRoutine({ store, services }: AppContext, id: string): Promise<Routine> {
   return store.write(async (db) => {
     const source = await requireRoutine(db, id);

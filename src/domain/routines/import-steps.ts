@@ -1,6 +1,7 @@
 import type { SkillStep } from '../catalogue/types';
 import { stepLoadKg, type Lifter } from '../coaching/loads';
 import type { NewId } from '../new-id';
+import { toPercent } from '../skills/describe-step';
 import type { Instant } from '../time/types';
 import { newItem, OPEN_TARGETS } from './items';
 import type { RoutineItem } from './types';
@@ -11,12 +12,16 @@ interface Circumstances extends Lifter {
   newId: NewId;
 }
 
+export function loadNote({ bodyWeightShare }: SkillStep): string {
+  return bodyWeightShare ? `Add ${toPercent(bodyWeightShare)}% of your body weight.` : '';
+}
+
 /** An item whose targets are the step's criterion. */
 export function itemFromCriterion(
   step: SkillStep,
   { restSec, now, newId, ...lifter }: Circumstances,
 ): RoutineItem {
-  const { variationId, criterionType, criterionValue, criterionSets, bodyWeightShare } = step;
+  const { variationId, criterionType, criterionValue, criterionSets } = step;
   const targetWeightKg = stepLoadKg(step, lifter);
   return newItem({
     id: newId(),
@@ -27,6 +32,6 @@ export function itemFromCriterion(
     targetWeightKg,
     // Otherwise the variation's unweighted history would fill the rows.
     targetsEditedAt: targetWeightKg === null ? null : now,
-    note: bodyWeightShare ? `Add ${Math.round(bodyWeightShare * 100)}% of your body weight.` : '',
+    note: loadNote(step),
   });
 }

@@ -1,5 +1,13 @@
 import type { ScreenLoaders } from '../navigation/screen-loaders';
 
-export type CoachingRoutes = { Programmes: undefined; RoutineBuilder: undefined };
+export type CoachingRoutes = {
+  Programmes: undefined;
+  Programme: { programmeId: string };
+  RoutineBuilder: undefined;
+};
 
-export const coachingScreens: Partial<ScreenLoaders<CoachingRoutes>> = {};
+export const coachingScreens: ScreenLoaders<CoachingRoutes> = {
+  Programmes: async () => (await import('./programmes-screen')).ProgrammesScreen,
+  Programme: async () => (await import('./programme-screen')).ProgrammeScreen,
+  RoutineBuilder: async () => (await import('./routine-builder-screen')).RoutineBuilderScreen,
+};
