@@ -7,12 +7,18 @@ import handstands from './poses/handstands.json';
 import hangingCore from './poses/hanging-core.json';
 import hinges from './poses/hinges.json';
 import levers from './poses/levers.json';
-import liftsArms from './poses/lifts-arms.json';
 import liftsBack from './poses/lifts-back.json';
+import liftsBench from './poses/lifts-bench.json';
+import liftsBiceps from './poses/lifts-biceps.json';
 import liftsChest from './poses/lifts-chest.json';
 import liftsCore from './poses/lifts-core.json';
-import liftsLegs from './poses/lifts-legs.json';
+import liftsHinges from './poses/lifts-hinges.json';
+import liftsLegIsolation from './poses/lifts-leg-isolation.json';
+import liftsRows from './poses/lifts-rows.json';
 import liftsShoulders from './poses/lifts-shoulders.json';
+import liftsSquats from './poses/lifts-squats.json';
+import liftsTriceps from './poses/lifts-triceps.json';
+import liftsUpperBack from './poses/lifts-upper-back.json';
 import muscleUps from './poses/muscle-ups.json';
 import overheadPushes from './poses/overhead-pushes.json';
 import planches from './poses/planches.json';
@@ -35,12 +41,18 @@ export const figuresByFile: Record<string, Record<string, unknown>> = {
   'hanging-core': hangingCore,
   hinges,
   levers,
-  'lifts-arms': liftsArms,
   'lifts-back': liftsBack,
+  'lifts-bench': liftsBench,
+  'lifts-biceps': liftsBiceps,
   'lifts-chest': liftsChest,
   'lifts-core': liftsCore,
-  'lifts-legs': liftsLegs,
+  'lifts-hinges': liftsHinges,
+  'lifts-leg-isolation': liftsLegIsolation,
+  'lifts-rows': liftsRows,
   'lifts-shoulders': liftsShoulders,
+  'lifts-squats': liftsSquats,
+  'lifts-triceps': liftsTriceps,
+  'lifts-upper-back': liftsUpperBack,
   'muscle-ups': muscleUps,
   'overhead-pushes': overheadPushes,
   planches,

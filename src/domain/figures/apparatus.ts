@@ -1,16 +1,17 @@
+import { type Camera, cameraFor } from './camera';
 import { board, fixtureSolids } from './fixtures';
-import type { Apparatus, Place } from './format';
+import type { Apparatus, Figure, Place } from './format';
 import { linesBetween, middleOf, spotsOf } from './places';
 import { links } from './silhouette';
 import type { Skeleton } from './skeleton';
 import { drum, post, rod, slab, type Solid, STEEL } from './solids';
-import { axesAlong, between, minus, step, unit, type Vector, WORLD } from './space';
+import { between, cross, minus, step, unit, type Vector, WORLD } from './space';
 
 const HELD = { paint: 'load', layer: 'held' } as const;
 const CORDS = {
   band: { radius: 1, paint: 'band', layer: 'held' },
   strap: { radius: 0.6, paint: 'load', layer: 'held' },
-  towel: { radius: 1.8, paint: 'band', layer: 'behind' },
+  rope: { radius: 1.6, paint: 'load', layer: 'held' },
 } as const;
 
 const across = (at: Vector, half: number, axis = WORLD.side): [Vector, Vector] => [
@@ -27,23 +28,24 @@ function weights(at: Vector, axis: Vector, inner: number, outer: number, radius:
 
 const CURVE_SHARES = Array.from({ length: 9 }, (_, index) => index / 8);
 
-function arrow(from: Vector, to: Vector, via?: Vector): Solid[] {
+function arrow(camera: Camera, from: Vector, to: Vector, via?: Vector): Solid[] {
   const shaft = via
     ? CURVE_SHARES.map((share) =>
         between(between(from, via, share), between(via, to, share), share),
       )
     : [from, to];
-  const { forward, up } = axesAlong(minus(to, via ?? from));
-  // The barbs lie diagonally, so that they show from the side and from the front.
-  const spread =
-    Math.abs(up[2]) > 0.99 ? WORLD.up : step(forward, WORLD.side, -Math.sign(forward[0]));
-  const barbs = across(step(to, up, -4), 3.5, spread).map((end): [Vector, Vector] => [end, to]);
+  const heading = unit(minus(to, via ?? from));
+  const spread = unit(cross(heading, camera.side));
+  const barbs = across(step(to, heading, -4.2), 3.6, spread).map((end): [Vector, Vector] => [
+    end,
+    to,
+  ]);
   return [...links(shaft), ...barbs].map((ends) =>
     rod(...ends, 1.1, { paint: 'band', layer: 'front' }),
   );
 }
 
-function pieceSolids(piece: Apparatus, skeleton: Skeleton): Solid[] {
+function pieceSolids(camera: Camera, piece: Apparatus, skeleton: Skeleton): Solid[] {
   const middle = (place: Place = 'hands') => middleOf(place, skeleton);
   switch (piece.kind) {
     case 'pad':
@@ -57,14 +59,14 @@ function pieceSolids(piece: Apparatus, skeleton: Skeleton): Solid[] {
         ([top, hand]) => {
           const along = (by: number) => step(hand, unit(minus(top, hand)), by);
           return [
-            rod(top, along(10), 0.8, { ...STEEL, cropped: true }),
-            { form: 'hoop', at: along(4.8), radius: 6.2, hole: 4.4, ...HELD },
+            rod(top, along(12.5), 0.8, { ...STEEL, cropped: true }),
+            { form: 'hoop', at: along(5.9), radius: 7.6, hole: 5.2, ...HELD },
           ];
         },
       );
     case 'band':
     case 'strap':
-    case 'towel': {
+    case 'rope': {
       const { radius, ...finish } = CORDS[piece.kind];
       return linesBetween(piece.from, piece.to, skeleton).map((ends) =>
         rod(...ends, radius, finish),
@@ -86,7 +88,7 @@ function pieceSolids(piece: Apparatus, skeleton: Skeleton): Solid[] {
       return [rod(pivot, middle(piece.to), 1.3, STEEL), rod(pivot, pivot, 2.8, STEEL)];
     }
     case 'arrow':
-      return arrow(middle(piece.from), middle(piece.to), piece.via && middle(piece.via));
+      return arrow(camera, middle(piece.from), middle(piece.to), piece.via && middle(piece.via));
     case 'roller':
     case 'anchor': {
       const roller = drum(...across(middle(piece.at), 11), piece.radius ?? 3.4, HELD);
@@ -147,9 +149,10 @@ function pieceSolids(piece: Apparatus, skeleton: Skeleton): Solid[] {
 }
 
 /** The apparatus as it is while the body is in one posture. */
-export function apparatusSolids(apparatus: Apparatus[], skeleton: Skeleton): Solid[] {
-  return apparatus.flatMap((piece) =>
-    pieceSolids(piece, skeleton).map((solid) =>
+export function apparatusSolids(figure: Figure, skeleton: Skeleton): Solid[] {
+  const camera = cameraFor(figure);
+  return figure.apparatus.flatMap((piece) =>
+    pieceSolids(camera, piece, skeleton).map((solid) =>
       piece.layer ? { ...solid, layer: piece.layer } : solid,
     ),
   );

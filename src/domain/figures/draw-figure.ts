@@ -2,6 +2,7 @@ import { apparatusSolids } from './apparatus';
 import { type Camera, cameraFor, nearness, ZOOM } from './camera';
 import { drawApparatus } from './draw-apparatus';
 import { drawBody } from './draw-body';
+import { drawCloseUp } from './draw-close-up';
 import { type Drawing, stack } from './drawing';
 import type { Figure } from './format';
 import { positionsThrough, solveMotion } from './motion';
@@ -26,9 +27,10 @@ function film(figure: Figure, framedPositions: number[], margin: number): Film {
   const still = motion(figure.still);
   const sceneAt = (position: number): Scene => {
     const { skeleton } = position === figure.still ? still : motion(position);
-    return { skeleton, solids: apparatusSolids(figure.apparatus, skeleton) };
+    return { skeleton, solids: apparatusSolids(figure, skeleton) };
   };
-  const { viewBox, floor } = stageFor(camera, framedPositions.map(sceneAt), margin);
+  const { viewBox, floor } = stageFor(camera, framedPositions.map(sceneAt), margin, figure.closeUp);
+  const fixed = figure.closeUp ? [...floor, drawCloseUp(figure.closeUp)] : floor;
   const shaded = shadedSide(camera, still.skeleton);
   return (position) => {
     const { skeleton, solids } = sceneAt(position);
@@ -36,7 +38,7 @@ function film(figure: Figure, framedPositions: number[], margin: number): Film {
       ...drawApparatus(camera, skeleton, solids),
       ...drawBody(camera, skeleton, shaded),
     ];
-    return { zoom: ZOOM, viewBox, shapes: stack([...floor, ...layers]) };
+    return { zoom: ZOOM, viewBox, shapes: stack([...fixed, ...layers]) };
   };
 }
 

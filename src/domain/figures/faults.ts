@@ -95,7 +95,7 @@ export function findFaults(figure: Figure): string[] {
   const worst = new Map<string, { by: number; position: number }>();
   for (const position of [...positionsThrough(figure, 8), figure.still]) {
     const moment = motion(position);
-    const solids = apparatusSolids(figure.apparatus, moment.skeleton);
+    const solids = apparatusSolids(figure, moment.skeleton);
     const faults = [
       ...missedGoals(moment),
       ...looseContacts(moment, solids),

@@ -35,12 +35,13 @@ export function fixtureSolids(piece: Fixture): Solid[] {
       return [drum([x, 0, z], [x, CEILING, z], 1.7, { ...STEEL, cropped: true })];
     }
     case 'bar': {
-      const end = (side: number) => step(vectorOf(piece.at), WORLD.side, 42 * side);
+      const half = (piece.width ?? 84) / 2;
+      const end = (side: number) => step(vectorOf(piece.at), WORLD.side, half * side);
       const finish = { ...STEEL, cropped: true };
       return [
         ...BOTH.map((side) => post(end(side))),
         ...BOTH.map((side) => drum(end(side * 0.98), end(side * 1.02), 4.2, finish)),
-        rod(end(-1), end(1), 1.3, { ...finish, layer: 'held' }),
+        rod(end(-1), end(1), 1.5, { ...finish, paint: 'load', layer: 'held' }),
       ];
     }
     case 'dipBars':

@@ -62,14 +62,14 @@ function piece<const Kind extends string, Shape extends z.ZodRawShape>(
 const apparatus = z.discriminatedUnion('kind', [
   piece(['wall'], { x: number }),
   piece(['pole'], { x: number, z: number.optional() }),
-  piece(['bar'], { at: point }),
+  piece(['bar'], { at: point, width: size }),
   piece(['dipBars', 'parallettes'], { at: point }),
   piece(['box', 'bench'], { at: point, length: size, width: size }),
   piece(['ramp'], { from: point, to: point }),
   piece(['pad'], { from: place, to: place, width: size }),
   piece(['frame'], { through: z.array(place).min(2) }),
   piece(['rings'], { from: point.optional(), at: part.optional() }),
-  piece(['band', 'strap', 'towel', 'cable', 'lever'], { from: place, to: place }),
+  piece(['band', 'strap', 'rope', 'cable', 'lever'], { from: place, to: place }),
   piece(['arrow'], { from: place, to: place, via: place.optional() }),
   piece(['roller', 'anchor', 'plate'], { at: place, radius: size }),
   piece(['slider'], { at: part }),
@@ -82,6 +82,20 @@ const apparatus = z.discriminatedUnion('kind', [
   }),
 ]);
 
+const closeUp = z.strictObject({
+  hand: z.enum([
+    'overhand',
+    'underhand',
+    'falseGrip',
+    'turnedOut',
+    'fiveFingers',
+    'twoFingers',
+    'oneFinger',
+    'diamond',
+  ]),
+  at: z.tuple([number, number]),
+});
+
 const view = z.enum(['side', 'angled', 'quarter', 'front', 'back', 'above']);
 
 export const figureSchema = z
@@ -90,6 +104,7 @@ export const figureSchema = z
     view: z.union([view, z.tuple([number, number])]),
     tempo: z.enum(['reps', 'hold', 'negative', 'loop']),
     still: number.nonnegative(),
+    closeUp,
     apparatus: z.array(apparatus),
     add: z.array(apparatus),
     base: pose,
@@ -108,6 +123,8 @@ export type ArmPose = z.infer<typeof arm>;
 export type LegPose = z.infer<typeof leg>;
 export type Pose = z.infer<typeof pose>;
 export type Apparatus = z.infer<typeof apparatus>;
+export type CloseUp = z.infer<typeof closeUp>;
+export type HandName = CloseUp['hand'];
 export type ViewName = z.infer<typeof view>;
 
 /** A figure as it is written in a pose file. */
@@ -118,4 +135,5 @@ export interface Figure extends Required<
   Pick<FigureSource, 'view' | 'tempo' | 'still' | 'apparatus'>
 > {
   poses: Pose[];
+  closeUp?: CloseUp;
 }

@@ -28,5 +28,6 @@ export function completeFigure(source: FigureSource, parent?: Figure): Figure {
     still: source.still ?? inheritedStill ?? poses.length - 1,
     apparatus: [...(source.apparatus ?? parent?.apparatus ?? []), ...(source.add ?? [])],
     poses,
+    closeUp: source.closeUp,
   };
 }

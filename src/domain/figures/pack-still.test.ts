@@ -15,7 +15,7 @@ const drawing = {
 };
 
 test('a packed still comes back as the same picture on a coarser grid', () => {
-  const smallLeaf = 'M20 20c10 0 20 10 20 20-10 0-20-10-20-20Z';
+  const smallLeaf = 'M20 20q18 3 20 20-17-2-20-20Z';
   expect(unpackStill(packStill(drawing))).toEqual({
     zoom: 4,
     viewBox: [-20, -40, 80, 120],
@@ -29,4 +29,9 @@ test('a packed still comes back as the same picture on a coarser grid', () => {
 
 test('a contour that two shapes share is written once', () => {
   expect(packStill(drawing).match(/M20 20/g)).toHaveLength(1);
+});
+
+test('a curve that bends both ways keeps both of its control points', () => {
+  const shapes = [{ paint: 'skin', path: 'M0 0C100 200 200 -200 300 0Z' }];
+  expect(packStill({ ...drawing, shapes })).toContain('M0 0c20 40 40-40 60 0Z');
 });

@@ -1,6 +1,8 @@
 import { type Camera, project, ZOOM } from './camera';
 import { BEHIND, IN_FRONT } from './draw-apparatus';
+import { closeUpBall } from './draw-close-up';
 import type { Drawing, Layer } from './drawing';
+import type { CloseUp } from './format';
 import { partsNamed } from './parts';
 import { wrap } from './silhouette';
 import type { Skeleton } from './skeleton';
@@ -25,10 +27,16 @@ const SHADE_SPREAD = Array.from({ length: 12 }, (_, hour) => yaw(WORLD, hour * 3
 const CASTS_SHADE = (['neck', 'hips', 'hands', 'knees', 'ankles'] as const).flatMap(partsNamed);
 
 /** Frames everything that the scenes show, and lays a floor under it. */
-export function stageFor(camera: Camera, scenes: Scene[], margin: number): Stage {
+export function stageFor(
+  camera: Camera,
+  scenes: Scene[],
+  margin: number,
+  closeUp?: CloseUp,
+): Stage {
   const body = scenes.flatMap(({ skeleton }) => Object.values(skeleton.parts));
   const solids = scenes.flatMap((scene) => scene.solids);
   const balls = [...body, ...solids.filter((solid) => !solid.cropped).flatMap(extremes)];
+  if (closeUp) balls.push(closeUpBall(camera, closeUp));
 
   function span(axis: Vector, of = balls): [number, number] {
     return [
