@@ -2,11 +2,11 @@ import { maxBy } from '../collections';
 import type { Format } from '../format/format';
 import type { BodyWeightEntry } from '../settings/types';
 import type { Day } from '../time/types';
-import { roundTo, toShown } from '../units/weight';
+import { toShown } from '../units/weight';
 import { within, type TimeRange } from './ranges';
-import type { Datum, Series } from './series';
+import { describeChange, type Datum, type Series } from './series';
 
-export type WeightDatum = Datum & BodyWeightEntry & { before: BodyWeightEntry | undefined };
+export type WeightDatum = Datum & BodyWeightEntry & { index: number };
 
 /** `entries` run oldest first. */
 export function bodyWeightSeries(
@@ -15,34 +15,29 @@ export function bodyWeightSeries(
   today: Day,
   format: Format,
 ): Series<WeightDatum> {
-  const { unit } = format;
   const all = entries.map(({ day, weightKg }, index): WeightDatum => ({
     key: day,
     day,
     weightKg,
-    value: toShown(weightKg, unit),
-    before: entries[index - 1],
+    index,
+    value: toShown(weightKg, format.unit),
   }));
   const data = within(all, range, today);
   const lightest = maxBy(data, ({ value }) => -value);
   if (lightest) lightest.pinned = true;
 
-  function describeChange(value: number, before: BodyWeightEntry): string {
-    const change = roundTo(value - toShown(before.weightKg, unit), 100);
-    const words = change === 0 ? 'No change' : `${format.signed(change)} ${unit}`;
-    return `${words} since ${format.day(before.day, today)}`;
-  }
+  const change = (from?: Datum, to?: Datum): string =>
+    describeChange([from, to], (size) => `${format.plain(size)} ${format.unit}`, { today, format });
 
   return {
     name: 'Body weight',
-    unit,
+    caption: change(data[0], data.at(-1)),
     whole: false,
-    noun: 'weigh-in',
     data,
-    describe: ({ day, weightKg, value, before }) => ({
+    describe: ({ day, weightKg, index }) => ({
       when: format.day(day, today),
       value: format.weight(weightKg),
-      detail: before && describeChange(value, before),
+      more: change(all[index - 1], all[index]),
     }),
   };
 }

@@ -19,6 +19,7 @@ export interface ChartLayout<Item extends Datum = Datum> extends Frame {
   points: PlacedDatum<Item>[];
   /** Between the two nearest points. */
   smallestGap: number;
+  barWidth: number;
 }
 
 /** A year of weeks fits a phone before anything is left out. */
@@ -28,6 +29,7 @@ const MOST_AFTER_THINNING = 48;
 const MIN_GAP = 14;
 /** In a crowd the gap shrinks to this share of an even spread, so that dates still have a say. */
 const CROWDED_GAP_SHARE = { line: 0.6, bar: 0.85 };
+const WIDEST_BAR = 28;
 
 export function yOf(value: number, { axis: { min, max }, height }: Frame): number {
   return (height * (max - value)) / (max - min);
@@ -50,5 +52,6 @@ export function layOut<Item extends Datum>(data: readonly Item[], frame: Frame):
     y: yOf(datum.value, frame),
   }));
   const gaps = xs.slice(1).map((x, at) => x - (xs[at] ?? 0));
-  return { ...frame, points, smallestGap: Math.min(width, ...gaps) };
+  const smallestGap = Math.min(width, ...gaps);
+  return { ...frame, points, smallestGap, barWidth: Math.min(WIDEST_BAR, smallestGap * 0.7) };
 }

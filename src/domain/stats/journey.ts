@@ -3,7 +3,7 @@ import type { SkillStep } from '../catalogue/types';
 import { groupBy } from '../collections';
 import type { Format } from '../format/format';
 import type { LogEntry } from '../history/types';
-import { stepName } from '../skills/describe-step';
+import { stepName, toPercent } from '../skills/describe-step';
 import { nearnessOf } from '../skills/nearness';
 import type { SkillStanding } from '../skills/standing';
 import type { Day, Instant } from '../time/types';
@@ -83,8 +83,9 @@ function journeyOf(sources: JourneySources, catalogue: Catalogue, format: Format
     for (const next of together) {
       // One try at a far harder step would otherwise flatten the line for months.
       if (level > 0 && next.index > Math.ceil(level) && !next.firm) continue;
+      // A step that is mastered after a later one was begun has no place on the line.
+      milestone ||= next.masters && level < next.index + 1;
       level = Math.max(level, next.index + next.share);
-      milestone ||= next.masters;
       attempt = next;
     }
     if (!attempt) continue;
@@ -96,9 +97,10 @@ function journeyOf(sources: JourneySources, catalogue: Catalogue, format: Format
 }
 
 /** "Step 3 · 40%" or "Step 2 mastered". */
-function describeLevel(level: number): string {
-  if (Number.isInteger(level)) return `Step ${level} mastered`;
-  const percent = Math.min(99, Math.round((level % 1) * 100));
+function describeLevel(level: number, milestone?: boolean): string {
+  const whole = Number.isInteger(level);
+  if (whole && milestone) return `Step ${level} mastered`;
+  const percent = whole ? 100 : Math.min(99, toPercent(level % 1));
   return factLine(`Step ${Math.ceil(level)}`, `${percent}%`);
 }
 
@@ -110,13 +112,12 @@ export function journeySeries(
 ): Series<JourneyDatum> {
   return {
     name: 'Skill journey',
-    unit: '',
+    caption: 'Each band is one step',
     whole: true,
-    noun: 'session',
     data: journeyOf(sources, catalogue, format),
-    describe: ({ day, value, attempt: { step, index, summary } }) => ({
+    describe: ({ day, value, milestone, attempt: { step, index, summary } }) => ({
       when: format.day(day, today),
-      value: describeLevel(value),
+      value: describeLevel(value, milestone),
       detail: stepName({ skill: sources.standing.skill, step, number: index + 1 }, catalogue),
       more: summary ?? 'marked as mastered',
     }),

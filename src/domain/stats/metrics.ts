@@ -1,5 +1,4 @@
 import type { Exercise } from '../catalogue/types';
-import { maxBy } from '../collections';
 import type { Histories } from '../history/types';
 import { isUnloaded } from '../units/weight';
 import type { SessionPoint } from './session-point';
@@ -31,7 +30,10 @@ export function usefulMetric({ type }: Exercise, points: readonly SessionPoint[]
   return latest.length > 0 && latest.every(isLoaded) ? 'weight' : 'reps';
 }
 
-/** The one with most sessions, and the first of those that tie. */
+/** The one with most sessions, and of those the one with most new records. */
 export function usefulVariation(histories: Histories): string | null {
-  return maxBy([...histories.values()], ({ sessionCount }) => sessionCount)?.variationId ?? null;
+  const [staple] = [...histories.values()].sort(
+    (a, b) => b.sessionCount - a.sessionCount || b.latestRecords.length - a.latestRecords.length,
+  );
+  return staple?.variationId ?? null;
 }

@@ -7,7 +7,7 @@ import type { Unit } from '../units/types';
 import { roundTo } from '../units/weight';
 import { countOf, factLine, unbroken } from '../words';
 import { weeksWithin, type TimeRange } from './ranges';
-import { describeVolume, describeWeek, type Datum, type Series } from './series';
+import { describeAverage, describeVolume, describeWeek, type Datum, type Series } from './series';
 import type { SessionPoint } from './session-point';
 import { byDay } from './weeks';
 
@@ -95,7 +95,7 @@ export function overviewOf(
 function describeTotal(total: Total, value: number, format: Format): string {
   if (total === 'volume') return describeVolume(value, format);
   if (total === 'holdSec') return `${formatHoldTime(value)} held`;
-  return countOf(value, total.slice(0, -1));
+  return `${format.number(value)} ${value === 1 ? total.slice(0, -1) : total}`;
 }
 
 export function overviewSeries(
@@ -104,17 +104,17 @@ export function overviewSeries(
   today: Day,
   format: Format,
 ): Series<WeekDatum> {
-  const isTime = total === 'holdSec';
+  // Time held is plotted in minutes.
+  const scale = total === 'holdSec' ? 60 : 1;
+  const data = weeks.map((week) => ({ ...week, key: week.day, value: week.totals[total] / scale }));
+  const average = describeAverage(data, (mean) =>
+    describeTotal(total, roundTo(mean * scale, total === 'workouts' ? 10 : 1), format),
+  );
   return {
     name: TOTAL_LABELS[total],
-    unit: isTime ? 'min' : total === 'volume' ? format.unit : '',
-    whole: !isTime,
-    noun: 'week',
-    data: weeks.map((week) => ({
-      ...week,
-      key: week.day,
-      value: week.totals[total] / (isTime ? 60 : 1),
-    })),
+    caption: factLine(total === 'holdSec' && 'In minutes', average),
+    whole: total !== 'holdSec',
+    data,
     describe({ day, totals }) {
       const words = (one: Total): string => describeTotal(one, totals[one], format);
       const others = TOTALS.filter((other) => other !== total && totals[other] > 0);

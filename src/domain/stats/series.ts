@@ -1,6 +1,8 @@
+import { sumBy } from '../collections';
 import type { Format } from '../format/format';
 import { shiftDay } from '../time/day';
 import type { Day } from '../time/types';
+import { roundTo } from '../units/weight';
 import { countOf } from '../words';
 
 export type ChartKind = 'line' | 'bar';
@@ -31,12 +33,10 @@ export interface Reading {
 
 export interface Series<Item extends Datum = Datum> {
   name: string;
-  /** Of the value axis, as in "kg". Empty where the name says it. */
-  unit: string;
+  /** What the data add up to: "+3 reps since 22 Oct". */
+  caption: string;
   /** Its axis has no fractions. */
   whole: boolean;
-  /** What one datum stands for, as in "session". */
-  noun: string;
   /** Oldest first. */
   data: Item[];
   /** Words are made on demand, since only a screenful of thousands is ever read. */
@@ -59,6 +59,25 @@ export function describeWeek(firstDay: Day, today: Day, format: Format): string 
     return `Week of ${format.day(firstDay, today)}`;
   }
   return firstDay > shiftDay(today, -7) ? 'This week' : 'Last week';
+}
+
+/** "+2.5 kg since 22 Oct", where `write` gives the size of the change with its unit. */
+export function describeChange(
+  [from, to]: readonly (Pick<Datum, 'day' | 'value'> | undefined)[],
+  write: (size: number) => string,
+  { today, format }: { today: Day; format: Format },
+): string {
+  if (!from || !to || from === to) return '';
+  const change = roundTo(to.value - from.value, 100);
+  const words = change === 0 ? 'No change' : `${change > 0 ? '+' : '−'}${write(Math.abs(change))}`;
+  return `${words} since ${format.day(from.day, today)}`;
+}
+
+/** The last week is left out, as it is still under way. */
+export function describeAverage(weeks: readonly Datum[], write: (mean: number) => string): string {
+  const past = weeks.slice(0, -1);
+  if (past.length === 0) return '';
+  return `Average ${write(sumBy(past, ({ value }) => value) / past.length)} a week`;
 }
 
 export function describeVolume(volume: number, format: Format): string {

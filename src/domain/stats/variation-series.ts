@@ -5,11 +5,18 @@ import { describeLoad } from '../records/describe-record';
 import { describeAmount } from '../sessions/describe-set';
 import { mainMeasure } from '../sessions/sets';
 import type { Day } from '../time/types';
-import { isAssistance, isUnloaded, toShown, toShownEstimate } from '../units/weight';
+import {
+  compareWeights,
+  isAssistance,
+  isUnloaded,
+  toShown,
+  toShownEstimate,
+} from '../units/weight';
 import { capitalise, countOf } from '../words';
 import { isLoaded, METRIC_LABELS, type Metric } from './metrics';
 import { weeksWithin, within, type TimeRange } from './ranges';
-import { describeVolume, describeWeek, type Datum, type Series } from './series';
+import { describeAverage, describeChange, describeVolume, describeWeek } from './series';
+import type { Datum, Series } from './series';
 import type { Peak, SessionPoint } from './session-point';
 
 export interface VariationView {
@@ -53,16 +60,24 @@ function sessionSeries(points: readonly SessionPoint[], view: VariationView): Se
     data.push({ key, day, value: valueOf(peak), workouts: [point], record, assisted, peak });
   }
 
+  const measure = mainMeasure(movement.exercise);
+  const last = data.at(-1);
+  // Fewer reps with more weight are no decline, so only sessions at one load are compared.
+  const first = data.find(
+    ({ peak }) => !counted || compareWeights(peak.weightKg, last?.peak.weightKg ?? 0) === 0,
+  );
+  const writeChange = (size: number): string =>
+    counted ? describeAmount(size, measure) : `${format.plain(size)} ${format.unit}`;
+
   return {
     name: METRIC_LABELS[metric],
-    unit: counted ? { reps: '', hold: 's' }[metric] : format.unit,
+    caption: describeChange([first, last], writeChange, view),
     whole: counted,
-    noun: 'session',
     data,
     describe({ day, peak: { value, weightKg } }) {
       const when = format.day(day, today);
       const load = describeLoad(weightKg, movement, format);
-      const amount = describeAmount(value, mainMeasure(movement.exercise));
+      const amount = describeAmount(value, measure);
       if (metric === 'weight') return { when, value: capitalise(load), detail: `for ${amount}` };
       const detail = isUnloaded(weightKg) ? undefined : `at ${load}`;
       return { when, value: counted ? amount : format.estimate(value), detail };
@@ -84,9 +99,8 @@ function volumeSeries(
   }));
   return {
     name: METRIC_LABELS.volume,
-    unit: format.unit,
+    caption: describeAverage(data, (mean) => describeVolume(mean, format)),
     whole: true,
-    noun: 'week',
     data: data.some(({ value }) => value > 0) ? data : [],
     describe: ({ day, value, workouts }) => ({
       when: describeWeek(day, today, format),

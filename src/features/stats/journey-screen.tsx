@@ -67,8 +67,7 @@ function Journey({ sources }: { sources: JourneySources }): ReactNode {
         <>
           <Chart series={series} kind="line" scale={scale} />
           <Text variant="detail" tone="muted">
-            Each band is a step. The line climbs through it as your best workout nears the step’s
-            target.
+            The line climbs through a step as your best workout nears its target.
           </Text>
         </>
       ) : (

@@ -3,6 +3,7 @@ import TrendingUp from 'lucide-react-native/icons/trending-up';
 import Trophy from 'lucide-react-native/icons/trophy';
 import Weight from 'lucide-react-native/icons/weight';
 import { memo, type ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { Button } from '../../ui/button';
 import { Row } from '../../ui/layout';
 import { themedStyles } from '../../ui/theme';
@@ -18,6 +19,7 @@ const LINKS = [
 
 export const MoreProgress = memo(function MoreProgress(): ReactNode {
   const styles = useStyles();
+  const largeText = useWindowDimensions().fontScale > 1.3;
   const navigation = useAppNavigation();
   return (
     <Row wrap role="navigation" aria-label="More progress" style={styles.links}>
@@ -26,7 +28,7 @@ export const MoreProgress = memo(function MoreProgress(): ReactNode {
           key={screen}
           {...link}
           small
-          style={styles.link}
+          style={[styles.link, largeText && styles.wide]}
           onPress={() => navigation.navigate(screen)}
         />
       ))}
@@ -38,9 +40,10 @@ const useStyles = themedStyles((colours) => ({
   links: { alignItems: 'stretch' },
   link: {
     flexGrow: 1,
-    minWidth: '48%',
+    flexBasis: '45%',
     justifyContent: 'flex-start',
     gap: space.sm,
     backgroundColor: colours.card,
   },
+  wide: { flexBasis: '100%' },
 }));

@@ -12,7 +12,7 @@ import {
 import type { Total, Training } from '../../domain/stats/overview';
 import type { TimeRange } from '../../domain/stats/ranges';
 import { Card } from '../../ui/card';
-import { ChipChoice, ChipStrip } from '../../ui/choices';
+import { Segmented } from '../../ui/choices';
 import { Screen } from '../../ui/screen';
 import { Scroll } from '../../ui/scroll';
 import { Section } from '../../ui/section';
@@ -85,9 +85,8 @@ function Weeks({ training, onRange }: WeeksProps): ReactNode {
         </ValueRow>
       )}
     >
-      <ChipStrip>
-        <ChipChoice label="Total" options={OPTIONS} value={total} onChange={setTotal} />
-      </ChipStrip>
+      <Segmented label="Total" options={OPTIONS} value={total} onChange={setTotal} />
+
       <RangedChart series={series} kind="bar" range={range} onRange={onRange} />
       {total === 'volume' && workoutsWithoutBodyWeight > 0 && (
         <BodyWeightNotice workouts={workoutsWithoutBodyWeight} affects="volume" />

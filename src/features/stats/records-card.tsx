@@ -1,11 +1,14 @@
 import { memo, type ReactNode } from 'react';
+import type { Movement } from '../../domain/catalogue/catalogue';
 import { movementName } from '../../domain/catalogue/movement-name';
 import type { VariationHistory } from '../../domain/history/types';
 import { describeLoad, METRIC_NAMES } from '../../domain/records/describe-record';
+import type { Best } from '../../domain/records/types';
 import { describeAmount } from '../../domain/sessions/describe-set';
 import { mainMeasure } from '../../domain/sessions/sets';
+import { isUnloaded } from '../../domain/units/weight';
 import { capitalise, unbroken } from '../../domain/words';
-import { Row, Stack } from '../../ui/layout';
+import { Row, Stack, useIsCramped } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { Text } from '../../ui/text';
 import { themedStyles } from '../../ui/theme';
@@ -24,46 +27,64 @@ export const RecordsCard = memo(function RecordsCard({
   const styles = useStyles();
   const navigation = useAppNavigation();
   const format = useFormat();
-  const today = useToday();
-  const activeId = useAppState((state) => state.activeSession?.id);
   const { variationId, bests } = history;
   const movement = useCatalogue().movement(variationId);
-
-  function open(sessionId: string): void {
-    if (sessionId === activeId) navigation.navigate('ActiveSession', undefined, { pop: true });
-    else navigation.navigate('SessionDetail', { sessionId });
-  }
+  const tiles = [...bests.repsByLoad, ...bests.holdsByLoad].map((best) => (
+    <BestAtLoad key={best.weightKg} best={best} movement={movement} />
+  ));
+  const beside = !useIsCramped() && tiles.length === 1;
 
   return (
     <Stack role="group" aria-label={movementName(movement)} style={styles.card}>
       <ListRow
         title={movementName(movement)}
         detail={
-          bests.e1rm ? `${METRIC_NAMES.e1rm} ${unbroken(format.estimate(bests.e1rm.value))}` : ''
+          bests.e1rm && !isUnloaded(bests.e1rm.weightKg)
+            ? `${METRIC_NAMES.e1rm} ${unbroken(format.estimate(bests.e1rm.value))}`
+            : ''
         }
         leading={<MovementThumbnail movement={movement} size={44} />}
+        action={beside && <Stack style={styles.beside}>{tiles}</Stack>}
         onPress={() => navigation.push('Stats', { variationId })}
       />
-      <Row wrap style={styles.loads}>
-        {[...bests.repsByLoad, ...bests.holdsByLoad].map(({ weightKg, value, day, sessionId }) => (
-          <Touchable key={weightKg} style={styles.load} onPress={() => open(sessionId)}>
-            <Text variant="caption">{capitalise(describeLoad(weightKg, movement, format))}</Text>
-            <Text variant="figure" tone="record">
-              {describeAmount(value, mainMeasure(movement.exercise))}
-            </Text>
-            <Text variant="caption" tone="muted">
-              {sessionId === activeId ? 'This workout' : format.day(day, today)}
-            </Text>
-          </Touchable>
-        ))}
-      </Row>
+      {!beside && (
+        <Row wrap style={styles.loads}>
+          {tiles}
+        </Row>
+      )}
     </Stack>
   );
 });
 
+function BestAtLoad({ best, movement }: { best: Best; movement: Movement }): ReactNode {
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  const format = useFormat();
+  const today = useToday();
+  const { weightKg, value, day, sessionId } = best;
+  const underWay = useAppState((state) => state.activeSession?.id === sessionId);
+  const open = (): void =>
+    underWay
+      ? navigation.navigate('ActiveSession', undefined, { pop: true })
+      : navigation.navigate('SessionDetail', { sessionId });
+
+  return (
+    <Touchable style={styles.load} onPress={open}>
+      <Text variant="caption">{capitalise(describeLoad(weightKg, movement, format))}</Text>
+      <Text variant="figure" tone="record">
+        {describeAmount(value, mainMeasure(movement.exercise))}
+      </Text>
+      <Text variant="caption" tone="muted">
+        {underWay ? 'This workout' : format.day(day, today)}
+      </Text>
+    </Touchable>
+  );
+}
+
 const useStyles = themedStyles((colours) => ({
   card: { borderRadius: radius.card, backgroundColor: colours.card },
   loads: { gap: 6, alignItems: 'stretch', padding: space.md, paddingTop: 0 },
+  beside: { minWidth: 106, paddingVertical: space.sm },
   load: {
     minWidth: '31.5%',
     paddingHorizontal: 10,

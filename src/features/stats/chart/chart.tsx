@@ -12,7 +12,8 @@ import { Text } from '../../../ui/text';
 import { CONTENT_WIDTH, space } from '../../../ui/tokens';
 import { useFormat } from '../../app-state/hooks';
 import { Grid, useLabelScale, ValueLabels } from './axes';
-import { Cursor, MarkLegend, PlottedMarks } from './marks';
+import { Cursor } from './cursor';
+import { MarkLegend, PlottedMarks } from './marks';
 import { Plot } from './plot';
 import { Readout } from './readout';
 
@@ -48,7 +49,7 @@ export function Chart({ series, kind, scale }: ChartProps): ReactNode {
   const room = useWidthInCard();
   const labelScale = useLabelScale();
   const [touchedKey, setTouchedKey] = useState<string>();
-  const { name, unit, noun, data, whole } = series;
+  const { caption, data, whole } = series;
 
   const layout = useMemo(() => {
     const values = data.map(({ value }) => value);
@@ -76,7 +77,7 @@ export function Chart({ series, kind, scale }: ChartProps): ReactNode {
         style={[styles.plot, { width, height, marginBottom: space.xl * labelScale }]}
       >
         <Grid layout={layout} />
-        <Cursor point={selected} ringed={kind === 'line'} />
+        <Cursor point={selected} layout={layout} />
         <Plot layout={layout} />
         <PlottedMarks layout={layout} />
         {scale ? scale.render(layout) : <ValueLabels layout={layout} gutter={room - width} />}
@@ -89,10 +90,7 @@ export function Chart({ series, kind, scale }: ChartProps): ReactNode {
       </View>
       <Row wrap gap="md" style={styles.legend}>
         <Text variant="caption" tone="muted" style={styles.caption}>
-          {factLine(
-            unit ? `${name} (${unit})` : name,
-            points.length < data.length && `peaks of ${format.number(data.length)} ${noun}s`,
-          )}
+          {factLine(caption, points.length < data.length && 'peaks only')}
         </Text>
         <MarkLegend data={points.map(({ datum }) => datum)} />
       </Row>
@@ -101,7 +99,7 @@ export function Chart({ series, kind, scale }: ChartProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  plot: { alignSelf: 'flex-end', marginTop: space.sm, userSelect: 'none' },
+  plot: { alignSelf: 'flex-end', marginTop: space.md, userSelect: 'none' },
   legend: { rowGap: space.xs },
   caption: { flexGrow: 1 },
 });

@@ -1,6 +1,6 @@
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
-import type { ChartLayout, PlacedDatum } from '../../../domain/stats/chart-layout';
+import { yOf, type ChartLayout } from '../../../domain/stats/chart-layout';
 import type { Datum } from '../../../domain/stats/series';
 import { Row } from '../../../ui/layout';
 import { Text } from '../../../ui/text';
@@ -12,7 +12,6 @@ type Marked = Pick<Datum, (typeof MARKS)[number]>;
 
 const NAMES = { record: 'Record', assisted: 'Assisted', milestone: 'Step mastered' };
 const SIZE = 9;
-const HALO = 22;
 
 /** A diamond for an achievement, and hollow for an assisted set, so that no colour is needed. */
 function Mark({ record, assisted, milestone }: Marked): ReactNode {
@@ -31,10 +30,15 @@ export const PlottedMarks = memo(function PlottedMarks({
 }): ReactNode {
   const styles = useStyles();
   const transform = [{ scale: layout.smallestGap < SIZE ? 0.7 : 1 }];
+  const zero = yOf(0, layout);
+  const topOf = (y: number): number => (layout.kind === 'bar' ? Math.min(y, zero) - SIZE : y);
   return layout.points
     .filter(({ datum }) => MARKS.some((mark) => datum[mark]))
     .map(({ x, y, datum: { key, record, assisted, milestone } }) => (
-      <View key={key} style={[styles.placed, { left: x, top: y }, !milestone && { transform }]}>
+      <View
+        key={key}
+        style={[styles.placed, { left: x, top: topOf(y) }, !milestone && { transform }]}
+      >
         <Mark record={record} assisted={assisted} milestone={milestone} />
       </View>
     ));
@@ -50,22 +54,6 @@ export function MarkLegend({ data }: { data: readonly Marked[] }): ReactNode {
       </Text>
     </Row>
   ));
-}
-
-export function Cursor({
-  point: { x, y },
-  ringed,
-}: {
-  point: PlacedDatum;
-  ringed: boolean;
-}): ReactNode {
-  const styles = useStyles();
-  return (
-    <>
-      <View style={[styles.cursor, { left: x }]} />
-      {ringed && <View style={[styles.halo, { left: x, top: y }]} />}
-    </>
-  );
 }
 
 const useStyles = themedStyles((colours) => ({
@@ -84,22 +72,4 @@ const useStyles = themedStyles((colours) => ({
     transform: [{ rotate: '45deg' }],
   },
   hollow: { backgroundColor: colours.card },
-  cursor: {
-    position: 'absolute',
-    top: -6,
-    bottom: -4,
-    width: 1,
-    marginLeft: -0.5,
-    backgroundColor: colours.outline,
-  },
-  halo: {
-    position: 'absolute',
-    width: HALO,
-    height: HALO,
-    margin: -HALO / 2,
-    borderWidth: 1.5,
-    borderRadius: radius.round,
-    borderColor: colours.text,
-    backgroundColor: colours.card,
-  },
 }));

@@ -6,7 +6,8 @@ import { useTheme } from '../../../ui/theme';
 
 /** The library leaves this much above its highest value, for dots that sit on it. */
 const HEADROOM = 10;
-const WIDEST_BAR = 28;
+export const BAR = { rounding: 5, shortest: 2 };
+const DOT_RADIUS = 3;
 /** Nearer than this, dots would only thicken the line. */
 const ROOM_FOR_DOTS = 8;
 
@@ -27,18 +28,23 @@ const gapAfter = ({ points, width }: ChartLayout, index: number): number =>
 function Line({ layout }: { layout: ChartLayout }): ReactNode {
   const { colours, dark } = useTheme();
   const { points, axis, width, height, smallestGap } = layout;
+  // Counted from just below the axis, a negative weight is a value like any other, and the lowest
+  // dots are not cut in half.
+  const floor = axis.min - ((axis.max - axis.min) * DOT_RADIUS) / height;
+  const [start, end] = [points[0]?.x ?? 0, points.at(-1)?.x ?? 0];
   return (
     <LineChart
       {...BARE}
-      // Counted from the foot of the axis, a negative weight is a value like any other.
       data={points.map(({ datum }, index) => ({
-        value: datum.value - axis.min,
+        value: datum.value - floor,
         spacing: gapAfter(layout, index),
       }))}
-      maxValue={axis.max - axis.min}
+      maxValue={axis.max - floor}
       width={width}
-      height={height}
-      initialSpacing={points[0]?.x}
+      height={height + DOT_RADIUS}
+      initialSpacing={start}
+      // The area beneath the line ends where this even spacing would put the last point.
+      spacing={(end - start) / Math.max(1, points.length - 1)}
       color={colours.accentInk}
       thickness={2}
       strokeLinecap="round"
@@ -49,38 +55,37 @@ function Line({ layout }: { layout: ChartLayout }): ReactNode {
       endOpacity={0.01}
       hideDataPoints={smallestGap < ROOM_FOR_DOTS}
       dataPointsColor={colours.accentInk}
-      dataPointsRadius={3}
+      dataPointsRadius={DOT_RADIUS}
     />
   );
 }
 
 function Bars({ layout }: { layout: ChartLayout }): ReactNode {
   const { colours } = useTheme();
-  const { points, axis, width, height, smallestGap } = layout;
-  const barWidth = Math.min(WIDEST_BAR, smallestGap * 0.7);
+  const { points, axis, width, height, barWidth } = layout;
   const stepHeight = height / (axis.ticks.length - 1);
   // The library needs a section above zero, also where every bar hangs below it.
   const above = Math.max(1, Math.round(axis.max / axis.step));
-  const rounding = Math.min(5, barWidth / 2);
+  const corner = { top: yOf(above * axis.step, layout), left: (points[0]?.x ?? 0) - barWidth / 2 };
   return (
-    <View style={{ top: yOf(above * axis.step, layout) }}>
+    <View style={[styles.bars, corner]}>
       <BarChart
         {...BARE}
         data={points.map(({ datum: { value } }, index) => ({
           value,
           spacing: gapAfter(layout, index) - barWidth,
-          frontColor: value === 0 ? colours.outline : colours.figureShirt,
         }))}
         noOfSections={above}
         noOfSectionsBelowXAxis={Math.round(-axis.min / axis.step)}
         stepValue={axis.step}
         stepHeight={stepHeight}
         width={width}
-        initialSpacing={(points[0]?.x ?? 0) - barWidth / 2}
+        initialSpacing={0}
         barWidth={barWidth}
-        minHeight={2}
-        barBorderTopLeftRadius={rounding}
-        barBorderTopRightRadius={rounding}
+        minHeight={BAR.shortest}
+        frontColor={colours.accentInk}
+        barBorderTopLeftRadius={BAR.rounding}
+        barBorderTopRightRadius={BAR.rounding}
         disablePress
       />
     </View>
@@ -98,4 +103,6 @@ export const Plot = memo(function Plot({ layout }: { layout: ChartLayout }): Rea
 
 const styles = StyleSheet.create({
   plot: { position: 'absolute', top: -HEADROOM, left: 0, right: 0 },
+  // The cursor draws the chosen bar at full strength.
+  bars: { opacity: 0.6 },
 });
