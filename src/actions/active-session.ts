@@ -9,6 +9,7 @@ import { positionOf, type LogPosition } from '../domain/history/log-entries';
 import type { Histories } from '../domain/history/types';
 import { recordsOfUnsaved } from '../domain/history/unsaved';
 import type { PersonalRecord } from '../domain/records/types';
+import { fillBlanksAfter } from '../domain/sessions/edit-sets';
 import { finish } from '../domain/sessions/finish';
 import { findSet } from '../domain/sessions/sets';
 import type { ActiveSession, FinishedSession } from '../domain/sessions/types';

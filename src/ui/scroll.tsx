@@ -1,5 +1,5 @@
 import { createContext, use, useCallback, useRef, type ComponentRef, type ReactNode } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useReducedMotion } from './motion';
 import { provided } from './provided';
