@@ -8,11 +8,11 @@ import { space } from '../../ui/tokens';
 import { useCatalogue } from '../app-state/hooks';
 import { MovementThumbnail } from '../exercises/movement-thumbnail';
 import { useAppNavigation } from '../navigation/routes';
-import { StartButtons } from './start-buttons';
 
 const SHOWPIECES = ['l-sit.full', 'handstand.freestanding', 'front-lever.full'];
 
-export function FirstVisit(): ReactNode {
+/** `children` are the buttons that start a workout. */
+export function FirstVisit({ children }: { children: ReactNode }): ReactNode {
   const navigation = useAppNavigation();
   const catalogue = useCatalogue();
   return (
@@ -31,7 +31,7 @@ export function FirstVisit(): ReactNode {
         </Text>
       </Stack>
       <Stack gap="sm">
-        <StartButtons />
+        {children}
         <Button label="Browse Skills" onPress={() => navigation.navigate('Skills')} />
       </Stack>
     </Card>

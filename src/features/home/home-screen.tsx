@@ -1,8 +1,7 @@
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { observeNewRecords } from '../../data/history/live-queries';
-import { observeRecentSessions } from '../../data/sessions';
+import { observeHome } from '../../data/home';
 import { IconButton } from '../../ui/button';
 import { Row, Stack } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
@@ -13,10 +12,10 @@ import { useAppState, useFormat, useToday } from '../app-state/hooks';
 import { Loaded } from '../app-state/loaded';
 import { useQuery } from '../app-state/use-query';
 import { useAppNavigation } from '../navigation/routes';
-import { GoalsSection } from '../skills/goals-section';
 import { ActiveSessionBanner } from './active-session-banner';
 import { Destinations } from './destinations';
 import { FirstVisit } from './first-visit';
+import { Goals } from './goals';
 import { NewRecords } from './new-records';
 import { RecentWorkouts } from './recent-workouts';
 import { StartButtons } from './start-buttons';
@@ -26,8 +25,7 @@ export function HomeScreen(): ReactNode {
   const format = useFormat();
   const today = useToday();
   const training = useAppState((state) => state.activeSession !== null);
-  const recent = useQuery(observeRecentSessions, 3);
-  const records = useQuery(observeNewRecords, today);
+  const home = useQuery(observeHome, today);
   return (
     <Screen>
       <Scroll>
@@ -47,16 +45,20 @@ export function HomeScreen(): ReactNode {
           />
         </Row>
         <ActiveSessionBanner />
-        <Loaded query={recent}>
-          {(sessions) => (
+        <Loaded query={home}>
+          {({ recent, records, goals, dueRoutine }) => (
             <>
-              {sessions.length > 0 ? <StartButtons /> : <FirstVisit />}
-              <Destinations />
-              <GoalsSection />
-              {records.status !== 'loading' && (
-                <Loaded query={records}>{(found) => <NewRecords records={found} />}</Loaded>
+              {recent.length > 0 ? (
+                <StartButtons dueRoutine={dueRoutine} />
+              ) : (
+                <FirstVisit>
+                  <StartButtons dueRoutine={dueRoutine} />
+                </FirstVisit>
               )}
-              {sessions.length > 0 && <RecentWorkouts sessions={sessions} />}
+              <Destinations />
+              {goals.length > 0 && <Goals goals={goals} />}
+              <NewRecords records={records} />
+              {recent.length > 0 && <RecentWorkouts sessions={recent} />}
             </>
           )}
         </Loaded>

@@ -13,6 +13,7 @@ import { useCatalogue, useFormat } from '../app-state/hooks';
 import { useRun } from '../app-state/use-run';
 import { useNumberPrompt } from '../fields/use-number-prompt';
 import { RecordRows } from '../records/record-rows';
+import { useSaveAsRoutine } from '../routines/use-save-as-routine';
 import { BlockGroup } from '../session-editor/block-group';
 import { LoggedBlock } from './logged-block';
 
@@ -24,6 +25,7 @@ export function SessionResults({
 }: JudgedSession & { children?: ReactNode }): ReactNode {
   const format = useFormat();
   const run = useRun();
+  const saveAsRoutine = useSaveAsRoutine();
   const askNumber = useNumberPrompt();
   const { sets, reps, holdSec, volume, lacksBodyWeight } = totalsOf(
     session,
@@ -65,7 +67,10 @@ export function SessionResults({
           <RecordRows records={bestRecords(records)} />
         </Section>
       )}
-      <Section title="Exercises">
+      <Section
+        title="Exercises"
+        action={{ label: 'Save as routine', onPress: () => saveAsRoutine(session) }}
+      >
         {runsOf(session.blocks).map((blocks) => (
           <BlockGroup key={blocks[0]?.id} size={blocks.length}>
             {blocks.map((block) => (

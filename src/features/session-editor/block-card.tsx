@@ -2,7 +2,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { memo, useEffect, useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { movementName, variationLabel } from '../../domain/catalogue/movement-name';
-import type { LogEntry } from '../../domain/history/types';
+import type { LogEntry, VariationHistory } from '../../domain/history/types';
 import { abbreviateRecord, describeRecord } from '../../domain/records/describe-record';
 import type { PersonalRecord } from '../../domain/records/types';
 import {
@@ -22,6 +22,7 @@ import { useReveal, type ViewHandle } from '../../ui/scroll';
 import { themedStyles } from '../../ui/theme';
 import { radius, space } from '../../ui/tokens';
 import { useCatalogue, useFormat, useServices } from '../app-state/hooks';
+import { TodaysTarget } from '../coaching/todays-target';
 import { StepProgress } from '../skills/step-progress';
 import { BlockHeading } from './block-heading';
 import { ColumnHeadings } from './columns';
@@ -30,6 +31,7 @@ import { SetRow } from './set-row';
 
 interface BlockCardProps {
   block: Block;
+  history: VariationHistory | undefined;
   previous: LogEntry | undefined;
   occurrence: number;
   /** Undefined rather than empty, so that a block without records is spared a render. */
@@ -78,6 +80,7 @@ export const BlockCard = memo(function BlockCard(props: BlockCardProps): ReactNo
         cramped={cramped}
       />
       <StepProgress block={block} bodyWeightKg={props.bodyWeightKg} previous={previous} />
+      <TodaysTarget block={block} history={props.history} occurrence={occurrence} />
       <ColumnHeadings movement={movement} cramped={cramped} />
       {sets.map((set, index) => {
         const record = records?.find(({ setEntryId }) => setEntryId === set.id);

@@ -109,6 +109,7 @@ export function SessionEditor({
     <BlockCard
       key={block.id}
       block={block}
+      history={histories.data?.get(block.variationId)}
       previous={previousEntry(histories.data?.get(block.variationId), session.sourceRoutineId)}
       occurrence={occurrenceOf(blocks, blocks.indexOf(block))}
       records={recordsByVariation.get(block.variationId)}

@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { Button } from '../../ui/button';
 import { useAppState } from '../app-state/hooks';
 import { useOnceAtATime } from '../app-state/use-once-at-a-time';
+import { TodaysTargetProvider } from '../coaching/todays-target-provider';
 import { openAboveHome } from '../navigation/open-above-home';
 import { useAppNavigation } from '../navigation/routes';
 import { SessionEditor } from '../session-editor/session-editor';
@@ -33,23 +34,25 @@ export function ActiveSessionScreen(): ReactNode {
 
   return (
     session && (
-      <SessionEditor
-        session={session}
-        commands={commands}
-        subtitle={<SessionProgress session={session} />}
-        mainAction={<Button label="Finish" kind="primary" small onPress={onFinish} />}
-        closing={
-          <Button
-            label="Discard"
-            icon={Trash}
-            kind="quiet"
-            tone="danger"
-            small
-            grow
-            onPress={onDiscard}
-          />
-        }
-      />
+      <TodaysTargetProvider session={session}>
+        <SessionEditor
+          session={session}
+          commands={commands}
+          subtitle={<SessionProgress session={session} />}
+          mainAction={<Button label="Finish" kind="primary" small onPress={onFinish} />}
+          closing={
+            <Button
+              label="Discard"
+              icon={Trash}
+              kind="quiet"
+              tone="danger"
+              small
+              grow
+              onPress={onDiscard}
+            />
+          }
+        />
+      </TodaysTargetProvider>
     )
   );
 }

@@ -8,6 +8,7 @@ import { Text } from '../../ui/text';
 import { useFormat, useToday } from '../app-state/hooks';
 import { Loaded } from '../app-state/loaded';
 import { useQuery } from '../app-state/use-query';
+import { NextSteps } from '../coaching/next-steps';
 import { useAppNavigation } from '../navigation/routes';
 import { SessionResults } from '../past-session/session-results';
 import { EarnedSteps } from '../skills/earned-steps';
@@ -34,6 +35,7 @@ export function SessionSummaryScreen({ sessionId }: SessionRoutes['SessionSummar
                 </Stack>
                 <SessionResults {...judged}>
                   <EarnedSteps sessionId={sessionId} />
+                  <NextSteps session={judged.session} />
                 </SessionResults>
               </>
             )

@@ -10,6 +10,7 @@ import { Section } from '../../ui/section';
 import { Loaded } from '../app-state/loaded';
 import { useQuery } from '../app-state/use-query';
 import { SessionRow } from '../past-session/session-row';
+import { RoutineChoices } from '../routines/routine-choices';
 import { useStartWorkout } from './use-start-workout';
 
 const SESSIONS_TO_CLONE = 30;
@@ -26,6 +27,7 @@ export function StartWorkoutScreen(): ReactNode {
           kind="primary"
           onPress={() => start({ from: 'empty' })}
         />
+        <RoutineChoices />
         <Section title="Clone past session">
           <Loaded query={recent}>
             {(sessions) =>
