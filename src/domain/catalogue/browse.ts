@@ -29,9 +29,11 @@ export function listedVariations(catalogue: Catalogue, exerciseId: string): Vari
 
 /** The variation that stands for an exercise when none is asked for. */
 export function coverOf(catalogue: Catalogue, exercise: Exercise): Movement | undefined {
+  const listed = listedVariations(catalogue, exercise.id);
   const cover =
     usualVariation(catalogue, exercise) ??
-    listedVariations(catalogue, exercise.id)[0] ??
+    listed.find(({ name }) => name === 'full') ??
+    listed[0] ??
     catalogue.variationsOf(exercise.id)[0];
   return cover && catalogue.findMovement(cover.id);
 }
@@ -50,10 +52,12 @@ export function browseExercises(
 ): ExerciseMatch[] {
   const found = searchMovements(catalogue, search).filter((one) => passes(one, filter));
   return [...groupBy(found, ({ exercise }) => exercise)].flatMap(([exercise, matches]) => {
-    const cover = search.trim() ? undefined : coverOf(catalogue, exercise);
+    const listed = listedVariations(catalogue, exercise.id);
+    // A search that leaves all variations in their own order prefers none of them.
+    const tied = listed.every((variation, index) => variation === matches[index]?.variation);
+    const cover = tied || !search.trim() ? coverOf(catalogue, exercise) : undefined;
     const movement = cover && matches.includes(cover) ? cover : matches[0];
-    const total = listedVariations(catalogue, exercise.id).length;
-    return movement ? [{ movement, matching: matches.length, total }] : [];
+    return movement ? [{ movement, matching: matches.length, total: listed.length }] : [];
   });
 }
 

@@ -4,7 +4,6 @@ import type { Category } from '../../domain/catalogue/types';
 import { countOf } from '../../domain/words';
 import { Button } from '../../ui/button';
 import { ChipStrip } from '../../ui/choices';
-import { List } from '../../ui/list';
 import { Screen } from '../../ui/screen';
 import { SearchField } from '../../ui/search-field';
 import { Section } from '../../ui/section';
@@ -13,7 +12,7 @@ import { Loaded } from '../app-state/loaded';
 import { useQuery } from '../app-state/use-query';
 import { useStableCallback } from '../app-state/use-stable-callback';
 import { CategoryFilter } from '../exercises/category-filter';
-import { ResultsEnd } from '../exercises/results-end';
+import { SearchResults } from '../exercises/search-results';
 import { useAppNavigation } from '../navigation/routes';
 import { MovementRow } from './movement-row';
 import { pickerRows, type PickerRow } from './picker-rows';
@@ -95,20 +94,15 @@ export function ExercisePickerScreen({
     >
       <Loaded query={recent}>
         {() => (
-          <List
+          <SearchResults
             data={rows}
-            resetKey={`${category} ${search}`}
+            search={search}
+            filterKey={String(category)}
             getItemType={typeOf}
             keyExtractor={keyOf}
             renderItem={renderRow}
-            ListFooterComponent={
-              <ResultsEnd
-                search={search}
-                empty={rows.length === 0}
-                onCreate={create}
-                onClearFilters={category ? () => setCategory(null) : undefined}
-              />
-            }
+            onCreate={create}
+            onClearFilters={category ? () => setCategory(null) : undefined}
           />
         )}
       </Loaded>

@@ -18,7 +18,7 @@ export function useRemoval(
   onRemoved: () => void,
 ): () => Promise<void> {
   const navigation = useAppNavigation();
-  const run = useRun(`${name} was not deleted`);
+  const run = useRun('Nothing was deleted');
   const sheets = useSheets();
 
   return useOnceAtATime(async () => {

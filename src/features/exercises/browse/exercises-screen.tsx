@@ -2,12 +2,11 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { browseExercises, NO_FILTER, type ExerciseMatch } from '../../../domain/catalogue/browse';
 import { Button } from '../../../ui/button';
-import { List } from '../../../ui/list';
 import { Screen } from '../../../ui/screen';
 import { SearchField } from '../../../ui/search-field';
 import { useCatalogue } from '../../app-state/hooks';
 import { useAppNavigation } from '../../navigation/routes';
-import { ResultsEnd } from '../results-end';
+import { SearchResults } from '../search-results';
 import { ExerciseRow } from './exercise-row';
 import { FilterStrips } from './filter-strips';
 
@@ -39,19 +38,14 @@ export function ExercisesScreen(): ReactNode {
         </>
       }
     >
-      <List
+      <SearchResults
         data={matches}
-        resetKey={JSON.stringify([search, filter])}
+        search={search}
+        filterKey={JSON.stringify(filter)}
         keyExtractor={keyOf}
         renderItem={renderRow}
-        ListFooterComponent={
-          <ResultsEnd
-            search={search}
-            empty={matches.length === 0}
-            onCreate={create}
-            onClearFilters={filtered ? () => setFilter(NO_FILTER) : undefined}
-          />
-        }
+        onCreate={create}
+        onClearFilters={filtered ? () => setFilter(NO_FILTER) : undefined}
       />
     </Screen>
   );

@@ -1,10 +1,9 @@
-import Copy from 'lucide-react-native/icons/copy';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { coverOf } from '../../../domain/catalogue/browse';
 import type { Exercise } from '../../../domain/catalogue/types';
-import { Button, IconButton } from '../../../ui/button';
+import { IconButton } from '../../../ui/button';
 import { Screen } from '../../../ui/screen';
 import { Scroll } from '../../../ui/scroll';
 import { useCatalogue } from '../../app-state/hooks';
@@ -49,11 +48,6 @@ export function ExerciseDetailScreen({
         <ExerciseGuide movement={movement} />
         <SkillLinks variationId={variation.id} />
         <VariationList movement={movement} variations={variations} onChoose={choose} />
-        <Button
-          label="Duplicate to edit"
-          icon={Copy}
-          onPress={() => navigation.navigate('NewExercise', { originalId: exercise.id })}
-        />
       </Scroll>
     </Screen>
   );

@@ -13,15 +13,21 @@ import { Icon, type IconShape } from '../../../ui/icon';
 import { Row, Stack } from '../../../ui/layout';
 import { Section } from '../../../ui/section';
 import { Text } from '../../../ui/text';
+import { useAppNavigation } from '../../navigation/routes';
 
 /** All that is written about the exercise. Whatever it lacks is left out. */
 export function ExerciseGuide({ movement }: { movement: Movement }): ReactNode {
-  const { explanation, cues, faults, safety, muscles } = movement.exercise;
+  const navigation = useAppNavigation();
+  const { id, builtIn, explanation, cues, faults, safety, muscles } = movement.exercise;
   const names = otherNames(movement.exercise, movement.variation);
   if (![explanation, cues, faults, safety, muscles, names].some((part) => part?.length))
     return null;
+  const duplicate = (): void => navigation.navigate('NewExercise', { originalId: id });
   return (
-    <Section title="Explanation">
+    <Section
+      title="Explanation"
+      action={builtIn ? { label: 'Duplicate to edit', onPress: duplicate } : undefined}
+    >
       <Card>
         {explanation
           .split(/\n\s*\n/)

@@ -1,33 +1,25 @@
 import { useIsFocused } from '@react-navigation/native';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Movement } from '../../../domain/catalogue/catalogue';
-import { movementName, variationLabel } from '../../../domain/catalogue/movement-name';
-import type { Variation } from '../../../domain/catalogue/types';
+import { movementName } from '../../../domain/catalogue/movement-name';
 import { Badge } from '../../../ui/badge';
-import { Button, IconButton } from '../../../ui/button';
+import { Button } from '../../../ui/button';
 import { Card } from '../../../ui/card';
-import { Row, Stack } from '../../../ui/layout';
+import { Row } from '../../../ui/layout';
 import { useReveal, type ViewHandle } from '../../../ui/scroll';
 import { Text } from '../../../ui/text';
 import { themedStyles } from '../../../ui/theme';
-import { radius, space } from '../../../ui/tokens';
+import { radius } from '../../../ui/tokens';
 import { AnimatedFigure } from '../../figures/animated-figure';
 import { useAppNavigation } from '../../navigation/routes';
 import { PhotoImage } from '../../photos/photo-image';
 import { variationFacts } from '../describe-exercise';
 import { PinnedNote } from './pinned-note';
+import { VariationHeading, type VariationChoice } from './variation-heading';
 
 const PICTURE_HEIGHT = 220;
-
-export interface VariationChoice {
-  movement: Movement;
-  variations: readonly Variation[];
-  onChoose: (variationId: string) => void;
-}
 
 /** The chosen variation, which scrolls into view whenever another is chosen. */
 export function VariationCard(choice: VariationChoice): ReactNode {
@@ -35,13 +27,12 @@ export function VariationCard(choice: VariationChoice): ReactNode {
   const reveal = useReveal();
   const card = useRef<ViewHandle>(null);
   const { exercise, variation } = choice.movement;
-  const hasSiblings = choice.variations.length > 1;
   useEffect(() => reveal(card.current), [reveal, variation.id]);
 
   return (
     <View ref={card} collapsable={false}>
       <Card>
-        {hasSiblings && <Stepper {...choice} />}
+        <VariationHeading {...choice} />
         <Picture movement={choice.movement} />
         {!!variation.description && <Text>{variation.description}</Text>}
         <Row wrap>
@@ -70,32 +61,6 @@ export function VariationCard(choice: VariationChoice): ReactNode {
   );
 }
 
-function Stepper({ movement: { variation }, variations, onChoose }: VariationChoice): ReactNode {
-  const styles = useStyles();
-  const index = variations.indexOf(variation);
-  const step = (by: number): void =>
-    onChoose((variations.at((index + by) % variations.length) ?? variation).id);
-  return (
-    <Row gap="xs" style={styles.stepper}>
-      <IconButton
-        label="Previous variation"
-        icon={ChevronLeft}
-        tone="text"
-        onPress={() => step(-1)}
-      />
-      <Stack grow aria-live="polite">
-        <Text role="heading" aria-level={2} variant="strong" centred>
-          {variationLabel(variation)}
-        </Text>
-        <Text variant="caption" tone="muted" centred>
-          {`Variation ${index + 1} of ${variations.length}`}
-        </Text>
-      </Stack>
-      <IconButton label="Next variation" icon={ChevronRight} tone="text" onPress={() => step(1)} />
-    </Row>
-  );
-}
-
 function Picture({ movement }: { movement: Movement }): ReactNode {
   const styles = useStyles();
   const focused = useIsFocused();
@@ -118,7 +83,6 @@ function Picture({ movement }: { movement: Movement }): ReactNode {
 }
 
 const useStyles = themedStyles((colours) => ({
-  stepper: { margin: -space.xs },
   well: {
     height: PICTURE_HEIGHT,
     overflow: 'hidden',

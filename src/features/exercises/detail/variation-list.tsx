@@ -17,8 +17,8 @@ import { useQuery } from '../../app-state/use-query';
 import { useAppNavigation } from '../../navigation/routes';
 import { variationFacts } from '../describe-exercise';
 import { MovementThumbnail } from '../movement-thumbnail';
-import { describeBest } from './describe-results';
-import type { VariationChoice } from './variation-card';
+import { describeBest } from './describe-best';
+import type { VariationChoice } from './variation-heading';
 
 export function VariationList({
   movement: chosen,

@@ -14,10 +14,9 @@ import { useAppState, useFormat, useToday } from '../../app-state/hooks';
 import { Loaded } from '../../app-state/loaded';
 import { useQuery } from '../../app-state/use-query';
 import { useAppNavigation } from '../../navigation/routes';
-import { describeBest, describeEntry } from './describe-results';
+import { describeBest } from './describe-best';
 import { NoEstimate } from './no-estimate';
-
-const RECENT_WORKOUTS = 3;
+import { RecentSets } from './recent-sets';
 
 /** A variation's standing bests and latest sets, the workout in progress included. */
 export function VariationResults({ variationId }: { variationId: string }): ReactNode {
@@ -45,7 +44,7 @@ function Results({ movement, bests, noEstimate, recent }: VariationStanding): Re
         action={recent.length > 0 ? { label: 'Stats', onPress: openStats } : undefined}
       >
         {bests.length === 0 ? (
-          <Notice icon={Trophy} message="None yet. Your first set of it becomes the baseline." />
+          <Notice icon={Trophy} message="None yet. Your first set is the baseline." />
         ) : (
           <RowGroup>
             {bests.map((best) => (
@@ -69,18 +68,7 @@ function Results({ movement, bests, noEstimate, recent }: VariationStanding): Re
         {noEstimate && <NoEstimate reason={noEstimate} />}
       </Section>
       {recent.length > 0 && (
-        <Section title="Recent sets">
-          <RowGroup>
-            {recent.slice(0, RECENT_WORKOUTS).map((entry) => (
-              <ListRow
-                key={entry.sessionId}
-                title={entry.endedAt === null ? 'This workout' : format.recentDay(entry.day, today)}
-                detail={describeEntry(entry, movement.exercise, format)}
-                onPress={() => open(entry.sessionId)}
-              />
-            ))}
-          </RowGroup>
-        </Section>
+        <RecentSets exercise={movement.exercise} entries={recent} onOpen={open} />
       )}
     </>
   );

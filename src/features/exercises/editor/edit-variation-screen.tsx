@@ -5,7 +5,6 @@ import { saveVariation } from '../../../actions/exercises/save-variation';
 import type { VariationDraft } from '../../../domain/catalogue/drafts';
 import { describeEquipment, toggleEquipment } from '../../../domain/catalogue/equipment';
 import { EQUIPMENT_LABELS } from '../../../domain/catalogue/labels';
-import { movementName } from '../../../domain/catalogue/movement-name';
 import { variationNameClash } from '../../../domain/catalogue/names';
 import { newVariation } from '../../../domain/catalogue/new-entries';
 import { EQUIPMENT } from '../../../domain/catalogue/types';
@@ -50,7 +49,7 @@ export function EditVariationScreen(ids: ExerciseRoutes['EditVariation']): React
     allowLeaving();
     navigation.popTo('ExerciseDetail', { exerciseId, variationId });
   }
-  const remove = useRemoval(ids, saved ? movementName(saved) : name, returnTo);
+  const remove = useRemoval(ids, `the variation “${name}”`, returnTo);
   const save = handleSubmit(async (draft) => {
     const result = await run(saveVariation, ids, draft);
     if (result.ok) returnTo(result.value);
