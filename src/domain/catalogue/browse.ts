@@ -56,7 +56,7 @@ export function browseExercises(
     // A search that leaves all variations in their own order prefers none of them.
     const tied = listed.every((variation, index) => variation === matches[index]?.variation);
     const cover = tied || !search.trim() ? coverOf(catalogue, exercise) : undefined;
-    const movement = cover && matches.includes(cover) ? cover : matches[0];
+    const movement = matches.find(({ variation }) => variation === cover?.variation) ?? matches[0];
     return movement ? [{ movement, matching: matches.length, total: listed.length }] : [];
   });
 }
