@@ -1,3 +1,4 @@
+import { nameKey } from '../catalogue/names';
 import type { Skill, SkillStep } from '../catalogue/types';
 import type { NewId } from '../new-id';
 import { findPrerequisiteCycle } from './prerequisite-cycle';
@@ -40,7 +41,7 @@ export function duplicateSkill(original: Skill, newId: NewId): Required<SkillDra
     origin.stepIds[id] = step.id;
     return { ...step, id };
   });
-  const name = `${original.name} (copy)`;
+  const name = `${original.name} copy`;
   return { origin, skill: { ...original, ...USER_MADE, id: newId(), name, level: null, steps } };
 }
 
@@ -51,6 +52,17 @@ export function carryProgress(from: SkillProgress, { skill, origin }: SkillDraft
     return decision ? [[id, decision] as const] : [];
   });
   return { skillId: skill.id, goal: from.goal, decisions: Object.fromEntries(decisions) };
+}
+
+export function describeNameClash(
+  name: string,
+  skillId: string,
+  skills: readonly Skill[],
+): string | undefined {
+  const named = skills.filter((skill) => !skill.archived && nameKey(skill.name) === nameKey(name));
+  // A skill keeps its name even when an update brings a bundled one that has it too.
+  if (named.some(({ id }) => id === skillId)) return undefined;
+  return named[0] && `“${named[0].name}” already exists. Choose another name.`;
 }
 
 export function describeStepsProblem({ length }: readonly SkillStep[]): string | undefined {

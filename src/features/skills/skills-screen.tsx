@@ -39,7 +39,7 @@ export function SkillsScreen(): ReactNode {
       title="Skills"
       actions={
         <Button
-          label="New skill"
+          label="Create"
           icon={Plus}
           small
           onPress={() => navigation.navigate('SkillEditor', {})}
@@ -95,7 +95,7 @@ export function SkillsScreen(): ReactNode {
               <EmptyState
                 icon={SearchX}
                 title="No skill matches"
-                message="Try another name or category, or add it with New skill."
+                message="Try another name or category, or create your own."
               >
                 <Button label="Show all skills" onPress={() => setFilter(NO_FILTER)} />
               </EmptyState>

@@ -1,29 +1,19 @@
 import { useState, type ReactNode } from 'react';
-import { Controller, useForm, type Control } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { saveSkill } from '../../../actions/skills/edit-skills';
-import { CATEGORY_LABELS } from '../../../domain/catalogue/labels';
-import { CATEGORIES, type Skill } from '../../../domain/catalogue/types';
-import { MAX_NOTES_LENGTH } from '../../../domain/limits';
 import { duplicateSkill, newSkill, type SkillDraft } from '../../../domain/skills/edit-skill';
 import { Button } from '../../../ui/button';
-import { ChipChoice } from '../../../ui/choices';
-import { Stack } from '../../../ui/layout';
 import { Notice } from '../../../ui/notice';
 import { Screen } from '../../../ui/screen';
-import { Text } from '../../../ui/text';
 import { useCatalogue, useServices } from '../../app-state/hooks';
 import { useOnceAtATime } from '../../app-state/use-once-at-a-time';
 import { useRun } from '../../app-state/use-run';
-import { FormField } from '../../fields/form-fields';
-import { nameRule } from '../../fields/rules';
 import { useAppNavigation } from '../../navigation/routes';
 import { useUnsavedGuard } from '../../navigation/use-unsaved-guard';
-import { PhotoField } from '../../photos/photo-field';
 import type { SkillRoutes } from '../routes';
+import { BasicFields } from './basic-fields';
 import { PrerequisitesField } from './prerequisites-field';
 import { StepsField } from './steps-field';
-
-const CATEGORY_OPTIONS = CATEGORIES.map((value) => ({ value, label: CATEGORY_LABELS[value] }));
 
 export function SkillEditorScreen({ skillId, duplicate }: SkillRoutes['SkillEditor']): ReactNode {
   const navigation = useAppNavigation();
@@ -65,48 +55,9 @@ export function SkillEditorScreen({ skillId, duplicate }: SkillRoutes['SkillEdit
     >
       <StepsField
         control={control}
-        header={<Basics control={control} />}
+        header={<BasicFields control={control} skillId={draft.skill.id} />}
         footer={<PrerequisitesField control={control} getSkill={getValues} />}
       />
     </Screen>
-  );
-}
-
-function Basics({ control }: { control: Control<Skill> }): ReactNode {
-  return (
-    <>
-      <FormField control={control} name="name" label="Name" rule={nameRule} />
-      <Controller
-        control={control}
-        name="category"
-        render={({ field: { value, onChange } }) => (
-          <Stack>
-            <Text variant="label" tone="muted" aria-hidden>
-              Category
-            </Text>
-            <ChipChoice
-              label="Category"
-              options={CATEGORY_OPTIONS}
-              value={value}
-              onChange={onChange}
-            />
-          </Stack>
-        )}
-      />
-      <FormField
-        control={control}
-        name="explanation"
-        label="Explanation"
-        multiline
-        maxLength={MAX_NOTES_LENGTH}
-      />
-      <Controller
-        control={control}
-        name="imageUri"
-        render={({ field: { value, onChange } }) => (
-          <PhotoField value={value} onChange={onChange} />
-        )}
-      />
-    </>
   );
 }
