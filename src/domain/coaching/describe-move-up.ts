@@ -3,7 +3,7 @@ import { movementName } from '../catalogue/movement-name';
 import type { Format } from '../format/format';
 import { describeDose } from '../routines/describe-routine';
 import type { Routine } from '../routines/types';
-import { factLine } from '../words';
+import { countOf, factLine } from '../words';
 import { describeMissing, missingEquipment } from './equipment';
 import { hasOtherItemFor, type MoveUp } from './move-up';
 import { startingTargets, type Trainee } from './starting-targets';
@@ -14,14 +14,12 @@ export function describeMoveUp(
   routine: Routine | null,
   { catalogue }: Trainee,
 ): string {
-  const { mastered, item, choices, endsSkill } = offer;
+  const { mastered, item, choices, alsoOpened, endsSkill } = offer;
   const [next] = choices;
   const name = movementName(catalogue.movement(item?.variationId ?? mastered.step.variationId));
-  if (endsSkill || !item || !routine || !next) {
-    const [these, one] = choices.length > 1 ? ['these skills', 'One'] : ['this skill', 'It'];
-    const opens = `Finishing ${mastered.skill.name} opens ${these}.`;
-    return item ? `${opens} ${one} can take the place of ${name}.` : opens;
-  }
+  const opens = `Finishing ${mastered.skill.name} opens ${countOf(choices.length + alsoOpened.length, 'skill')}.`;
+  if (!item || !routine || !next) return opens;
+  if (endsSkill) return `${opens} Moving up replaces ${name}.`;
   if (hasOtherItemFor(next, routine, item.id))
     return `${routine.name} has the next step, so ${name} can go.`;
   return next.step.variationId === item.variationId
@@ -46,7 +44,9 @@ export function describeChoice(
     catalogue,
   );
   return factLine(
-    offer.endsSkill && choice.step.variationId !== variationId && movementName(movement),
+    choice.skill !== offer.mastered.skill &&
+      choice.step.variationId !== variationId &&
+      movementName(movement),
     describeDose(startingTargets(choice, trainee), movement.exercise, format).replace(
       / /g,
       '\u00A0',

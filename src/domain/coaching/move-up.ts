@@ -1,5 +1,7 @@
 import type { PlacedStep } from '../catalogue/catalogue';
+import { LEVELS, type SkillStep } from '../catalogue/types';
 import { logEntriesOf } from '../history/log-entries';
+import type { LogEntry } from '../history/types';
 import { loadNote } from '../routines/import-steps';
 import type { Routine, RoutineItem } from '../routines/types';
 import { tidyGroups } from '../sessions/groups';
@@ -15,19 +17,26 @@ export interface MoveUp {
   mastered: PlacedStep;
   /** The routine's item that trained it, if there is one. */
   item: RoutineItem | undefined;
-  /** The skill's next step or, at its end, the current step of each skill that it opens. */
+  /** What can take that item's place: the next step, and then opened skills of the same category. */
   choices: PlacedStep[];
+  /** The other skills that the end of this one opens, each at its current step. */
+  alsoOpened: PlacedStep[];
   endsSkill: boolean;
 }
 
-function openedBy({ skill }: SkillStanding, trainee: Trainee): PlacedStep[] {
+/** The new skills that rest on one of the steps and lack nothing else, goals and easy ones first. */
+function openedBy(steps: readonly SkillStep[], trainee: Trainee): PlacedStep[] {
+  const rank = ({ goalStatus, skill }: SkillStanding): number =>
+    goalStatus === 'active' ? -1 : LEVELS.indexOf(skill.level ?? 'beginner');
   return [...trainee.standings.values()]
-    .filter(({ prerequisites }) => prerequisites.some((required) => required.skill.id === skill.id))
     .filter(
-      (other) =>
-        !other.skill.archived && other.prerequisites.every((step) => isPassed(step, trainee)),
+      ({ skill }) => !skill.archived && steps.some(({ id }) => skill.requiredStepIds.includes(id)),
     )
-    .sort((a, b) => Number(b.goalStatus === 'active') - Number(a.goalStatus === 'active'))
+    .filter(
+      ({ reached, prerequisites }) =>
+        reached === 0 && prerequisites.every((step) => isPassed(step, trainee)),
+    )
+    .sort((a, b) => rank(a) - rank(b))
     .flatMap(({ current }) => current ?? []);
 }
 
@@ -50,42 +59,58 @@ function itemFor(
     })[0];
 }
 
-/**
- * What follows from each skill's highest mastered step, where this workout passed it. The next
- * step is offered for as long as the routine stays behind, and the end of a skill only once.
- */
+/** The next step is offered for as long as the routine stays behind, and the end of a skill once. */
+function moveUpIn(
+  { skill, reached, masteries, current }: SkillStanding,
+  session: FinishedSession,
+  entries: ReadonlyMap<string, LogEntry>,
+  routine: Routine | null,
+  trainee: Trainee,
+): MoveUp | null {
+  const passedToday = placedSteps(skill)
+    .slice(0, reached)
+    .filter(({ step }) => {
+      const entry = entries.get(step.variationId);
+      return (
+        entry && findEvidence(entry, step, trainee.catalogue.movement(step.variationId).variation)
+      );
+    });
+  const mastered = passedToday.at(-1);
+  if (!mastered || skill.archived) return null;
+
+  const { step, number } = mastered;
+  const mastery = masteries[number - 1];
+  const isNew =
+    number === reached && mastery?.source === 'auto' && mastery.evidence.sessionId === session.id;
+  const item = itemFor(mastered, session, routine);
+  const isLacking = (next: PlacedStep): boolean =>
+    !routine || !hasOtherItemFor(next, routine, item?.id);
+  const staysBehind =
+    current && current.step.variationId !== item?.variationId && isLacking(current);
+  if ((!isNew && !staysBehind) || (current && !item)) return null;
+
+  const opened = openedBy(current ? [step] : skill.steps, trainee).filter(isLacking);
+  const alike = opened.filter((other) => item && other.skill.category === skill.category);
+  if (current)
+    return { mastered, item, choices: [current, ...alike], alsoOpened: [], endsSkill: false };
+  const alsoOpened = opened.filter((other) => !alike.includes(other));
+  return opened.length > 0 ? { mastered, item, choices: alike, alsoOpened, endsSkill: true } : null;
+}
+
+/** What follows from each mastered step whose criterion this workout met. */
 export function moveUpsAfter(
   session: FinishedSession,
   routine: Routine | null,
   trainee: Trainee,
 ): MoveUp[] {
   const entries = logEntriesOf(session);
-  return [...trainee.standings.values()].flatMap((standing) => {
-    const mastered = placedSteps(standing.skill)[standing.reached - 1];
-    const entry = mastered && entries.get(mastered.step.variationId);
-    if (!mastered || !entry || standing.skill.archived) return [];
-    const { step } = mastered;
-    if (!findEvidence(entry, step, trainee.catalogue.movement(step.variationId).variation))
-      return [];
-
-    const mastery = standing.masteries[standing.reached - 1];
-    const isNew = mastery?.source === 'auto' && mastery.evidence.sessionId === session.id;
-    const item = itemFor(mastered, session, routine);
-    const { current } = standing;
-    if (!current) {
-      const choices = isNew ? openedBy(standing, trainee) : [];
-      return choices.length > 0 ? { mastered, item, choices, endsSkill: true } : [];
-    }
-    const staysBehind =
-      item?.variationId === step.variationId && current.step.variationId !== step.variationId;
-    return item && (isNew || staysBehind)
-      ? { mastered, item, choices: [current], endsSkill: false }
-      : [];
-  });
+  return [...trainee.standings.values()].flatMap(
+    (standing) => moveUpIn(standing, session, entries, routine, trainee) ?? [],
+  );
 }
 
 /** Whether another of the routine's items already trains the step. */
-export function hasOtherItemFor({ step }: PlacedStep, routine: Routine, itemId: string): boolean {
+export function hasOtherItemFor({ step }: PlacedStep, routine: Routine, itemId?: string): boolean {
   return routine.items.some(
     ({ id, variationId, targetWeightKg }) =>
       id !== itemId &&

@@ -20,7 +20,7 @@ import { useAppNavigation } from '../navigation/routes';
 import { OfferTaken } from './offer-taken';
 
 export function MoveUpCard({ offer, routine, trainee }: Offers & { offer: MoveUp }): ReactNode {
-  const { mastered, item, choices, endsSkill } = offer;
+  const { mastered, item, choices, alsoOpened } = offer;
   const navigation = useAppNavigation();
   const format = useFormat();
   const cramped = useIsCramped();
@@ -33,7 +33,11 @@ export function MoveUpCard({ offer, routine, trainee }: Offers & { offer: MoveUp
 
   function actionFor(choice: PlacedStep): ReactNode {
     if (taken) return taken === choice.step.id && <OfferTaken label="Moved up" />;
-    return item && <Button label="Move up" tone="accentInk" small onPress={() => take(choice)} />;
+    return (
+      choices.includes(choice) && (
+        <Button label="Move up" tone="accentInk" small onPress={() => take(choice)} />
+      )
+    );
   }
 
   return (
@@ -45,19 +49,20 @@ export function MoveUpCard({ offer, routine, trainee }: Offers & { offer: MoveUp
       <Text variant="detail" tone="muted" style={styles.inset}>
         {describeMoveUp(offer, routine, trainee)}
       </Text>
-      {choices.map((choice) => {
+      {[...choices, ...alsoOpened].map((choice) => {
         const movement = trainee.catalogue.movement(choice.step.variationId);
-        const title = endsSkill ? choice.skill.name : movementName(movement);
+        const title = choice.skill === mastered.skill ? movementName(movement) : choice.skill.name;
+        const action = actionFor(choice);
         return (
           <Stack key={choice.step.id} role="group" aria-label={title}>
             <ListRow
               title={title}
               detail={describeChoice(choice, offer, trainee, format)}
               leading={<MovementThumbnail movement={movement} />}
-              action={!cramped && actionFor(choice)}
+              action={!cramped && action}
               onPress={() => navigation.navigate('SkillDetail', { skillId: choice.skill.id })}
             />
-            {cramped && item && <Stack style={styles.below}>{actionFor(choice)}</Stack>}
+            {cramped && action && <Stack style={styles.below}>{action}</Stack>}
           </Stack>
         );
       })}

@@ -13,13 +13,21 @@ type Phase = (typeof PHASES)[number];
 /** Up to this length, shorter rests are the price of a whole routine. */
 const SHORT_WORKOUT_MINUTES = 30;
 
+const RESTS = { light: 60, usual: { paired: 90, alone: 120 }, heavy: { paired: 120, alone: 180 } };
+const SHORT_RESTS = {
+  light: 45,
+  usual: { paired: 60, alone: 90 },
+  heavy: { paired: 75, alone: 120 },
+};
+
 export const OPPOSITES: Partial<Record<Category, Category>> = { push: 'pull', pull: 'push' };
 
-function phaseOf({ step, category }: Candidate, { catalogue }: Request): Phase {
+function phaseOf({ skill, step, category }: Candidate, { catalogue }: Request): Phase {
   if (category === 'balance') return 'balance';
   if (isStrengthHold(step.variationId, catalogue)) return 'holds';
   if (category === 'core') return 'core';
-  return step.criterionType === 'hold' ? 'holds' : 'strength';
+  // A dead hang or a support hold is only the foot of a ladder of reps.
+  return step.criterionType === 'hold' && skill.level !== 'beginner' ? 'holds' : 'strength';
 }
 
 const difficulty = ({ skill }: Candidate): number => LEVELS.indexOf(skill.level ?? 'intermediate');
@@ -39,12 +47,11 @@ function partnersOf(first: Candidate, others: Candidate[], request: Request): Ca
 }
 
 function restOf(group: readonly Candidate[], request: Request): number {
-  const phases = group.map((member) => phaseOf(member, request));
-  if (phases.every((phase) => phase === 'balance' || phase === 'core')) return 60;
+  const rests = request.minutes <= SHORT_WORKOUT_MINUTES ? SHORT_RESTS : RESTS;
+  if (group.every((member) => ['balance', 'core'].includes(phaseOf(member, request))))
+    return rests.light;
   const heavy = group.some((member) => difficulty(member) > 1 && member.category !== 'legs');
-  const alone = group.length === 1;
-  if (request.minutes <= SHORT_WORKOUT_MINUTES) return alone ? (heavy ? 120 : 90) : 60;
-  return alone ? (heavy ? 180 : 120) : 90;
+  return (heavy ? rests.heavy : rests.usual)[group.length === 1 ? 'alone' : 'paired'];
 }
 
 /** Puts the chosen steps in order, pairs them, and gives each its targets and rest. */

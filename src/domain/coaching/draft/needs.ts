@@ -37,21 +37,20 @@ export function candidate(placed: PlacedStep, reason: string, { catalogue }: Req
 
 /**
  * Someone with a tuck front lever who never logged a row does not need the upright one. An
- * untouched beginner skill starts at the step that a skill in progress of its category rests on.
+ * untouched skill at the root of the paths starts at the step that the trainee's progress rests on.
  */
 export function withoutOutgrown(
   steps: readonly PlacedStep[],
   { standings }: Request,
 ): PlacedStep[] {
-  const restedOn = [...standings.values()]
-    .filter(({ reached }) => reached > 0)
-    .flatMap(({ skill, prerequisites }) =>
-      prerequisites.filter((step) => step.skill.category === skill.category),
-    );
+  const restedOn = [...standings.values()].flatMap(({ skill, reached, prerequisites }) =>
+    prerequisites.filter(
+      (required) => reached > (required.skill.category === skill.category ? 0 : 1),
+    ),
+  );
   const outgrownUpTo = steps.map(({ skill, step }) => {
     const standing = standings.get(skill.id);
-    const untouched =
-      skill.level === 'beginner' && standing?.reached === 0 && !standing.lastAttempt;
+    const untouched = standing?.reached === 0 && !standing.lastAttempt;
     return (
       untouched &&
       skill.requiredStepIds.length === 0 &&
@@ -61,50 +60,53 @@ export function withoutOutgrown(
   return steps.slice(Math.max(0, outgrownUpTo.lastIndexOf(true)));
 }
 
+function stepOf({ skill }: SkillStanding, request: Request): PlacedStep | undefined {
+  return stepToTrain(withoutOutgrown(placedSteps(skill), request), request, request.equipment);
+}
+
+function isStuck(standing: SkillStanding, request: Request): boolean {
+  const placed = stepOf(standing, request);
+  return !placed || isPassed(placed, request);
+}
+
 /** The skills to train now for this one: itself once it is begun or ready, and what it still lacks. */
 function frontier(standing: SkillStanding, request: Request, seen: Set<string>): SkillStanding[] {
   if (seen.has(standing.skill.id)) return [];
   seen.add(standing.skill.id);
   const lacking = standing.prerequisites
     .filter((required) => !isPassed(required, request))
-    .flatMap(({ skill }) => request.standings.get(skill.id) ?? []);
+    .flatMap(({ skill }) => request.standings.get(skill.id) ?? [])
+    // With only a bar, hangs need not wait for rows that cannot be done.
+    .filter((required) => standing.skill.level !== 'beginner' || !isStuck(required, request));
   const itself = standing.reached > 0 || lacking.length === 0 ? [standing] : [];
   return [...itself, ...lacking.flatMap((required) => frontier(required, request, seen))];
 }
 
-function describeGap(
-  goal: SkillStanding,
-  stuck: readonly SkillStanding[],
-  request: Request,
-): string | null {
-  const { catalogue, equipment } = request;
-  for (const { current } of stuck) {
-    const missing = current ? missingEquipment(current.step, equipment, catalogue) : [];
-    if (!current || missing.length === 0) continue;
-    const name = movementName(catalogue.movement(current.step.variationId));
-    return `${goal.skill.name} cannot be trained with this equipment: ${name} needs ${describeMissing(missing)}.`;
-  }
-  return null;
+/** "Front lever (tuck) needs a pull-up bar or rings". */
+function describeLack({ current }: SkillStanding, { catalogue, equipment }: Request): string | [] {
+  const missing = current ? missingEquipment(current.step, equipment, catalogue) : [];
+  if (!current || missing.length === 0) return [];
+  return `${movementName(catalogue.movement(current.step.variationId))} needs ${describeMissing(missing)}`;
 }
 
 export function needsOf(goal: SkillStanding, request: Request): GoalNeeds {
   const { name, category } = goal.skill;
   const skills = frontier(goal, request, new Set());
-  const stepOf = (standing: SkillStanding): PlacedStep | undefined =>
-    stepToTrain(withoutOutgrown(placedSteps(standing.skill), request), request, request.equipment);
-  const candidates = skills.flatMap((standing) => {
-    const placed = stepOf(standing);
-    const reason = standing === goal ? `For your goal: ${name}.` : `${name} rests on this.`;
-    return placed ? { ...candidate(placed, reason, request), forGoal: true } : [];
-  });
-  const stuck = [goal, ...skills].filter((standing) => {
-    const placed = stepOf(standing);
-    return !placed || isPassed(placed, request);
-  });
   const closeness = ({ skill }: Candidate): number => Number(skill.category === category);
+  const candidates = skills
+    .flatMap((standing) => {
+      const placed = stepOf(standing, request);
+      const reason = standing === goal ? `For your goal: ${name}.` : `${name} rests on this.`;
+      return placed ? { ...candidate(placed, reason, request), forGoal: true } : [];
+    })
+    .sort((a, b) => closeness(b) - closeness(a));
+  const [lack] = [goal, ...skills]
+    .filter((standing) => isStuck(standing, request))
+    .flatMap((standing) => describeLack(standing, request));
+  const trained = candidates.length > 0 ? 'trained in full' : 'trained';
   return {
     goal,
-    candidates: candidates.sort((a, b) => closeness(b) - closeness(a)),
-    gap: describeGap(goal, stuck, request),
+    candidates,
+    gap: lack ? `${name} cannot be ${trained} with this equipment: ${lack}.` : null,
   };
 }

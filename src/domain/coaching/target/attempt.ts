@@ -14,6 +14,10 @@ function setsToPass(step: SkillStep, situation: Situation): SetValues[] {
   const { last, measure } = situation;
   const loadKg = stepLoadKg(step, situation);
   const [best] = topSets(last);
+  // Holds are paced: any second beyond the criterion is missing from the last set.
+  if (best && measure === 'holdSec' && step.criterionSets > 1) {
+    return resize([withAmount(best, measure, step.criterionValue)], step.criterionSets);
+  }
   return resize(last, Math.max(last.length, step.criterionSets)).map((set, index) => {
     if (index >= step.criterionSets || !best) return set;
     if (loadKg !== null) return withAmount(withLoad(set, loadKg), measure, step.criterionValue);

@@ -7,7 +7,7 @@ import { raiseTo, resize, topAmounts, topLoadKg, withAmount, withLoad } from './
 
 export const LONG_BREAK_DAYS = 21;
 const VERY_LONG_BREAK_DAYS = 56;
-const STALLED_WORKOUTS = 3;
+export const STALLED_WORKOUTS = 3;
 
 /** A workout this far below the one before was meant to be easy, which is no stall. */
 const EASY_SHARE = 0.8;

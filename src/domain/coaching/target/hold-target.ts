@@ -2,7 +2,7 @@ import { clamp, LIMITS } from '../../limits';
 import { compareWeights } from '../../units/weight';
 import { doseFor, isStrengthHold, LONGEST_DOSED_SEC } from '../hold-dose';
 import { attempt, cameWithin } from './attempt';
-import { afterStall } from './easier-day';
+import { afterStall, STALLED_WORKOUTS } from './easier-day';
 import { nextLoad } from './rep-target';
 import type { Situation, Target } from './types';
 import { raiseTo, resize, topAmounts, topLoadKg, topSets, withAmount } from './work-sets';
@@ -19,11 +19,11 @@ const EASY_WITH_HELP_SEC = 20;
 function strengthHold(situation: Situation): Target {
   const { workouts, last } = situation;
   const loadKg = topLoadKg(last);
-  const longest = workouts
+  const holds = workouts
     .filter((sets) => compareWeights(topLoadKg(sets), topLoadKg(workouts.at(-1) ?? last)) === 0)
-    .map((sets) => Math.max(...topAmounts(sets, 'holdSec')));
-  const bestSec = Math.max(...longest);
-  const nextBestSec = bestSec + Math.max(1, Math.round(bestSec / 10));
+    .map((sets) => topAmounts(sets, 'holdSec'));
+  const bestSec = Math.max(...holds.flat());
+  const nextBestSec = bestSec + Math.max(1, Math.round(bestSec / 6));
   const dosed = ({ sets, holdSec }: ReturnType<typeof doseFor>) =>
     resize(topSets(last), sets).map((set) => withAmount(set, 'holdSec', holdSec));
 
@@ -33,16 +33,21 @@ function strengthHold(situation: Situation): Target {
   }
 
   const dose = doseFor(bestSec);
-  const wasHard = longest.map((seconds) => seconds > dose.holdSec || seconds === bestSec);
+  const wasHard = (seconds: number[]): boolean =>
+    Math.max(...seconds) >= Math.min(dose.holdSec + 1, bestSec);
+  // Equal sets only show that a target was met, not how much was left.
+  const foundLimit = (seconds: number[]): boolean =>
+    wasHard(seconds) && (seconds.length === 1 || new Set(seconds).size > 1);
   const tryStep = attempt(situation, (step) =>
     step.criterionSets === 1
       ? nextBestSec >= step.criterionValue
       : bestSec * REPEATABLE_SHARE >= step.criterionValue || cameWithin(1, step, situation),
   );
-  const chosen = (wasHard.slice(-3).every(Boolean) ? afterStall(situation) : null) ?? tryStep;
+  const chosen =
+    (holds.slice(-STALLED_WORKOUTS).every(wasHard) ? afterStall(situation) : null) ?? tryStep;
   if (chosen) return chosen;
 
-  if (wasHard.slice(-DOSES_BETWEEN_TESTS).some(Boolean) && dose.holdSec < bestSec) {
+  if (holds.slice(-DOSES_BETWEEN_TESTS).some(foundLimit) && dose.holdSec < bestSec) {
     return {
       kind: 'dose',
       sets: dosed(dose),
@@ -52,7 +57,7 @@ function strengthHold(situation: Situation): Target {
   const sets = dosed(dose).map((set, index) =>
     index === 0 ? withAmount(set, 'holdSec', nextBestSec) : set,
   );
-  return { kind: 'test', sets, reason: `Try to beat your ${bestSec} s in the first set` };
+  return { kind: 'test', sets, reason: 'A test: hold set 1 for as long as your form lasts' };
 }
 
 /** A balance or a long hold grows by a sixth, from 1 to 5 seconds at a time. */
