@@ -17,7 +17,7 @@ import { MarkLegend, PlottedMarks } from './marks';
 import { Plot } from './plot';
 import { Readout } from './readout';
 
-const HEIGHT = 168;
+const HEIGHT = 180;
 const DIGIT_WIDTH = 8;
 
 /** Takes the place of the axis of round values. */

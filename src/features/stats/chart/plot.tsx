@@ -11,7 +11,7 @@ const DOT_RADIUS = 3;
 /** Nearer than this, dots would only thicken the line. */
 const ROOM_FOR_DOTS = 8;
 
-/** The axes are ours, because the library labels data by position and ours stand by date. */
+/** The library labels data by position, so the axes are ours and it gets lengths on the screen. */
 const BARE = {
   hideAxesAndRules: true,
   disableScroll: true,
@@ -27,19 +27,17 @@ const gapAfter = ({ points, width }: ChartLayout, index: number): number =>
 
 function Line({ layout }: { layout: ChartLayout }): ReactNode {
   const { colours, dark } = useTheme();
-  const { points, axis, width, height, smallestGap } = layout;
-  // Counted from just below the axis, a negative weight is a value like any other, and the lowest
-  // dots are not cut in half.
-  const floor = axis.min - ((axis.max - axis.min) * DOT_RADIUS) / height;
+  const { points, width, height, smallestGap } = layout;
   const [start, end] = [points[0]?.x ?? 0, points.at(-1)?.x ?? 0];
   return (
     <LineChart
       {...BARE}
-      data={points.map(({ datum }, index) => ({
-        value: datum.value - floor,
+      // Heights count from just below the axis, so that the lowest dots are not cut in half.
+      data={points.map(({ y }, index) => ({
+        value: height + DOT_RADIUS - y,
         spacing: gapAfter(layout, index),
       }))}
-      maxValue={axis.max - floor}
+      maxValue={height + DOT_RADIUS}
       width={width}
       height={height + DOT_RADIUS}
       initialSpacing={start}
@@ -71,13 +69,13 @@ function Bars({ layout }: { layout: ChartLayout }): ReactNode {
     <View style={[styles.bars, corner]}>
       <BarChart
         {...BARE}
-        data={points.map(({ datum: { value } }, index) => ({
-          value,
+        data={points.map(({ y }, index) => ({
+          value: Math.round(yOf(0, layout) - y),
           spacing: gapAfter(layout, index) - barWidth,
         }))}
         noOfSections={above}
         noOfSectionsBelowXAxis={Math.round(-axis.min / axis.step)}
-        stepValue={axis.step}
+        stepValue={stepHeight}
         stepHeight={stepHeight}
         width={width}
         initialSpacing={0}
