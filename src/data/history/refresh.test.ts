@@ -3,14 +3,25 @@ import { launch, look } from '../../../test/support/app';
 import { block, catalogue, DAY, MONDAY_NOON, reps, workout } from '../../../test/support/workouts';
 import { deleteSession, savePastSession } from '../../actions/past-sessions';
 import { emptyHistory, fold, openSteps } from '../../domain/history/fold';
-import { compareEntries, logEntriesOf } from '../../domain/history/log-entries';
+import { compareEntries, logEntriesOf, positionOf } from '../../domain/history/log-entries';
+import { digestOf } from '../../domain/stats/session-digest';
+import { pointOf } from '../../domain/stats/session-point';
+import { getAll } from '../documents';
+import { observePoints } from '../stats';
+import { observeMonths } from './months';
 import { observeHistories, observeLog } from './queries';
+import { rebuildHistory } from './refresh';
 
 const VARIATIONS = ['pull-up.standard', 'pull-up.negative'];
+const EXTRAS = {
+  1: { kind: 'warmup' },
+  2: { sides: { left: 12, right: 12 } },
+  3: { band: { name: 'Thin', colour: 'red' } },
+};
 
 const anySet = fc
   .tuple(fc.integer({ min: 1, max: 12 }), fc.constantFrom(null, -10, 10, 20), fc.nat(5))
-  .map(([count, weightKg, roll]) => reps(count, weightKg, { done: roll > 0 }));
+  .map(([count, weightKg, roll]) => reps(count, weightKg, { done: roll > 0, ...EXTRAS[roll] }));
 const anyBlock = fc
   .tuple(fc.constantFrom(...VARIATIONS), fc.array(anySet, { maxLength: 4 }))
   .map(([variationId, sets]) => block(variationId, sets));
@@ -42,7 +53,20 @@ test('after any adding, editing, back-dating and deleting, the cache equals one 
       const cached = (await look(app, observeHistories, [id])).get(id);
       expect(cached ?? emptyHistory(id)).toEqual(fresh.history);
       expect(await look(app, observeLog, id)).toEqual(fresh.entries);
+      const points = fresh.entries.flatMap(
+        (e) => pointOf(e, catalogue.movement(id).exercise) ?? [],
+      );
+      expect(await look(app, observePoints, id)).toEqual(points);
     }
+    const newestFirst = [...sessions.values()].sort((a, b) =>
+      compareEntries(positionOf(b), positionOf(a)),
+    );
+    expect((await look(app, observeMonths, null)).flat()).toEqual(newestFirst.map(digestOf));
+
+    const documents = () => app.store.read((db) => getAll(db.cache));
+    const refreshed = await documents();
+    await app.store.write(rebuildHistory);
+    expect(refreshed).toEqual(await documents());
   });
   await fc.assert(property, { seed: 3, numRuns: 25 });
 });
