@@ -9,7 +9,7 @@ import { BAND_COLOURS } from '../../src/domain/settings/types';
 import { activeWorkout, block, BRITAIN, catalogue, newId, routine, workout } from './workouts';
 import { HOUR, MONDAY_NOON } from './workouts';
 
-const AWKWARD = ['=1+1', '-', '+', '@', "'", '"', ',', ';', '\\n', ' ', 'é', '懸垂', '💪', 'Dip'];
+const AWKWARD = ['=1+1', '-', '+', '@', "'", '"', ',', ';', '\\n', ' ', 'é', '懸垂', '💪', 'Grip'];
 
 const textOf = (pieces) =>
   fc.array(fc.constantFrom(...pieces), { maxLength: 5 }).map((parts) => parts.join('').trim());

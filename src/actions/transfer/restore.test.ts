@@ -164,6 +164,30 @@ test('a backup with bytes changed is refused, or else reads exactly as it was sa
   await fc.assert(property, { seed: 8, numRuns: 1000 });
 });
 
+test('a backup with any one value changed is refused, or else restores', async () => {
+  const app = await launchFilled();
+  const good = await backedUp(app);
+  const placesIn = (holder) =>
+    Object.entries(holder).flatMap(([key, value]) => [
+      { holder, key },
+      ...(value && typeof value === 'object' ? placesIn(value) : []),
+    ]);
+  const property = fc.asyncProperty(
+    fc.constantFrom('library.json', 'workouts/1.json'),
+    fc.nat(),
+    fc.constantFrom(undefined, null, -1, 0.5, 1e15, '', 'constructor', 'own', [], {}, true),
+    async (name, place, value) => {
+      const bytes = edited(good, name, (content) => {
+        const places = placesIn(content);
+        const { holder, key } = places[place % places.length];
+        holder[key] = value;
+      });
+      await restore(app, bytes).catch((error) => expect(error).toBeInstanceOf(Refusal));
+    },
+  );
+  await fc.assert(property, { seed: 8, numRuns: 100 });
+});
+
 test('a backup of a log that has lost an exercise or a photo can still be restored', async () => {
   const app = await launchFilled();
   await savePastSession(app, workout([block('lost', [reps(5)])]));

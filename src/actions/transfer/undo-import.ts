@@ -1,3 +1,4 @@
+import { firstValueFrom } from 'rxjs';
 import { getEverySession, removeManySessions } from '../../data/bulk-sessions';
 import { getCatalogue } from '../../data/catalogue';
 import type { Database } from '../../data/database';
@@ -11,7 +12,12 @@ import type { AppContext } from '../context';
 import { sweepPhotos } from '../photos';
 
 /** Removes the entries that the import made and that nothing uses now. */
-async function removeUnused(db: Database, made: PastImport, pace: Pace): Promise<string[]> {
+async function removeUnused(
+  { store }: AppContext,
+  db: Database,
+  made: PastImport,
+  pace: Pace,
+): Promise<string[]> {
   if (made.madeVariationIds.length === 0) return [];
   const catalogue = await getCatalogue(db);
   const needed = neededVariationIds({
@@ -19,6 +25,8 @@ async function removeUnused(db: Database, made: PastImport, pace: Pace): Promise
     routines: await getAll(db.routines),
     skills: catalogue.skills,
   });
+  // What cannot be read may use them too.
+  if ((await firstValueFrom(store.unreadable$)).length > 0) return [];
   const unused = made.madeVariationIds.filter((id) => !needed.has(id));
   const emptied = catalogue.exercises.filter(
     ({ id, builtIn }) =>
@@ -46,7 +54,7 @@ export async function undoImport(
     const undone = imports.find(({ id }) => id === importId);
     if (!undone) return;
     await removeManySessions(db, await getImportedSessions(db, importId), stage(pace, 0, 0.7));
-    const removed = await removeUnused(db, undone, stage(pace, 0.7, 1));
+    const removed = await removeUnused(app, db, undone, stage(pace, 0.7, 1));
     const { importMatches, variationNotes } = await getPreferences(db, app.services.region);
     await putStoredValues(db, {
       imports: imports.filter((one) => one !== undone),

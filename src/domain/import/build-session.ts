@@ -93,11 +93,12 @@ export function buildSession(
 ): FinishedSession {
   const { title, start, startedAt, notes } = workout;
   const untitled = (): string => (start.secondOfDay === null ? 'Workout' : defaultTitle(startedAt));
+  const shortTitle = clip(title, MAX_NAME_LENGTH);
   return {
     id,
     status: 'finished',
-    title: clip(title, MAX_NAME_LENGTH) || untitled(),
-    notes: joinNotes(title.length > MAX_NAME_LENGTH ? [title, ...notes] : notes),
+    title: shortTitle || untitled(),
+    notes: joinNotes(shortTitle === title ? notes : [title, ...notes]),
     startedAt,
     endedAt: workout.endedAt,
     day: workout.day,

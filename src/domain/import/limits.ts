@@ -2,19 +2,13 @@ import { Refusal } from '../refusal';
 
 export const MAX_CSV_MEGABYTES = 50;
 
-export function checkRowCount(rows: number): void {
-  if (rows <= 500_000) return;
-  throw new Refusal('This file has more than 500,000 rows or sets. Split it and import each part.');
-}
+/** Lines include empty ones, of which a spreadsheet can write a million. */
+const MOST = { lines: 2_000_000, sets: 500_000, workouts: 50_000, 'exercise names': 2000 };
 
-export function checkNameCount(names: number): void {
-  if (names <= 2000) return;
+export function checkCount(what: keyof typeof MOST, count: number): void {
+  if (count <= MOST[what]) return;
   throw new Refusal(
-    'This file names more than 2,000 exercises. Check that its exercise column holds only names.',
+    `This file has more than ${MOST[what].toLocaleString('en')} ${what}. ` +
+      'Check that it is the right one, or split it and import each part.',
   );
-}
-
-export function checkWorkoutCount(workouts: number): void {
-  if (workouts <= 50_000) return;
-  throw new Refusal('This file has more than 50,000 workouts. Split it and import each part.');
 }

@@ -142,6 +142,11 @@ test.each([
   ['"date","weight_kg","fat_percent"\n"1 Mar 2026, 00:00",70,', 'measurements'],
 ])('%j is refused', (text, cause) => expect(planFor(text)).rejects.toThrow(cause));
 
+test('a file that stands for too many sets is refused', async () => {
+  const rows = '2026-03-01,Dip,100,5\n'.repeat(5001);
+  await expect(planFor(`Date,Exercise,Sets,Reps\n${rows}`)).rejects.toThrow('500,000 sets');
+});
+
 test('a mangled file ends in a refusal, or in workouts that a backup can hold', async () => {
   const junk = fc.oneof(
     fc.constantFrom(

@@ -5,9 +5,9 @@ import type { Earnings } from '../../domain/import/earnings';
 import { describePerformance, METRIC_NAMES } from '../../domain/records/describe-record';
 import { describeCriterion } from '../../domain/skills/describe-step';
 import { isUnloaded } from '../../domain/units/weight';
-import { factLine } from '../../domain/words';
 import { RowGroup } from '../../ui/card';
 import { Icon } from '../../ui/icon';
+import { Stack } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { ProgressBar } from '../../ui/progress-bar';
 import { Text } from '../../ui/text';
@@ -26,20 +26,24 @@ export function EarnedSteps({ steps }: Pick<Earnings, 'steps'>): ReactNode {
   return (
     <RowGroup>
       <ListRow
-        title={factLine(skill.name, `step ${number} of ${skill.steps.length}`)}
-        detail={steps
-          .map(({ step, day }) =>
-            factLine(
-              movementName(catalogue.movement(step.variationId)),
-              describeCriterion(step),
-              format.day(day),
-            ),
-          )
-          .join('\n')}
+        title={skill.name}
+        detail={`Step ${number} of ${skill.steps.length}`}
         leading={<MovementThumbnail movement={catalogue.movement(highest.step.variationId)} />}
         onPress={() => navigation.navigate('SkillDetail', { skillId: skill.id })}
       >
-        <ProgressBar value={number} parts={skill.steps.length} />
+        <Stack gap="sm">
+          <ProgressBar value={number} parts={skill.steps.length} />
+          {steps.map(({ step, day }) => (
+            <Stack key={step.id}>
+              <Text variant="detail">
+                {movementName(catalogue.movement(step.variationId))} {describeCriterion(step)}
+              </Text>
+              <Text variant="caption" tone="muted">
+                {format.day(day)}
+              </Text>
+            </Stack>
+          ))}
+        </Stack>
       </ListRow>
     </RowGroup>
   );

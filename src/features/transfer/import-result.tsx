@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import type { Imported } from '../../actions/transfer/import-csv';
 import { groupBy } from '../../domain/collections';
 import { countOf, factLine } from '../../domain/words';
@@ -9,6 +10,7 @@ import { List } from '../../ui/list';
 import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
+import { space } from '../../ui/tokens';
 import { useAppNavigation } from '../navigation/routes';
 import { EarnedRecords, EarnedSteps } from './earned-rows';
 import { useUndoImport } from './use-undo-import';
@@ -52,7 +54,7 @@ export function ImportResult({ imported, progress }: ImportResultProps): ReactNo
         data={items}
         getItemType={(item) => (Array.isArray(item) ? 'steps' : typeof item)}
         ListHeaderComponent={
-          <Stack>
+          <Stack style={styles.header}>
             <Text variant="display">{headline}</Text>
             <Text tone="muted">
               {factLine(
@@ -71,3 +73,5 @@ export function ImportResult({ imported, progress }: ImportResultProps): ReactNo
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ header: { marginBottom: space.md } });

@@ -6,6 +6,7 @@ import { Button } from '../../ui/button';
 import { Screen } from '../../ui/screen';
 import { Scroll } from '../../ui/scroll';
 import { useAppNavigation } from '../navigation/routes';
+import { useUnsavedGuard } from '../navigation/use-unsaved-guard';
 import { openedCsv } from './handover';
 import { ImportPreview } from './import-preview';
 import { ImportQuestion } from './import-question';
@@ -16,7 +17,6 @@ import { WorkProgress } from './work-progress';
 /** The questions that the file leaves open, then the preview, then what the import earned. */
 export function ImportScreen(): ReactNode {
   const { file, preview: first } = openedCsv.useTaken();
-  const navigation = useAppNavigation();
   const [choices, setChoices] = useState<ImportChoices>({});
   const [preview, setPreview] = useState(first);
   const [imported, setImported] = useState<Imported>();
@@ -52,26 +52,38 @@ export function ImportScreen(): ReactNode {
     const result = await importing((app, pace) => commitImport(app, file.fileName, preview, pace));
     if (result) setImported(result);
   };
-  const { length } = preview.sessions;
   return (
     <Screen
       title="Import"
       subtitle={`From ${file.source}`}
       footer={
         <WorkProgress progress={progress}>
-          {length > 0 ? (
-            <Button
-              label={`Import ${countOf(length, 'workout')}`}
-              kind="primary"
-              onPress={commit}
-            />
-          ) : (
-            <Button label="Done" kind="primary" onPress={() => navigation.goBack()} />
-          )}
+          <ImportButton
+            workouts={preview.sessions.length}
+            edited={!!choices.matches}
+            onPress={commit}
+          />
         </WorkProgress>
       }
     >
       <ImportPreview plan={preview} choices={choices} onChoose={choose} />
     </Screen>
+  );
+}
+
+interface ImportButtonProps {
+  workouts: number;
+  /** Matches were changed, and only importing keeps them. */
+  edited: boolean;
+  onPress: () => Promise<void>;
+}
+
+function ImportButton({ workouts, edited, onPress }: ImportButtonProps): ReactNode {
+  const navigation = useAppNavigation();
+  useUnsavedGuard(edited);
+  return workouts > 0 ? (
+    <Button label={`Import ${countOf(workouts, 'workout')}`} kind="primary" onPress={onPress} />
+  ) : (
+    <Button label="Done" kind="primary" onPress={() => navigation.goBack()} />
   );
 }

@@ -9,6 +9,7 @@ import { Button } from '../../ui/button';
 import { ChipChoice } from '../../ui/choices';
 import { Row, Stack } from '../../ui/layout';
 import { Text } from '../../ui/text';
+import { Labelled } from '../exercises/editor/labelled';
 import { MovementThumbnail } from '../exercises/movement-thumbnail';
 
 const WEIGHT_LABELS: Record<WeightMeaning, string> = {
@@ -45,7 +46,7 @@ export function MatchForm({ matched, suggested, onSave, onPick }: MatchFormProps
             onChange={(type) => setTarget({ ...target, type })}
           />
           <Choice
-            label="Uses body weight"
+            label="Moves your body"
             labels={{ yes: 'Yes', no: 'No' }}
             value={usesBodyWeight ? 'yes' : 'no'}
             onChange={(answer) => setTarget({ ...target, usesBodyWeight: answer === 'yes' })}
@@ -100,11 +101,8 @@ function Choice<Value extends string>({ labels, ...props }: ChoiceProps<Value>):
     label: labels[value],
   }));
   return (
-    <Stack>
-      <Text variant="label" tone="muted">
-        {props.label}
-      </Text>
+    <Labelled label={props.label}>
       <ChipChoice {...props} options={options} />
-    </Stack>
+    </Labelled>
   );
 }

@@ -61,19 +61,19 @@ function NameRow({
   return (
     <ListRow
       title={name.text}
-      detail={factLine(
-        isNew ? EXERCISE_TYPE_LABELS[target.type] : `As ${movementName(movement)}`,
-        countOf(sets.length, 'set'),
-      )}
+      detail={
+        isNew
+          ? factLine(EXERCISE_TYPE_LABELS[target.type], target.usesBodyWeight && 'moves your body')
+          : `As ${movementName(movement)}`
+      }
       leading={<MovementThumbnail movement={movement} />}
       onPress={onPress}
     >
-      {(isNew || weightBadge) && (
-        <Row wrap gap="xs">
-          {isNew && <Badge label="New exercise" tone="accentInk" />}
-          {weightBadge && <Badge label={weightBadge} />}
-        </Row>
-      )}
+      <Row wrap gap="xs">
+        <Badge label={countOf(sets.length, 'set')} />
+        {isNew && <Badge label="New exercise" tone="accentInk" />}
+        {weightBadge && <Badge label={weightBadge} />}
+      </Row>
     </ListRow>
   );
 }

@@ -13,6 +13,7 @@ test.each([
   ['tuck front lever hold', 'front-lever.tuck'],
   ['Dead lift', 'deadlift.barbell'],
   ['Squat', undefined],
+  ['Push-up+', undefined],
   ['V-sit', undefined],
   ['Plancha', undefined],
   ['Bicep Curl (Band)', undefined],
@@ -39,4 +40,8 @@ test('"assisted" makes a weight negative only on an exercise known to move the b
 test('help with no weight gets an assisted variation where the exercise has none', async () => {
   const plan = await planFor(sheet(['Ring Dip (Band);5;']));
   expect(plan.variations).toMatchObject([{ exerciseId: 'ring-dip', assisted: true }]);
+});
+
+test('a new exercise never takes a name that the catalogue has', async () => {
+  expect(outline(await planFor(sheet(['Squat;5;100'])))).toEqual(['Squat (imported): 5@100']);
 });

@@ -1,15 +1,14 @@
 import type { Catalogue, Movement } from '../../catalogue/catalogue';
-import { searchWords } from '../../catalogue/search-words';
 import type { Exercise, Variation } from '../../catalogue/types';
 import { usualVariation } from '../../catalogue/usual-variation';
 import type { Origin, SourceName } from '../types';
-import { findByWords } from './name-index';
+import { findByWords, nameWords } from './name-index';
 
 const ASSISTANCE = /^(band|banded|ass?ist\w*|unterstutzt)$/;
 const LOADING = /^(weighted|bodyweight|body|weight|bw)$/;
 
 export function mentionsAssistance(text: string): boolean {
-  return searchWords(text).some((word) => ASSISTANCE.test(word));
+  return nameWords(text).some((word) => ASSISTANCE.test(word));
 }
 
 /** The exercise that a row of the app's own export belongs to on this phone. */
@@ -36,9 +35,9 @@ export function matchName(
   catalogue: Catalogue,
 ): Movement | null {
   if (origin) return findOrigin(origin, catalogue);
-  const words = searchWords(text);
+  const words = nameWords(text);
   const exact = findByWords(catalogue, words);
-  if (exact && !exact.variation.builtIn) return exact;
+  if (exact && !exact.exercise.builtIn) return exact;
 
   // Help and added weight are a set's weight here, where other apps make them exercises.
   const assisted = mentionsAssistance(text);
@@ -60,7 +59,7 @@ export function assistedTwin(
   catalogue: Catalogue,
 ): Variation | undefined {
   const form = ({ name }: Variation): string =>
-    searchWords(name)
+    nameWords(name)
       .filter((word) => !ASSISTANCE.test(word))
       .join(' ');
   const forms = [

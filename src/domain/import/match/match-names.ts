@@ -11,6 +11,8 @@ export interface MatchedName {
   sets: SourceSet[];
   target: Match['target'];
   movement: Movement;
+  /** Whether it had a sure match before the trainee changed anything. */
+  recognised: boolean;
   /** Null while only the answer about body weight can tell. */
   weights: WeightMeaning | null;
 }
@@ -41,7 +43,7 @@ function meaningOf(name: SourceName, match: Match, movement: Movement): WeightMe
   return movement.variation.assisted || mentionsAssistance(name.text) ? 'assistance' : null;
 }
 
-/** Each name in the workouts, the most used first, with what it becomes. */
+/** Each name with what it becomes: those that need a look first, and then the most used. */
 export function matchNames(
   workouts: readonly SourceWorkout[],
   choices: ImportChoices,
@@ -52,13 +54,22 @@ export function matchNames(
   return [...groupBy(blocks, (block) => block.name)]
     .map(([name, named]) => {
       const sets = named.flatMap((block) => block.sets);
-      const match = choices.matches?.get(name.key) ?? suggest(name, sets, known);
+      const suggested = suggest(name, sets, known);
+      const recognised = 'variationId' in suggested.target;
+      const match = choices.matches?.get(name.key) ?? suggested;
       const { target } = match;
       const movement =
         'variationId' in target
           ? known.catalogue.movement(target.variationId)
           : maker.make(name, sets, target);
-      return { name, sets, target, movement, weights: meaningOf(name, match, movement) };
+      return {
+        name,
+        sets,
+        target,
+        movement,
+        recognised,
+        weights: meaningOf(name, match, movement),
+      };
     })
-    .sort((a, b) => b.sets.length - a.sets.length);
+    .sort((a, b) => Number(a.recognised) - Number(b.recognised) || b.sets.length - a.sets.length);
 }

@@ -1,10 +1,14 @@
 import type { Catalogue, Movement } from '../../catalogue/catalogue';
-import { searchWords } from '../../catalogue/search-words';
+import { nameKey } from '../../catalogue/names';
 import { usualVariation } from '../../catalogue/usual-variation';
 import { unique } from '../../collections';
 
 /** Null where the words could mean two things. */
 type Index = Map<string, Movement | null>;
+
+export function nameWords(name: string): string[] {
+  return nameKey(name).split(' ');
+}
 
 /** The same words in any order, or the same letters however they are spaced. */
 function keysOf(words: readonly string[]): string[] {
@@ -16,7 +20,7 @@ function buildIndexes(catalogue: Catalogue): Index[] {
   const named: Index = new Map();
   const combined: Index = new Map();
   for (const exercise of catalogue.exercises.filter(({ archived }) => !archived)) {
-    const names = [exercise.name, ...exercise.aliases].map(searchWords);
+    const names = [exercise.name, ...exercise.aliases].map(nameWords);
     const usual = usualVariation(catalogue, exercise);
     for (const variation of catalogue.variationsOf(exercise.id)) {
       if (variation.archived) continue;
@@ -27,8 +31,8 @@ function buildIndexes(catalogue: Catalogue): Index[] {
           index.set(key, index.has(key) && index.get(key) !== movement ? null : movement);
         }
       };
-      const qualifier = searchWords(variation.name);
-      for (const alias of variation.aliases) add(named, searchWords(alias));
+      const qualifier = nameWords(variation.name);
+      for (const alias of variation.aliases) add(named, nameWords(alias));
       for (const name of names) {
         if (variation === usual) add(named, name);
         add(combined, [...qualifier, ...name]);

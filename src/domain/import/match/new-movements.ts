@@ -1,4 +1,5 @@
 import type { Catalogue, Movement } from '../../catalogue/catalogue';
+import { exerciseNameClash, nameKey } from '../../catalogue/names';
 import { newExercise, newVariation } from '../../catalogue/new-entries';
 import { STANDARD_VARIATION, type Exercise, type Variation } from '../../catalogue/types';
 import { MAX_NAME_LENGTH } from '../../limits';
@@ -23,6 +24,19 @@ export function createMovementMaker(
   const exercisesByOrigin = new Map<string, Exercise>();
   const twins = new Map<string, Variation>();
   const nextOrders = new Map<string, number>();
+  const madeNames = new Set<string>();
+  let lastNumber = 1;
+
+  /** A loaded "Squat" matches nothing for sure, yet the catalogue has that name. */
+  function freeName(wanted: string): string {
+    for (let tries = 0; ; tries++) {
+      const ending = ['', ' (imported)'][tries] ?? ` (imported ${++lastNumber})`;
+      const name = clip(wanted, MAX_NAME_LENGTH - ending.length) + ending;
+      if (madeNames.has(nameKey(name)) || exerciseNameClash(catalogue, name)) continue;
+      madeNames.add(nameKey(name));
+      return name;
+    }
+  }
 
   function addVariation({ id }: Exercise, name: string, more: Partial<Variation>): Variation {
     const sortOrder =
@@ -35,7 +49,7 @@ export function createMovementMaker(
     const known =
       origin && (exercisesByOrigin.get(origin.exerciseId) ?? findOriginExercise(origin, catalogue));
     if (known?.type === traits.type && known.usesBodyWeight === traits.usesBodyWeight) return known;
-    const name = clip(origin?.exerciseName ?? text, MAX_NAME_LENGTH);
+    const name = freeName(origin?.exerciseName ?? text);
     const exercise = { ...newExercise(newId(), name, now), ...traits };
     if (origin) exercisesByOrigin.set(origin.exerciseId, exercise);
     return exercise;

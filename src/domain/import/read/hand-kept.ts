@@ -1,4 +1,4 @@
-import { checkRowCount } from '../limits';
+import { checkCount } from '../limits';
 import type { Columns } from './header';
 import type { Row } from './layouts';
 import { spellOutSets } from './set-lists';
@@ -67,7 +67,7 @@ export function spellOutSheet(written: readonly Row[], { hold }: Columns): Row[]
     .flatMap(({ sets, ...row }) => {
       const isLabel = numbered || !/\d/.test(sets?.normalize('NFKC') ?? '');
       const spelt = isLabel ? spellOutSets({ ...row, order: sets }) : spellOutSets(row, sets);
-      checkRowCount((count += spelt.length));
+      checkCount('sets', (count += spelt.length));
       return spelt;
     });
 }

@@ -1,6 +1,6 @@
-import { searchWords } from '../../catalogue/search-words';
+import { nameKey } from '../../catalogue/names';
 import { CATEGORIES, EXERCISE_TYPES, STANDARD_VARIATION } from '../../catalogue/types';
-import { checkNameCount } from '../limits';
+import { checkCount } from '../limits';
 import { guessCategory } from '../match/traits';
 import type { SourceName } from '../types';
 import type { Cells } from './cells';
@@ -16,10 +16,10 @@ function describe(row: Row, cells: Cells): SourceName {
   const text = isBare ? exerciseName : `${exerciseName} (${qualifier})`;
   const { exerciseId, variationId } = row;
   // People spell one name several ways, where an app's two spellings are two exercises.
-  const spelling = cells.layout.handKept ? searchWords(text).join(' ') : '';
+  const spelling = cells.layout.handKept ? nameKey(text) : text.toLowerCase();
   return {
     text,
-    key: variationId ?? (spelling || text.toLowerCase()),
+    key: variationId ?? spelling,
     traits: {
       category:
         CATEGORIES.find((one) => one === cells.keyword(row.category)) ??
@@ -52,7 +52,7 @@ export function createNameReader(cells: Cells): (row: Row) => SourceName {
     const described = describe(row, cells);
     const name = byKey.get(described.key) ?? described;
     byKey.set(name.key, name);
-    checkNameCount(byKey.size);
+    checkCount('exercise names', byKey.size);
     bySpelling.set(spelling, name);
     return name;
   };

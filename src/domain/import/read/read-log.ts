@@ -2,7 +2,7 @@ import { chunk } from '../../collections';
 import { eachAtPace, stage, type Pace } from '../../pace';
 import { Refusal } from '../../refusal';
 import type { Day } from '../../time/types';
-import { checkWorkoutCount } from '../limits';
+import { checkCount } from '../limits';
 import type { SkippedRow, SourceLog, SourceWorkout, WrittenDate } from '../types';
 import { addNote, addToBlock, type OpenWorkout } from './blocks';
 import { createCells, type Cells } from './cells';
@@ -52,7 +52,7 @@ function createGatherer(cells: Cells, today: Day) {
     );
     const open = workouts.get(key) ?? { workout: newWorkout(row, start, cells), latest: new Map() };
     workouts.set(key, open);
-    checkWorkoutCount(workouts.size);
+    checkCount('workouts', workouts.size);
     above = { row, open };
     return open;
   }

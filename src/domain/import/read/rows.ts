@@ -1,7 +1,7 @@
 import Papa from 'papaparse';
 import type { Pace } from '../../pace';
 import { Refusal } from '../../refusal';
-import { checkRowCount } from '../limits';
+import { checkCount } from '../limits';
 import type { Column, Header } from './header';
 import type { Field, Row } from './layouts';
 
@@ -75,7 +75,8 @@ export async function readRows(text: string, header: Header, pace: Pace): Promis
     const before = position;
     readWindow();
     if (position === before) skipBrokenLine();
-    checkRowCount(rows.length);
+    checkCount('lines', line);
+    checkCount('sets', rows.length);
     await pace(position / text.length);
   }
   return rows;

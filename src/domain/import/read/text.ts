@@ -27,10 +27,11 @@ export function readLine(cell: string, layout: Layout): string {
   return layout.exact ? text : text.replace(/\s+/g, ' ');
 }
 
-/** Cuts between characters, never through an emoji's two halves. */
+/** Counts an emoji as one character, as the app's forms do. */
 export function clip(text: string, length: number): string {
   if (text.length <= length) return text;
-  return `${text.slice(0, length - 1).replace(/[\ud800-\udbff]$/, '')}…`;
+  const characters = [...text];
+  return characters.length <= length ? text : `${characters.slice(0, length - 1).join('')}…`;
 }
 
 export function quoted(cell: string): string {

@@ -1,0 +1,114 @@
+import { readFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import sharp from 'sharp';
+import { expect, test } from './support/fixtures';
+import { button, checkbox, control, field, heading } from './support/steps';
+import { pickExercise, sheet, tap, text } from './support/steps';
+
+const fixture = (name) => join('test/fixtures/imports', name);
+const openTransfer = (page) => tap(page, 'Settings', /^Backup, import and export/);
+
+async function choose(page, name, file) {
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), tap(page, name)]);
+  await chooser.setFiles(file);
+}
+
+async function save(page, name) {
+  const [download] = await Promise.all([page.waitForEvent('download'), tap(page, name)]);
+  const buffer = await readFile(await download.path());
+  return { name: download.suggestedFilename(), mimeType: 'application/octet-stream', buffer };
+}
+
+test('a backup brings everything back after Delete all data, a photo included', async ({
+  page,
+  preview,
+}) => {
+  test.slow();
+  await preview.open();
+  await preview.loadSample('twelve-weeks');
+  const buffer = await sharp({ create: { width: 48, height: 32, channels: 3, background: 'teal' } })
+    .png()
+    .toBuffer();
+  await tap(page, 'Exercises', 'Create');
+  await field(page, 'Name').fill('Towel hang');
+  await choose(page, 'Choose photo', { name: 'towel.png', mimeType: 'image/png', buffer });
+  await expect(button(page, 'Remove photo')).toBeVisible();
+  await tap(page, 'Save');
+  await expect(heading(page, 'Towel hang')).toBeVisible();
+  await tap(page, 'Back', 'Back');
+
+  await button(page, /^Repeat /)
+    .first()
+    .click();
+  await checkbox(page, 'Set 1 done').first().click();
+  await preview.pressAlertAction('skip');
+  await tap(page, 'Back', 'Settings');
+  await control(page, 'radio', 'lb').click();
+  await tap(page, /^Backup, import and export/);
+  const backup = await save(page, 'Back up now');
+  await expect(text(page, /^Backed up on/)).toBeVisible();
+  await tap(page, 'Back', 'Back');
+  const lists = () =>
+    page
+      .getByRole('button')
+      .filter({ hasText: /\d sets$|step \d/, hasNotText: /^Resume/ })
+      .allInnerTexts();
+  const before = await lists();
+  expect(before.length).toBeGreaterThanOrEqual(3);
+
+  await tap(page, 'Settings', 'Delete all data');
+  await field(page, 'Type DELETE to confirm').fill('DELETE');
+  await tap(sheet(page), 'Delete all data');
+  await expect(text(page, 'No workouts yet')).toBeVisible();
+
+  await openTransfer(page);
+  await choose(page, /^Restore a backup/, { ...backup, buffer: backup.buffer.subarray(0, -50) });
+  await expect(sheet(page).getByRole('alert')).toContainText('damaged');
+  await tap(page, 'OK');
+  await choose(page, /^Restore a backup/, backup);
+  await expect(control(page, 'group', 'Photos: 0 on this phone, 1 in the backup')).toBeVisible();
+  await tap(page, 'Restore this backup');
+
+  await expect.poll(lists).toEqual(before);
+  await tap(page, /^Resume/);
+  await expect(checkbox(page, 'Set 1 done').first()).toBeChecked();
+  await tap(page, 'Back', 'Settings');
+  await expect(control(page, 'radio', 'lb')).toBeChecked();
+  await expect(text(page, /^Last backup/)).toBeVisible();
+  await tap(page, 'Back', 'Exercises');
+  await pickExercise(page, 'Towel hang');
+  await expect(heading(page, 'Towel hang')).toBeVisible();
+  await expect(page.locator('img').last()).toHaveJSProperty('naturalWidth', 48);
+});
+
+test('an import asks, previews, earns steps, adds nothing twice and can be undone', async ({
+  page,
+  preview,
+}) => {
+  await preview.open();
+  await openTransfer(page);
+  await choose(page, /^Import workouts/, fixture('strong-ios.csv'));
+  await tap(page, 'Pounds');
+  await control(page, 'radio', '3 skipped').click();
+  await expect(text(page, 'Line 8 · Cycling')).toBeVisible();
+  await tap(page, 'Back');
+
+  await choose(page, /^Import workouts/, fixture('hevy.csv'));
+  await tap(page, /^Plancha.*New exercise/, 'Match an existing exercise');
+  await pickExercise(page, 'Plank');
+  await expect(button(page, /^Plancha/)).toContainText('As Plank');
+  await tap(page, 'Back', 'Keep editing', 'Import 2 workouts');
+  await expect(button(page, /^Pull-up Step 6 of 6/)).toContainText('2025');
+  await expect(button(page, /^Plank Longest hold/)).toContainText('40 s');
+  await tap(page, 'Done');
+  await expect(button(page, 'Repeat +Parque')).toBeVisible();
+
+  await preview.open();
+  await openTransfer(page);
+  await choose(page, /^Import workouts/, await save(page, /^Export as CSV/));
+  await expect(heading(page, 'Nothing new')).toBeVisible();
+  await tap(page, 'Done', 'Undo hevy.csv', 'Remove workouts');
+  await expect(heading(page, 'Earlier imports')).toBeHidden();
+  await tap(page, 'Back', 'Back');
+  await expect(text(page, 'No workouts yet')).toBeVisible();
+});
