@@ -1,6 +1,6 @@
 import { getCatalogue } from '../../data/catalogue';
 import type { Database } from '../../data/database';
-import { getByIds, putAll } from '../../data/documents';
+import { getAll, putAll } from '../../data/documents';
 import { refreshHistory } from '../../data/history/refresh';
 import { groupBy } from '../../domain/collections';
 import type { MasteryDecision, SkillProgress } from '../../domain/skills/types';
@@ -10,7 +10,8 @@ import type { AppContext } from '../context';
 export type Decisions = Record<string, MasteryDecision | null>;
 
 async function getProgress(db: Database, skillId: string): Promise<SkillProgress> {
-  const [progress] = await getByIds(db.progress, [skillId]);
+  // RxDB keeps this whole result current, whereas looking up an id that is not there costs a read.
+  const progress = (await getAll(db.progress)).find((one) => one.skillId === skillId);
   return progress ?? { skillId, goal: null, decisions: {} };
 }
 

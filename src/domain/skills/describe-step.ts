@@ -5,6 +5,7 @@ import { unique } from '../collections';
 import type { Format } from '../format/format';
 import type { Day } from '../time/types';
 import { isUnloaded, roundTo } from '../units/weight';
+import { unbroken } from '../words';
 import type { SkillStanding } from './standing';
 import type { Evidence, StepMastery } from './types';
 
@@ -14,7 +15,7 @@ export function toPercent(share: number): number {
 
 /** "3 × 8", "3 × 15 s" or "3 × 5 at +25% body weight". */
 export function describeCriterion(step: SkillStep): string {
-  const sets = `${step.criterionSets} × ${describeAmounts([step.criterionValue], step)}`;
+  const sets = unbroken(`${step.criterionSets} × ${describeAmounts([step.criterionValue], step)}`);
   const share = step.bodyWeightShare;
   return share === null ? sets : `${sets} at +${toPercent(share)}% body weight`;
 }
@@ -41,7 +42,7 @@ export function stepName({ skill, step }: PlacedStep, catalogue: Catalogue): str
 /** "mastered 12 Oct" or "mastered (auto) 30 Nov". */
 export function describeMastery(mastery: StepMastery, format: Format, today: Day): string {
   const how = mastery.source === 'auto' ? 'mastered (auto)' : 'mastered';
-  return `${how} ${format.day(mastery.masteredOn, today)}`;
+  return `${how} ${unbroken(format.day(mastery.masteredOn, today))}`;
 }
 
 /** "8, 9, 8 reps", "5, 5 reps at +20 kg" or "5 reps at +20 kg, 6 reps at +25 kg". */

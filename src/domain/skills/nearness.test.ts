@@ -8,9 +8,12 @@ import { nearnessOf } from './nearness';
 const WARM_UP = { kind: 'warmup' };
 const attempt = (sets, more = {}) => ({ sets, bodyWeightKg: null, endedAt: null, ...more });
 
+/** Non-breaking spaces would not show in the expectations. */
+const plain = (value) => JSON.parse(JSON.stringify(value).replaceAll('\u00A0', ' '));
+
 function near(stepId, sets, more = {}, format = inKg) {
   const { step } = catalogue.findStep(stepId);
-  return nearnessOf(attempt(sets, more), step, catalogue.movement(step.variationId), format);
+  return plain(nearnessOf(attempt(sets, more), step, catalogue.movement(step.variationId), format));
 }
 
 describe('nearness', () => {
@@ -80,7 +83,7 @@ describe('a live block', () => {
   ])('speaks of today, or else of last time (%#)', (today, last, lines) => {
     const attempts = { today: attempt(today), previous: last && attempt(last, { endedAt: 1 }) };
     const movement = catalogue.movement('pull-up.standard');
-    expect(describeLiveAttempt(attempts, placed, movement, inKg)).toEqual({
+    expect(plain(describeLiveAttempt(attempts, placed, movement, inKg))).toEqual({
       lines,
       met: today === eights,
     });

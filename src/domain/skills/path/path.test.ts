@@ -6,12 +6,13 @@ import { layOutPath } from './path-layout';
 import { countCrossings, pathRows } from './path-rows';
 import { pathTo } from './path-to';
 
-const NODE = { nodeWidth: { min: 76, max: 104 }, nodeHeight: 125 };
+const NODE = { nodeWidth: { min: 74, max: 104 }, nodeHeight: 125 };
 const FRAMES = [
   { ...NODE, width: 358 },
+  { ...NODE, width: 328 },
   { ...NODE, width: 288 },
-  { nodeWidth: { min: 152, max: 208 }, nodeHeight: 173, width: 358 },
-  { nodeWidth: { min: 152, max: 208 }, nodeHeight: 173, width: 288 },
+  { nodeWidth: { min: 148, max: 208 }, nodeHeight: 173, width: 358 },
+  { nodeWidth: { min: 148, max: 208 }, nodeHeight: 173, width: 288 },
 ];
 const SLACK = 1e-6;
 

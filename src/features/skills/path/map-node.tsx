@@ -31,7 +31,7 @@ const MAX_FONT_SCALE = 2;
 export function nodeSizeAt(fontScale: number): Omit<MapFrame, 'width'> {
   const scale = Math.min(Math.max(fontScale, 1), MAX_FONT_SCALE);
   return {
-    nodeWidth: { min: 76 * scale, max: 104 * scale },
+    nodeWidth: { min: 74 * scale, max: 104 * scale },
     nodeHeight:
       PICTURE + 3 * PADDING + Math.ceil(TEXT_LINES * typeScale.caption.lineHeight * scale),
   };
