@@ -1,5 +1,4 @@
 import {
-  completeSet,
   editActiveSession,
   finishSession,
   readHistoriesBefore,
@@ -13,9 +12,9 @@ import { observeDueRoutine } from '../../src/data/routines';
 import { applyTarget } from '../../src/domain/coaching/target/apply-target';
 import { todaysTarget } from '../../src/domain/coaching/target/todays-target';
 import { positionOf } from '../../src/domain/history/log-entries';
-import { editSet } from '../../src/domain/sessions/edit-sets';
+import { editBlocks } from '../../src/domain/sessions/edit-blocks';
 import { variationsIn } from '../../src/domain/sessions/sets';
-import { activeSession, look } from './app';
+import { look } from './app';
 import { DAY, HOUR } from './workouts';
 
 export const copy = (app, id) =>
@@ -38,27 +37,25 @@ export async function trainAsTold(app, canDo) {
   const targets = {};
   for (const block of session.blocks) {
     const history = histories.get(block.variationId);
-    const target = todaysTarget(block, history, 0, { ...trainee, ...session, bands: [] });
+    const target = todaysTarget(block, history, 0, { ...trainee, ...session, routine, bands: [] });
     if (!target) continue;
     targets[block.variationId] = target;
     await editActiveSession(app, applyTarget(block.id, target, newId));
   }
 
-  for (const { variationId, sets } of (await activeSession(app)).blocks) {
-    const practice = histories.get(variationId).sessionCount;
-    for (const [index, set] of sets.entries()) {
+  const perform = ({ variationId, sets }) =>
+    sets.map((set, index) => {
       const measure = set.holdSec === null ? 'reps' : 'holdSec';
-      const done = Math.min(set[measure], Math.floor(canDo({ variationId, set, index, practice })));
-      await completeSet(
-        app,
-        set.id,
-        editSet(set.id, (row) => ({ ...row, [measure]: Math.max(1, done) })),
-      );
-    }
-  }
+      const most = canDo({ set, index, practice: histories.get(variationId).sessionCount });
+      return { ...set, [measure]: Math.min(set[measure], Math.floor(most)) };
+    });
+  await editActiveSession(
+    app,
+    editBlocks((all) => all.map((block) => ({ ...block, sets: perform(block) }))),
+  );
 
   clock.advance(HOUR);
-  const finished = await finishSession(app);
+  const finished = await finishSession(app, { tickOpenSets: true });
   const { moveUps } = await app.store.read((db) => getOffers(db, finished, app.services));
   for (const { item, choices } of moveUps)
     if (item) await moveUp(app, routine.id, item.id, choices[0]);

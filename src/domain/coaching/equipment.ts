@@ -15,14 +15,16 @@ export function missingEquipment(
   );
 }
 
-function withArticle(equipment: Equipment): string {
-  const name = EQUIPMENT_LABELS[equipment].toLowerCase();
-  return name.endsWith('s') ? name : `${name.startsWith('a') ? 'an' : 'a'} ${name}`;
+function namesOf(equipment: Equipment): string[] {
+  const names = EQUIPMENT_LABELS[equipment].toLowerCase().split(' or ');
+  return names.map((name) =>
+    name.endsWith('s') ? name : `${name.startsWith('a') ? 'an' : 'a'} ${name}`,
+  );
 }
 
 /** "a pull-up bar or rings, and a band". */
 export function describeMissing(missing: readonly Equipment[][]): string {
-  return missing.map((options) => listOf(options.map(withArticle), 'or')).join(', and ');
+  return missing.map((options) => listOf(options.flatMap(namesOf), 'or')).join(', and ');
 }
 
 /** The equipment that some step of a skill can use, which is all that is worth asking about. */

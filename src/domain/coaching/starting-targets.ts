@@ -18,6 +18,7 @@ export interface Trainee extends Lifter {
 }
 
 const MOST_STARTING_SETS = 5;
+const BRIEF_BALANCE_SEC = 15;
 const FEWEST_REPS_AT_TOP = 3;
 
 /** 8 gives 5–8, 12 gives 8–12, 5 gives 3–5, and a single gives 1–3. */
@@ -67,6 +68,10 @@ export function startingTargets(placed: PlacedStep, trainee: Trainee): Targets {
   }
   const half = Math.ceil(step.criterionValue / 2);
   const held = { ...base, targetHoldSec: half, targetWeightKg: stepLoadKg(step, trainee) };
+  // A brief balance is learnt by many tries.
+  const isBalance = trainee.catalogue.movement(step.variationId).exercise.category === 'balance';
+  if (isBalance && step.criterionValue <= BRIEF_BALANCE_SEC)
+    return { ...held, targetSets: Math.max(base.targetSets, MOST_STARTING_SETS) };
   if (!isStrengthHold(step.variationId, trainee.catalogue)) return held;
   const { sets, holdSec } = doseFor(amounts.length > 0 ? Math.max(...amounts) : half);
   const targetSets = Math.max(base.targetSets, Math.min(sets, MOST_STARTING_SETS));

@@ -34,7 +34,11 @@ function plannedRows(item: RoutineItem): SetValues[] {
   return [...item.setPlan.filter(isWarmUp), ...workRows];
 }
 
-function startingRows(
+export function hasNewerTargets(item: RoutineItem, previous: LogEntry | undefined): boolean {
+  return (item.targetsEditedAt ?? -Infinity) > (previous?.startedAt ?? -Infinity);
+}
+
+export function startingRows(
   item: RoutineItem,
   exercise: Exercise,
   entry: LogEntry | undefined,
@@ -43,11 +47,10 @@ function startingRows(
   const rows = plannedRows(item);
   const previous = previousSets(entry, occurrence);
   const matched = matchPrevious(rows, previous);
-  const targetsAreNewer = (item.targetsEditedAt ?? -Infinity) > (entry?.startedAt ?? -Infinity);
   return rows.map((row, index) => {
     const last = matched[index] ?? setsOfKind(previous, row.kind).at(-1);
     if (!last) return row;
-    if (!targetsAreNewer || isWarmUp(row)) return { ...last, kind: row.kind };
+    if (!hasNewerTargets(item, entry) || isWarmUp(row)) return { ...last, kind: row.kind };
     // What the targets leave open comes from last time. For the body, no weight is a target too.
     const open = row.reps === null && row.holdSec === null;
     return {

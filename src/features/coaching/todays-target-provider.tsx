@@ -1,5 +1,6 @@
 import { createContext, useMemo, type ReactNode } from 'react';
 import { observeStandingsOn } from '../../data/coaching';
+import { observeRoutine } from '../../data/routines';
 import type { Occasion } from '../../domain/coaching/target/todays-target';
 import { variationsIn } from '../../domain/sessions/sets';
 import type { ActiveSession } from '../../domain/sessions/types';
@@ -23,9 +24,10 @@ export function TodaysTargetProvider({ session, children }: ProviderProps): Reac
   const { unit } = useFormat();
   const bands = useAppState((state) => state.preferences.bands);
   const standings = useQuery(observeStandingsOn, variationsIn(session)).data ?? NOT_YET_READ;
+  const routine = useQuery(observeRoutine, sourceRoutineId).data ?? null;
   const occasion = useMemo(
-    () => ({ day, bodyWeightKg, sourceRoutineId, catalogue, unit, bands, standings }),
-    [day, bodyWeightKg, sourceRoutineId, catalogue, unit, bands, standings],
+    () => ({ day, bodyWeightKg, sourceRoutineId, catalogue, unit, bands, standings, routine }),
+    [day, bodyWeightKg, sourceRoutineId, catalogue, unit, bands, standings, routine],
   );
   return <OccasionContext value={occasion}>{children}</OccasionContext>;
 }

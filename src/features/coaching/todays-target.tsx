@@ -16,7 +16,7 @@ import { Icon } from '../../ui/icon';
 import { Stack } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { themedStyles } from '../../ui/theme';
-import { radius, space } from '../../ui/tokens';
+import { radius, space, TOUCH_TARGET } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
 import { useFormat, useServices } from '../app-state/hooks';
 import { useEditor } from '../session-editor/editor-context';
@@ -32,12 +32,14 @@ interface TodaysTargetProps {
 
 /** It shows only inside a `TodaysTargetProvider`, and for a variation that has been trained. */
 export function TodaysTarget({ block, history, occurrence }: TodaysTargetProps): ReactNode {
-  const { id, variationId, targets, sets } = block;
+  const { id, variationId, targets, routineItemId, sets } = block;
   const occasion = use(OccasionContext);
   const format = useFormat();
   const target = useMemo(
-    () => occasion && todaysTarget({ variationId, targets }, history, occurrence, occasion),
-    [variationId, targets, history, occurrence, occasion],
+    () =>
+      occasion &&
+      todaysTarget({ variationId, targets, routineItemId }, history, occurrence, occasion),
+    [variationId, targets, routineItemId, history, occurrence, occasion],
   );
   if (!occasion || !target) return null;
   const words = describeTarget(target, occasion.catalogue.movement(variationId).exercise, format);
@@ -65,12 +67,9 @@ const TargetLine = memo(function TargetLine(props: TargetLineProps): ReactNode {
   const { edit } = useEditor();
   const { newId } = useServices();
   const offered = status === 'offered';
-  return (
-    <Touchable
-      aria-label={`${SPOKEN[status]}: ${words}. ${target.reason}`}
-      style={styles.line}
-      onPress={() => offered && edit(applyTarget(blockId, target, newId))}
-    >
+  const label = `${SPOKEN[status]}: ${words}. ${target.reason}`;
+  const content = (
+    <>
       <Icon shape={TargetIcon} tone={offered ? 'accentInk' : 'muted'} size={16} />
       <Stack grow>
         <Text variant="label">Today: {words}</Text>
@@ -88,7 +87,20 @@ const TargetLine = memo(function TargetLine(props: TargetLineProps): ReactNode {
           </View>
         )}
       </View>
+    </>
+  );
+  return offered ? (
+    <Touchable
+      aria-label={label}
+      style={styles.line}
+      onPress={() => edit(applyTarget(blockId, target, newId))}
+    >
+      {content}
     </Touchable>
+  ) : (
+    <View accessible role="note" aria-label={label} style={styles.line}>
+      {content}
+    </View>
   );
 });
 
@@ -97,6 +109,7 @@ const useStyles = themedStyles((colours) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,
+    minHeight: TOUCH_TARGET,
     paddingHorizontal: 10,
     paddingVertical: 3,
     borderRadius: radius.field,

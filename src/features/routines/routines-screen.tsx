@@ -40,7 +40,7 @@ export function RoutinesScreen(): ReactNode {
                 <EmptyState
                   icon={ListChecks}
                   title="No routines yet"
-                  message="A routine is a workout that you start in one tap. Create your own, or begin with one of these."
+                  message="A routine is a workout that starts in one tap. Create your own, or begin below."
                 />
               )}
               {routines.map((listed) => (

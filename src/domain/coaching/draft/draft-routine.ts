@@ -14,15 +14,19 @@ export interface Draft {
   shortfalls: string[];
 }
 
+function isServed({ candidates }: GoalNeeds, chosen: readonly Candidate[]): boolean {
+  return candidates.some(({ step }) =>
+    chosen.some((one) => one.step.variationId === step.variationId),
+  );
+}
+
 function shortfallsOf(
   needs: readonly GoalNeeds[],
   chosen: readonly Candidate[],
   request: Request,
 ): string[] {
-  const isIn = ({ step }: Candidate): boolean =>
-    chosen.some((one) => one.step.variationId === step.variationId);
   const leftOut = needs
-    .filter(({ gap, candidates }) => !gap && !candidates.some(isIn))
+    .filter((need) => !need.gap && !isServed(need, chosen))
     .map(({ goal }) => goal.skill.name);
   const canPull = [...chosen, ...basicsFor(request)].some(({ category }) => category === 'pull');
   return [
@@ -46,10 +50,14 @@ export function draftRoutine(goalIds: readonly string[], request: Request, newId
   const goals = goalIds.flatMap((id) => request.standings.get(id) ?? []);
   const needs = goals.map((goal) => needsOf(goal, request));
   const chosen = choose(needs, request);
+  const shortfalls = shortfallsOf(needs, chosen, request);
+  const guidance = `Warm up for ${warmUpMinutes(request.minutes)} minutes first. Train two or three times a week, with a day between, and end each set before your form goes.`;
   const routine = newRoutine(newId(), request.now, {
-    name: nameFor(goals.map(({ skill }) => skill.name)),
-    notes: `Warm up for ${warmUpMinutes(request.minutes)} minutes first. Train two or three times a week, with a day between, and end each set before your form goes.`,
+    name: nameFor(
+      needs.filter((need) => isServed(need, chosen)).map(({ goal }) => goal.skill.name),
+    ),
+    notes: [...shortfalls, guidance].join('\n'),
     items: arrange(chosen, request, newId),
   });
-  return { routine, shortfalls: shortfallsOf(needs, chosen, request) };
+  return { routine, shortfalls };
 }

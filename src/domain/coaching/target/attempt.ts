@@ -11,12 +11,16 @@ const STRENGTH_IN_REACH = 0.97;
 
 /** Last time's sets, with the first of them raised to what the step asks for. */
 function setsToPass(step: SkillStep, situation: Situation): SetValues[] {
-  const { last, measure } = situation;
+  const { last, measure, movement } = situation;
   const loadKg = stepLoadKg(step, situation);
   const [best] = topSets(last);
   // Holds are paced: any second beyond the criterion is missing from the last set.
   if (best && measure === 'holdSec' && step.criterionSets > 1) {
-    return resize([withAmount(best, measure, step.criterionValue)], step.criterionSets);
+    const spareTries = movement.exercise.category === 'balance' ? last.length : 0;
+    return resize(
+      [withAmount(best, measure, step.criterionValue)],
+      Math.max(step.criterionSets, spareTries),
+    );
   }
   return resize(last, Math.max(last.length, step.criterionSets)).map((set, index) => {
     if (index >= step.criterionSets || !best) return set;

@@ -9,7 +9,7 @@ import {
   inKg,
   inLb,
 } from '../../../../test/support/workouts';
-import { MONDAY_NOON, newId, reps, workout } from '../../../../test/support/workouts';
+import { MONDAY_NOON, newId, reps, routine, workout } from '../../../../test/support/workouts';
 import { emptyHistory, fold } from '../../history/fold';
 import { logEntriesOf } from '../../history/log-entries';
 import { OPEN_TARGETS } from '../../routines/items';
@@ -53,7 +53,12 @@ function targetAfter(
   const { history } = fold(emptyHistory(variationId), entries, movement);
   const occasion = traineeAt(reached, { day: dayOf(MONDAY_NOON), sourceRoutineId: 'own', ...more });
   const planned = targets ? { ...OPEN_TARGETS, ...targets } : null;
-  const target = todaysTarget({ variationId, targets: planned }, history, 0, occasion);
+  const target = todaysTarget(
+    { variationId, targets: planned, routineItemId: 'item' },
+    history,
+    0,
+    occasion,
+  );
   const format = occasion.unit === 'kg' ? inKg : inLb;
   return (
     target && {
@@ -121,6 +126,17 @@ test.each([
   expect(targetAfter(SQUAT, workouts, { targets: FIVES, routines: ['own', 'other'] }).line).toBe(
     line,
   );
+});
+
+test.each([
+  [1, 'stay: 3 × 5 at 80 kg'],
+  [3, 'load: 3 × 5 at 102.5 kg'],
+])('with targets edited %i days ago, and 100 kg lifted 2 days ago: %s', (days, line) => {
+  const item = { id: 'item', variationId: SQUAT, ...FIVES, targetWeightKg: 80 };
+  const edited = routine([{ ...item, targetsEditedAt: MONDAY_NOON - days * DAY }]);
+  expect(
+    targetAfter(SQUAT, [counted([5, 5, 5], 100)], { targets: FIVES, routine: edited }).line,
+  ).toBe(line);
 });
 
 test('less assistance means the next lighter band, and then none', () => {

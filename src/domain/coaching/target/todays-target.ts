@@ -1,5 +1,7 @@
 import type { Catalogue } from '../../catalogue/catalogue';
 import type { LogEntry, VariationHistory } from '../../history/types';
+import type { Routine } from '../../routines/types';
+import { hasNewerTargets, startingRows } from '../../sessions/plan-routine';
 import { previousEntry, previousSets, setsOfKind } from '../../sessions/previous';
 import { mainMeasure, valuesOf } from '../../sessions/sets';
 import type { Block, Session, SetValues } from '../../sessions/types';
@@ -9,66 +11,47 @@ import { daysBetween } from '../../time/day';
 import type { Unit } from '../../units/types';
 import { isPassed } from '../ladder';
 import { platedKg } from '../loads';
-import { afterBreak, LONG_BREAK_DAYS } from './easier-day';
+import { afterBreak } from './easier-day';
 import { holdTarget } from './hold-target';
 import { repTarget } from './rep-target';
 import type { Situation, Target } from './types';
-import { resize, topAmounts, topLoadKg } from './work-sets';
+import { resize } from './work-sets';
+import { workoutsToFollow } from './workouts-to-follow';
+
+type TargetedBlock = Pick<Block, 'variationId' | 'targets' | 'routineItemId'>;
 
 /** What is the same for every block of a workout. Nothing in it changes when a set is ticked. */
 export interface Occasion extends Pick<Session, 'day' | 'bodyWeightKg' | 'sourceRoutineId'> {
   catalogue: Catalogue;
+  routine: Routine | null;
   standings: Standings;
   bands: readonly Band[];
   unit: Unit;
 }
 
-/** As far apart as a jump in load or an easier day, but not a light day and a heavy one. */
-const NEAR_SHARE = 0.15;
-const NEAR_KG = 5;
-
-/** Whether two routines carry on one progression, as the two days of a 5 × 5 do with the squat. */
-function isSameScheme(a: SetValues[], b: SetValues[]): boolean {
-  if (a.length !== b.length || a.length === 0) return false;
-  const [lighter = 0, heavier = 0] = [a, b].map(topLoadKg).sort((x, y) => x - y);
-  const [repsA, repsB] = [a, b].map((sets) => Math.max(...topAmounts(sets, 'reps')));
-  return (
-    lighter > 0 && repsA === repsB && heavier - lighter <= Math.max(NEAR_KG, heavier * NEAR_SHARE)
-  );
-}
-
-function sinceLongBreak(entries: readonly LogEntry[]): LogEntry[] {
-  const returns = entries.map(
-    ({ day }, index) => daysBetween(entries[index - 1]?.day ?? day, day) >= LONG_BREAK_DAYS,
-  );
-  return entries.slice(Math.max(0, returns.lastIndexOf(true)));
-}
-
-/** A routine follows its own workouts, and those elsewhere that had the same scheme. */
-function workoutsToFollow(
-  history: VariationHistory,
-  routineId: string | null,
-  workOf: (entry: LogEntry) => SetValues[],
-): SetValues[][] {
-  const previous = previousEntry(history, routineId);
-  if (!previous) return [];
-  const scheme = workOf(previous);
-  const recent = sinceLongBreak(history.recent);
-  const followed = recent.filter(
-    (entry) => entry.routineId === previous.routineId || isSameScheme(workOf(entry), scheme),
-  );
-  // A routine last done before a break takes up from wherever the trainee has got back to.
-  const fallback = recent.length < history.recent.length ? recent.slice(-1) : [previous];
-  return (followed.length > 0 ? followed : fallback).map(workOf).filter((sets) => sets.length > 0);
+/** Targets that the trainee changed since last time stand as they are for one workout. */
+function newTargets(
+  { variationId, routineItemId }: TargetedBlock,
+  history: VariationHistory | undefined,
+  occurrence: number,
+  { routine, catalogue, sourceRoutineId }: Occasion,
+): Target | null {
+  const item = routine?.items.find(({ id }) => id === routineItemId);
+  const previous = previousEntry(history, sourceRoutineId);
+  if (item?.variationId !== variationId || !hasNewerTargets(item, previous)) return null;
+  const rows = startingRows(item, catalogue.movement(variationId).exercise, previous, occurrence);
+  const sets = setsOfKind(rows, 'work');
+  return sets.length > 0 ? { kind: 'stay', sets, reason: 'The routine’s new targets' } : null;
 }
 
 /** Null until the variation has been trained. It never depends on the block's rows. */
 export function todaysTarget(
-  { variationId, targets }: Pick<Block, 'variationId' | 'targets'>,
+  block: TargetedBlock,
   history: VariationHistory | undefined,
   occurrence: number,
   occasion: Occasion,
 ): Target | null {
+  const { variationId, targets } = block;
   const { catalogue, unit } = occasion;
   const movement = catalogue.movement(variationId);
   const measure = mainMeasure(movement.exercise);
@@ -103,6 +86,8 @@ export function todaysTarget(
       ),
   };
   return (
-    afterBreak(situation) ?? (measure === 'reps' ? repTarget(situation) : holdTarget(situation))
+    newTargets(block, history, occurrence, occasion) ??
+    afterBreak(situation) ??
+    (measure === 'reps' ? repTarget(situation) : holdTarget(situation))
   );
 }
