@@ -102,6 +102,7 @@ test.each([
   ['1;1,000;;', '“1,000” is not a number of reps'],
   ['1;;1.200;', '“1.200” is not a clear time'],
   ['1;8;;red band', '“red band” is not a clear weight'],
+  ['#REF!;8;;', '“#REF!” is not a number of sets'],
   ['500;8;;', '“500” is not a number of sets'],
   ['1;8;;7;5', 'more cells than the header'],
   ['1;"8;;', 'quotation mark'],
@@ -113,6 +114,11 @@ test.each([
 
 test('sets numbered down the rows are not counts, and a blank exercise repeats', async () => {
   expect(outline(await dips(';Dip;1;8;;', ';;2;7;;', ';;3;6;;'))[1]).toBe('dip.standard: 8, 7, 6');
+});
+
+test('a total that is labelled in an unknown column does not repeat the exercise above', async () => {
+  const plan = await planFor('Week,Date,Exercise,Reps\n1,2026-03-01,Dip,5\nTotal,,,5');
+  expect(outline(plan)).toEqual(['dip.standard: 5']);
 });
 
 test('a time of day beside reps is not a hold', async () => {

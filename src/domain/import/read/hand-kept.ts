@@ -2,6 +2,8 @@ import { checkCount } from '../limits';
 import type { Columns } from './header';
 import type { Row } from './layouts';
 import { spellOutSets } from './set-lists';
+import { KINDS } from './sets';
+import { keyword } from './text';
 
 const HOUR_OF_DAY = /^((0?[4-9]|1\d|2[0-3])(:\d\d){1,2}|\d\d?(:\d\d){1,2} ?[ap]m)$/i;
 
@@ -65,7 +67,8 @@ export function spellOutSheet(written: readonly Row[], { hold }: Columns): Row[]
   return rows
     .filter((row) => row.exercise ?? row.problem ?? hasAmount(row))
     .flatMap(({ sets, ...row }) => {
-      const isLabel = numbered || !/\d/.test(sets?.normalize('NFKC') ?? '');
+      const label = sets && keyword(sets);
+      const isLabel = numbered || !label || KINDS.has(label);
       const spelt = isLabel ? spellOutSets({ ...row, order: sets }) : spellOutSets(row, sets);
       checkCount('sets', (count += spelt.length));
       return spelt;

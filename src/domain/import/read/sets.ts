@@ -7,7 +7,7 @@ import type { Row } from './layouts';
 import { WEIGHT_UNITS } from './numbers';
 import { quoted } from './text';
 
-const KINDS = new Map<string, SetKind>([
+export const KINDS = new Map<string, SetKind>([
   ['w', 'warmup'],
   ['warmup', 'warmup'],
   ['d', 'drop'],
