@@ -40,14 +40,15 @@ export interface Series<Item extends Datum = Datum> {
   /** Oldest first. */
   data: Item[];
   /** Words are made on demand, since only a screenful of thousands is ever read. */
-  describe(this: void, datum: Item): Reading;
+  describe(datum: Item): Reading;
 }
 
 /** For screen readers: "Best reps, line chart of 2 points, from 5 reps (8 Jun) to 6 reps (12 Jun)". */
-export function summarise({ name, data, describe }: Series, kind: ChartKind): string {
+export function summarise(series: Series, kind: ChartKind): string {
+  const { name, data } = series;
   const ends = data
     .filter((_, index) => index === 0 || index === data.length - 1)
-    .map(describe)
+    .map((datum) => series.describe(datum))
     .map(({ value, when }) => `${value} (${when})`);
   const count = countOf(data.length, kind === 'bar' ? 'bar' : 'point');
   return `${name}, ${kind} chart of ${count}, ${ends.length > 1 ? 'from' : 'at'} ${ends.join(' to ')}`;

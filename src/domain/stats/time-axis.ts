@@ -50,7 +50,7 @@ export interface DateTick {
 
 /** Up to this many days, the labels name plotted days. Beyond it they name months or years. */
 const LONGEST_BY_DAY = 120;
-const MONTH_STEPS = [1, 2, 3, 6, 12, 24, 60, 120, 240];
+const MONTH_STEPS = [1, 2, 3, 6, 12, 24, 36, 60, 120, 240];
 
 /** Between its neighbours, so that a label stays true where points were parted. */
 function placeDay(day: Day, placed: readonly PlacedDay[]): number {

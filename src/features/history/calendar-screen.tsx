@@ -8,7 +8,7 @@ import { formatDuration } from '../../domain/format/durations';
 import { describeDigest, type SessionDigest } from '../../domain/stats/session-digest';
 import type { Day } from '../../domain/time/types';
 import { Card } from '../../ui/card';
-import { Stack } from '../../ui/layout';
+import { Stack, useIsCramped } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import { useSheets } from '../../ui/sheets/sheets';
@@ -26,6 +26,7 @@ export function CalendarScreen(): ReactNode {
   const sheets = useSheets();
   const format = useFormat();
   const today = useToday();
+  const cramped = useIsCramped();
   const [month, setMonth] = useState(today);
   const query = useQuery(observeMonth, month);
 
@@ -58,7 +59,7 @@ export function CalendarScreen(): ReactNode {
             workouts={workouts}
             header={
               <Stack gap="sm" style={styles.header}>
-                <Card style={styles.calendar}>
+                <Card style={[styles.calendar, cramped && styles.widened]}>
                   <MonthCalendar
                     month={month}
                     onTurn={setMonth}
@@ -92,6 +93,7 @@ function MonthTotals({ workouts }: { workouts: readonly SessionDigest[] }): Reac
 
 const styles = StyleSheet.create({
   header: { paddingBottom: space.sm },
-  // Seven days need all the width that a small phone has.
   calendar: { paddingHorizontal: 0, paddingVertical: space.xs },
+  // Seven touch targets need nearly all the width that a small phone has.
+  widened: { marginHorizontal: -space.md },
 });

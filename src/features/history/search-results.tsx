@@ -32,7 +32,7 @@ export const SearchResults = memo(function SearchResults({
       {() => (
         <WorkoutList
           workouts={found}
-          resetKey={search}
+          key={search}
           header={found.length > 0 ? count : undefined}
           empty={
             <EmptyState

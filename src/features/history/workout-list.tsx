@@ -1,8 +1,8 @@
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { monthOf } from '../../domain/stats/session-digest';
 import type { Day } from '../../domain/time/types';
-import { List } from '../../ui/list';
 import { Section } from '../../ui/section';
+import { TextList } from '../../ui/text-list';
 import { useFormat } from '../app-state/hooks';
 import { WorkoutRow, type ListedWorkout } from './workout-row';
 
@@ -11,7 +11,6 @@ interface WorkoutListProps {
   workouts: readonly ListedWorkout[];
   header?: ReactElement;
   empty: ReactElement;
-  resetKey?: string;
   onEndReached?: () => void;
 }
 
@@ -27,10 +26,9 @@ export function WorkoutList({ workouts, header, empty, ...list }: WorkoutListPro
   const format = useFormat();
   const rows = useMemo(() => withHeadings(workouts), [workouts]);
   return (
-    <List
+    <TextList
       {...list}
       data={rows}
-      getItemType={(row) => typeof row}
       keyExtractor={(row) => (typeof row === 'string' ? monthOf(row) : row.id)}
       renderItem={({ item }) =>
         typeof item === 'string' ? (
@@ -39,7 +37,6 @@ export function WorkoutList({ workouts, header, empty, ...list }: WorkoutListPro
           <WorkoutRow workout={item} />
         )
       }
-      onEndReachedThreshold={1}
       ListHeaderComponent={header}
       ListEmptyComponent={empty}
     />

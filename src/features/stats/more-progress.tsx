@@ -3,9 +3,8 @@ import TrendingUp from 'lucide-react-native/icons/trending-up';
 import Trophy from 'lucide-react-native/icons/trophy';
 import Weight from 'lucide-react-native/icons/weight';
 import { memo, type ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { Button } from '../../ui/button';
-import { Row } from '../../ui/layout';
+import { Row, useIsCramped } from '../../ui/layout';
 import { themedStyles } from '../../ui/theme';
 import { space } from '../../ui/tokens';
 import { useAppNavigation } from '../navigation/routes';
@@ -19,7 +18,7 @@ const LINKS = [
 
 export const MoreProgress = memo(function MoreProgress(): ReactNode {
   const styles = useStyles();
-  const largeText = useWindowDimensions().fontScale > 1.3;
+  const cramped = useIsCramped();
   const navigation = useAppNavigation();
   return (
     <Row wrap role="navigation" aria-label="More progress" style={styles.links}>
@@ -28,7 +27,7 @@ export const MoreProgress = memo(function MoreProgress(): ReactNode {
           key={screen}
           {...link}
           small
-          style={[styles.link, largeText && styles.wide]}
+          style={[styles.link, cramped && styles.wide]}
           onPress={() => navigation.navigate(screen)}
         />
       ))}

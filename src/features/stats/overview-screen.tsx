@@ -12,7 +12,8 @@ import {
 import type { Total, Training } from '../../domain/stats/overview';
 import type { TimeRange } from '../../domain/stats/ranges';
 import { Card } from '../../ui/card';
-import { Segmented } from '../../ui/choices';
+import { ChipChoice, ChipStrip, Segmented } from '../../ui/choices';
+import { useIsCramped } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
 import { Scroll } from '../../ui/scroll';
 import { Section } from '../../ui/section';
@@ -61,6 +62,7 @@ interface WeeksProps {
 function Weeks({ training, onRange }: WeeksProps): ReactNode {
   const catalogue = useCatalogue();
   const format = useFormat();
+  const cramped = useIsCramped();
   const [total, setTotal] = useState<Total>('sets');
   const { range, today } = training;
   const overview = useMemo(
@@ -72,6 +74,7 @@ function Weeks({ training, onRange }: WeeksProps): ReactNode {
     [overview, total, today, format],
   );
   const { setsByCategory, workoutsWithoutBodyWeight } = overview;
+  const totals = { label: 'Total', options: OPTIONS, value: total, onChange: setTotal };
 
   return (
     <SeriesList
@@ -85,7 +88,13 @@ function Weeks({ training, onRange }: WeeksProps): ReactNode {
         </ValueRow>
       )}
     >
-      <Segmented label="Total" options={OPTIONS} value={total} onChange={setTotal} />
+      {cramped ? (
+        <ChipStrip>
+          <ChipChoice {...totals} />
+        </ChipStrip>
+      ) : (
+        <Segmented {...totals} />
+      )}
 
       <RangedChart series={series} kind="bar" range={range} onRange={onRange} />
       {total === 'volume' && workoutsWithoutBodyWeight > 0 && (

@@ -4,10 +4,10 @@ import type { Datum, Reading, Series } from '../../domain/stats/series';
 import { factLine } from '../../domain/words';
 import { RowGroup } from '../../ui/card';
 import { Row, Stack, useIsCramped } from '../../ui/layout';
-import { List } from '../../ui/list';
 import { ListRow } from '../../ui/list-row';
 import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
+import { TextList } from '../../ui/text-list';
 import { space } from '../../ui/tokens';
 import { MarkLegend } from './chart/marks';
 import { useOpenWorkouts } from './use-open-workouts';
@@ -62,20 +62,21 @@ interface SeriesListProps<Item extends Datum> {
 
 /** A chart screen's content: the chart, and beneath it every one of its values, newest first. */
 export function SeriesList<Item extends Datum>({
-  series: { data, describe },
+  series,
   heading,
   renderRow = (props) => <ValueRow {...props} />,
   children,
 }: SeriesListProps<Item>): ReactNode {
   return (
-    <List
-      data={[...data].reverse()}
+    <TextList
+      initialNumToRender={5}
+      data={[...series.data].reverse()}
       keyExtractor={({ key }) => key}
-      renderItem={({ item }) => <>{renderRow({ datum: item, reading: describe(item) })}</>}
+      renderItem={({ item }) => <>{renderRow({ datum: item, reading: series.describe(item) })}</>}
       ListHeaderComponent={
         <Stack gap="md" style={styles.header}>
           {children}
-          {data.length > 0 && <Section title={heading} />}
+          {series.data.length > 0 && <Section title={heading} />}
         </Stack>
       }
     />

@@ -1,7 +1,8 @@
-import type { ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 import { METRIC_LABELS } from '../../domain/stats/metrics';
 import type { Choices, VariationChart } from '../../domain/stats/variation-chart';
-import { ChipChoice } from '../../ui/choices';
+import { ChipChoice, ChipStrip } from '../../ui/choices';
+import { useIsCramped } from '../../ui/layout';
 import { BodyWeightNotice } from './body-weight-notice';
 import { MoreProgress } from './more-progress';
 import { NoValues, TooFewSessions } from './no-chart';
@@ -16,15 +17,18 @@ interface VariationStatsProps {
 
 export function VariationStats({ chart, onChoose }: VariationStatsProps): ReactNode {
   const { movement, metrics, metric, range, kind, series, lack, workoutsWithoutBodyWeight } = chart;
+  const Chips = useIsCramped() ? ChipStrip : Fragment;
   return (
     <SeriesList series={series} heading={metric === 'volume' ? 'Weeks' : 'Sessions'}>
       <VariationChoice movement={movement} />
-      <ChipChoice
-        label="Metric"
-        options={metrics.map((value) => ({ value, label: METRIC_LABELS[value] }))}
-        value={metric}
-        onChange={(metric) => onChoose({ metric })}
-      />
+      <Chips>
+        <ChipChoice
+          label="Metric"
+          options={metrics.map((value) => ({ value, label: METRIC_LABELS[value] }))}
+          value={metric}
+          onChange={(metric) => onChoose({ metric })}
+        />
+      </Chips>
       {lack === 'sessions' && <TooFewSessions />}
       {lack === 'values' && <NoValues metric={metric} />}
       {lack === null && (

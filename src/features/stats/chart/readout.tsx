@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import type { Datum, Reading } from '../../../domain/stats/series';
 import { factLine } from '../../../domain/words';
 import { Button } from '../../../ui/button';
@@ -6,17 +7,18 @@ import { Row, Stack } from '../../../ui/layout';
 import { Text } from '../../../ui/text';
 import { useOpenWorkouts } from '../use-open-workouts';
 
-/** Two lines, whatever the point, so that the plot never moves under a finger. */
+/** Two lines for any point, so that the plot stays still under a finger. Enlarged text may wrap. */
 export function Readout({ datum, reading }: { datum: Datum; reading: Reading }): ReactNode {
   const openWorkouts = useOpenWorkouts();
+  const lines = useWindowDimensions().fontScale > 1 ? undefined : 1;
   const { length = 0 } = datum.workouts ?? {};
   return (
     <Row>
       <Stack grow accessible role="status">
-        <Text variant="title" tone={datum.record ? 'record' : 'text'} numberOfLines={1}>
+        <Text variant="title" tone={datum.record ? 'record' : 'text'} numberOfLines={lines}>
           {reading.value}
         </Text>
-        <Text variant="detail" tone="muted" numberOfLines={1}>
+        <Text variant="detail" tone="muted" numberOfLines={lines}>
           {factLine(reading.when, reading.detail)}
         </Text>
       </Stack>
