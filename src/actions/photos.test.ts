@@ -1,5 +1,5 @@
 import { addOpenSets, launch } from '../../test/support/app';
-import { addExercise, damageOwnRows, ownSkill, put } from '../../test/support/own-exercises';
+import { addExercise, damageOwnRows, oneStepSkill, put } from '../../test/support/own-exercises';
 import { reps } from '../../test/support/workouts';
 import { removeEntry } from './exercises/remove-entry';
 import { editExercise } from './exercises/save-exercise';
@@ -36,7 +36,7 @@ test('a deleted exercise takes its photo along, while an archived one and a skil
   const unused = await addExercise(app, { name: 'Unused', imageUri: ofDeleted });
   const used = await addExercise(app, { name: 'Used', imageUri: ofArchived });
   await addOpenSets(app, used.variationId, [reps(5)]);
-  await put(app, 'skills', ownSkill('dip.standard', { imageUri: ofSkill }));
+  await put(app, 'skills', oneStepSkill('dip.standard', { imageUri: ofSkill }));
 
   for (const { exerciseId } of [unused, used]) await removeEntry(app, { exerciseId }, 'delete');
   expect(await kept()).toEqual([ofArchived, ofSkill]);
@@ -72,7 +72,7 @@ test('a sweep that waits for the database spares what was written in the meantim
 
 test.each([
   ['exercises', (imageUri) => addExercise(app, { imageUri })],
-  ['skills', (imageUri) => put(app, 'skills', ownSkill('dip.standard', { imageUri }))],
+  ['skills', (imageUri) => put(app, 'skills', oneStepSkill('dip.standard', { imageUri }))],
 ])('nothing is swept while one of the %s cannot be read', async (collection, save) => {
   const photo = await pick();
   await save(photo);

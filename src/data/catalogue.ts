@@ -44,18 +44,20 @@ export function observeCatalogue(db: Database): Observable<Catalogue> {
 async function replaceBundled<Entry extends Exercise | Variation | Skill>(
   collection: RxCollection<Entry>,
   bundled: readonly Entry[],
-  stillListedIds: readonly string[] = [],
+  adoptedIds: readonly string[] = [],
 ): Promise<void> {
   const ids = new Set(bundled.map((entry) => entry.id));
   const dropped = (await getAll(collection))
     .filter((entry) => entry.builtIn && !ids.has(entry.id))
-    .map((entry) => ({ ...entry, archived: !stillListedIds.includes(entry.id) }));
+    .map((entry) =>
+      adoptedIds.includes(entry.id) ? { ...entry, builtIn: false } : { ...entry, archived: true },
+    );
   await putAll(collection, [...bundled, ...dropped]);
 }
 
 /**
  * An entry that the new catalogue no longer has is archived, since workouts may refer to it. One
- * that carries a variation or a goal of the trainee's stays listed, or it would take that along.
+ * that carries a variation or a goal of the trainee's becomes theirs, so that they keep that too.
  */
 export async function installCatalogue(db: Database, bundled: CatalogueContent): Promise<void> {
   const extendedIds = (await getAll(db.variations))

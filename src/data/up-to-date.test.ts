@@ -2,7 +2,7 @@ import { launch, look } from '../../test/support/app';
 import {
   addExercise,
   addVariation,
-  ownSkill,
+  oneStepSkill,
   put,
   stored,
   storedCatalogue,
@@ -35,7 +35,7 @@ async function installEarlierRelease(app) {
   for (const id of ['dropped', 'adopted']) {
     await put(app, 'exercises', { ...newExercise(id, id, 0), builtIn: true });
     await put(app, 'variations', { ...newVariation(`${id}.standard`, id), builtIn: true });
-    await put(app, 'skills', { ...ownSkill(''), id, steps: [], builtIn: true });
+    await put(app, 'skills', { ...oneStepSkill(''), id, steps: [], builtIn: true });
   }
   await markInstalled(app, { catalogue: CATALOGUE_VERSION - 1, cache: CACHE_VERSION });
 }
@@ -49,7 +49,7 @@ async function train(app) {
     (await addExercise(app)).variationId,
   ];
   const sets = [0, 1, 2, 3, 4].map((more) => reps(step.criterionValue + more));
-  await put(app, 'skills', ownSkill('dropped.standard'));
+  await put(app, 'skills', oneStepSkill('dropped.standard'));
   await put(app, 'routines', routine(ids.map((variationId) => ({ variationId }))));
   const decisions = { [skill.steps[0].id]: { mastered: true, decidedAt: 1 } };
   await put(app, 'progress', { skillId: skill.id, goal, decisions });
@@ -96,7 +96,9 @@ test('a catalogue update reaches an existing install and loses nothing', async (
   expect(listed).not.toContain('dropped');
   expect(movementName(catalogue.movement('dropped.standard'))).toBe('dropped');
   expect(catalogue.findSkill('dropped').archived).toBe(true);
-  expect(catalogue.findSkill('adopted').archived).toBe(false);
+  for (const adopted of [catalogue.findExercise('adopted'), catalogue.findSkill('adopted')]) {
+    expect(adopted).toMatchObject({ builtIn: false, archived: false });
+  }
 });
 
 test('only a launch with a new catalogue writes it, not one with a new cache', async () => {

@@ -1,26 +1,18 @@
 import type { Uses } from '../domain/catalogue/refit';
-import type { Session } from '../domain/sessions/types';
+import { FULL_SPEED } from '../domain/pace';
+import { getEverySession } from './bulk-sessions';
 import { getCatalogue } from './catalogue';
 import type { Database } from './database';
 import { getAll } from './documents';
 import { getHistories } from './history/queries';
-import { getActiveSession, scanFinishedSessions } from './sessions';
 
 /** It reads every session, since the cache knows nothing of unticked sets. */
 export async function getUses(db: Database, variationIds: readonly string[]): Promise<Uses> {
   const refers = ({ variationId }: { variationId: string }): boolean =>
     variationIds.includes(variationId);
-  const sessions: Session[] = [];
-  const collect = (found: readonly Session[]): Promise<void> => {
-    sessions.push(...found.filter(({ blocks }) => blocks.some(refers)));
-    return Promise.resolve();
-  };
-
-  await scanFinishedSessions(db, collect);
-  const active = await getActiveSession(db);
-  if (active) await collect([active]);
+  const sessions = await getEverySession(db, FULL_SPEED);
   return {
-    sessions,
+    sessions: sessions.filter(({ blocks }) => blocks.some(refers)),
     routines: (await getAll(db.routines)).filter(({ items }) => items.some(refers)),
     skills: (await getCatalogue(db)).skills.filter(({ steps }) => steps.some(refers)),
   };

@@ -3,8 +3,10 @@ import { createExercise } from '../../src/actions/exercises/save-exercise';
 import { saveVariation } from '../../src/actions/exercises/save-variation';
 import { getCatalogue } from '../../src/data/catalogue';
 import { getAll, putAll } from '../../src/data/documents';
+import { newSkill } from '../../src/domain/skills/edit-skill';
+import { newStep } from '../../src/domain/skills/edit-step';
 import { databasePath } from './app';
-import { newId } from './workouts';
+import { catalogue, newId } from './workouts';
 
 export const storedCatalogue = (app) => app.store.read(getCatalogue);
 
@@ -22,22 +24,9 @@ export const addVariation = (app, exerciseId, name, more = {}) =>
   saveVariation(app, { exerciseId }, { name, ...more });
 
 /** A skill of the trainee's with one step: a set of 8. */
-export function ownSkill(variationId, more = {}) {
-  const criterion = { criterionType: 'reps', criterionValue: 8, criterionSets: 1 };
-  return {
-    id: newId(),
-    name: 'Rope mastery',
-    aliases: [],
-    builtIn: false,
-    archived: false,
-    category: 'pull',
-    level: null,
-    explanation: '',
-    imageUri: null,
-    requiredStepIds: [],
-    steps: [{ id: 'own-step', variationId, ...criterion, bodyWeightShare: null, note: '' }],
-    ...more,
-  };
+export function oneStepSkill(variationId, more = {}) {
+  const step = newStep('own-step', catalogue.movement(variationId));
+  return { ...newSkill(newId()), steps: [{ ...step, criterionSets: 1 }], ...more };
 }
 
 /** Damages every row of the trainee's in the collection, behind the app's back. */

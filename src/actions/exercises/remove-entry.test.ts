@@ -3,7 +3,7 @@ import {
   addExercise,
   addVariation,
   damageOwnRows,
-  ownSkill,
+  oneStepSkill,
   put,
   stored,
   storedCatalogue,
@@ -48,7 +48,7 @@ test.each([
   ['an unticked set of a finished workout', () => train(variationId, reps(5, 0, { done: false }))],
   ['the active workout', () => addOpenSets(app, variationId, [reps(5)])],
   ['a routine', () => put(app, 'routines', routine([{ variationId }]))],
-  ['a skill', () => put(app, 'skills', ownSkill(variationId, { archived: true }))],
+  ['a skill', () => put(app, 'skills', oneStepSkill(variationId, { archived: true }))],
   [
     'a routine that cannot be read',
     async () => {

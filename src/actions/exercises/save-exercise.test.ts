@@ -2,7 +2,7 @@ import { activeSession, addOpenSets, launch, logSets, look } from '../../../test
 import {
   addExercise,
   addVariation,
-  ownSkill,
+  oneStepSkill,
   put,
   stored,
   storedCatalogue,
@@ -68,7 +68,7 @@ test('renaming keeps the records', async () => {
 });
 
 test('marking a variation assisted lets its assisted sets master a step', async () => {
-  await put(app, 'skills', ownSkill(variationId));
+  await put(app, 'skills', oneStepSkill(variationId));
   await train([reps(8, -20)]);
   expect((await history()).earned).toEqual({});
   await saveVariation(app, { exerciseId, variationId }, { name: 'Standard', assisted: true });
@@ -95,7 +95,7 @@ describe('switching between counted and timed', () => {
       { variationId: 'dip.standard', ...targets },
     ]);
     await put(app, 'routines', before);
-    await put(app, 'skills', ownSkill(variationId));
+    await put(app, 'skills', oneStepSkill(variationId));
     await train([reps(15, null, { done: false })]);
     await addOpenSets(app, variationId, [reps(15)]);
 

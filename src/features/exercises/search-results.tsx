@@ -1,9 +1,10 @@
 import type { FlashListProps } from '@shopify/flash-list';
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { exerciseNameClash } from '../../domain/catalogue/names';
+import { searchMovements } from '../../domain/catalogue/search';
 import { Button } from '../../ui/button';
 import { Stack } from '../../ui/layout';
 import { List } from '../../ui/list';
@@ -37,6 +38,16 @@ export function SearchResults<Item>({
 }: SearchResultsProps<Item>): ReactNode {
   const query = `${filterKey} ${search}`;
   const [scrolledQuery, setScrolledQuery] = useState<string>();
+  const catalogue = useCatalogue();
+  // The first search and name check cost several times the later ones, so no keystroke pays them.
+  useEffect(() => {
+    const request = requestIdleCallback(() => {
+      searchMovements(catalogue, 'p');
+      exerciseNameClash(catalogue, 'p');
+    });
+    return () => cancelIdleCallback(request);
+  }, [catalogue]);
+
   return (
     <List
       {...list}

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { observeLatestBodyWeight } from '../../../data/body-weights';
-import type { Standing } from '../../../domain/catalogue/standing';
+import type { VariationRecords } from '../../../domain/catalogue/variation-records';
 import { bodyWeightQuantity } from '../../../domain/units/quantities';
 import { Notice } from '../../../ui/notice';
 import { useFormat, useToday } from '../../app-state/hooks';
@@ -9,7 +9,11 @@ import { useNumberPrompt } from '../../fields/use-number-prompt';
 import { useLogBodyWeight } from '../../settings/use-log-body-weight';
 
 /** Says why there is no estimated one-rep max, and asks for a body weight where that is why. */
-export function NoEstimate({ reason }: { reason: NonNullable<Standing['noEstimate']> }): ReactNode {
+export function NoEstimate({
+  reason,
+}: {
+  reason: NonNullable<VariationRecords['noEstimate']>;
+}): ReactNode {
   const { unit } = useFormat();
   const day = useToday();
   const latest = useQuery(observeLatestBodyWeight);

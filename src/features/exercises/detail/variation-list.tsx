@@ -1,7 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { observeLiveHistories } from '../../../data/standing';
+import { observeLiveHistories } from '../../../data/variation-records';
 import { variationLabel } from '../../../domain/catalogue/movement-name';
 import { headlineBests } from '../../../domain/records/headline';
 import { NO_BESTS } from '../../../domain/records/replay';

@@ -1,7 +1,7 @@
 import Flag from 'lucide-react-native/icons/flag';
 import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactNode } from 'react';
-import { observeStanding, type VariationStanding } from '../../../data/standing';
+import { observeVariationReport, type VariationReport } from '../../../data/variation-records';
 import { METRIC_NAMES } from '../../../domain/records/describe-record';
 import { capitalise, factLine } from '../../../domain/words';
 import { Badge } from '../../../ui/badge';
@@ -20,11 +20,11 @@ import { RecentSets } from './recent-sets';
 
 /** A variation's standing bests and latest sets, the workout in progress included. */
 export function VariationResults({ variationId }: { variationId: string }): ReactNode {
-  const standing = useQuery(observeStanding, variationId);
+  const standing = useQuery(observeVariationReport, variationId);
   return <Loaded query={standing}>{(data) => <Results {...data} />}</Loaded>;
 }
 
-function Results({ movement, bests, noEstimate, recent }: VariationStanding): ReactNode {
+function Results({ movement, bests, noEstimate, recent }: VariationReport): ReactNode {
   const navigation = useAppNavigation();
   const format = useFormat();
   const today = useToday();

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useController, type Control } from 'react-hook-form';
-import { observeLiveHistories } from '../../../data/standing';
+import { observeLiveHistories } from '../../../data/variation-records';
 import { MEASURE_IS_FIXED, switchesMeasure } from '../../../domain/catalogue/refit';
 import type { Exercise, ExerciseType } from '../../../domain/catalogue/types';
 import { RowGroup } from '../../../ui/card';

@@ -1,6 +1,6 @@
 import { combineLatest, map, type Observable } from 'rxjs';
 import type { Movement } from '../domain/catalogue/catalogue';
-import { standingOf, type Standing } from '../domain/catalogue/standing';
+import { variationRecordsOf, type VariationRecords } from '../domain/catalogue/variation-records';
 import { emptyHistory } from '../domain/history/fold';
 import { compareEntries, logEntriesOf } from '../domain/history/log-entries';
 import type { Histories, LogEntry } from '../domain/history/types';
@@ -10,7 +10,7 @@ import { includingActive } from './history/live-queries';
 import { observeHistories, observeLog } from './history/queries';
 import { observeActiveSession } from './sessions';
 
-export interface VariationStanding extends Standing {
+export interface VariationReport extends VariationRecords {
   movement: Movement;
   /** Newest first. */
   recent: LogEntry[];
@@ -26,7 +26,10 @@ export function observeLiveHistories(
   );
 }
 
-export function observeStanding(db: Database, variationId: string): Observable<VariationStanding> {
+export function observeVariationReport(
+  db: Database,
+  variationId: string,
+): Observable<VariationReport> {
   return combineLatest([
     observeLiveHistories(db, [variationId]),
     observeLog(db, variationId),
@@ -38,7 +41,11 @@ export function observeStanding(db: Database, variationId: string): Observable<V
       const { bests, recent } = histories.get(variationId) ?? emptyHistory(variationId);
       const active = session && logEntriesOf(session).get(variationId);
       const log = active ? [...finished, active].sort(compareEntries) : finished;
-      return { ...standingOf(bests, log, movement), movement, recent: [...recent].reverse() };
+      return {
+        ...variationRecordsOf(bests, log, movement),
+        movement,
+        recent: [...recent].reverse(),
+      };
     }),
   );
 }

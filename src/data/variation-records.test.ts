@@ -1,7 +1,7 @@
 import { launch, logSets, look } from '../../test/support/app';
 import { block, DAY, hold, MONDAY_NOON, reps, workout } from '../../test/support/workouts';
 import { savePastSession } from '../actions/past-sessions';
-import { observeStanding } from './standing';
+import { observeVariationReport } from './variation-records';
 
 let app;
 
@@ -16,7 +16,7 @@ const train = (daysAgo, sets, { id = 'dip.standard', ...more } = {}) =>
   );
 
 async function standing(id = 'dip.standard') {
-  const { bests, noEstimate } = await look(app, observeStanding, id);
+  const { bests, noEstimate } = await look(app, observeVariationReport, id);
   const describe = (best) =>
     `${best.metric} ${Math.round(best.value)}${best.isBaseline ? ' baseline' : ''}`;
   return [...bests.map(describe), noEstimate].filter(Boolean);
@@ -30,7 +30,7 @@ test('the first set stands as the baseline, however long ago, until the active w
 
   await logSets(app, 'dip.standard', [reps(6)]);
   expect(await standing()).toEqual(['maxReps 6', 'no-body-weight']);
-  const { recent } = await look(app, observeStanding, 'dip.standard');
+  const { recent } = await look(app, observeVariationReport, 'dip.standard');
   expect(recent[0]).toMatchObject({ endedAt: null, sets: [{ reps: 6 }] });
 });
 

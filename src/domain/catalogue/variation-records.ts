@@ -10,7 +10,7 @@ export interface StandingBest extends HeadlineBest {
   isBaseline: boolean;
 }
 
-export interface Standing {
+export interface VariationRecords {
   bests: StandingBest[];
   /** Why a counted exercise that has bests has no estimated one-rep max. */
   noEstimate: 'no-body-weight' | 'no-fitting-set' | null;
@@ -32,7 +32,11 @@ function baselineOf(
 }
 
 /** `log` is all that the bests come from, oldest first. */
-export function standingOf(all: Bests, log: readonly LogEntry[], movement: Movement): Standing {
+export function variationRecordsOf(
+  all: Bests,
+  log: readonly LogEntry[],
+  movement: Movement,
+): VariationRecords {
   const bests = headlineBests(all)
     .map((best) => {
       const first = baselineOf(best.metric, log, movement);
