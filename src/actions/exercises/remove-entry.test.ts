@@ -63,6 +63,7 @@ test.each([
   await removeEntry(app, { exerciseId }, 'delete');
   expect([await listed(), await archived()]).toEqual([[], ['Towel climb']]);
   await expect(addExercise(app)).rejects.toThrow('under Archived');
+  await expect(planRemoval(app, { exerciseId })).rejects.toThrow('stays archived');
 
   await bringBack(app, variationId);
   expect([await listed(), await archived()]).toEqual([['Towel climb'], []]);

@@ -51,7 +51,17 @@ async function deleteVariations(db: Database, variationIds: string[]): Promise<v
 
 /** What removing would come to, so that the trainee can be asked the right question. */
 export function planRemoval({ store }: AppContext, ids: EntryIds): Promise<Removal> {
-  return store.read(async (db) => removalOf(store, db, affectedIds(await getCatalogue(db), ids)));
+  return store.read(async (db) => {
+    const catalogue = await getCatalogue(db);
+    const removal = await removalOf(store, db, affectedIds(catalogue, ids));
+    const entry = ids.variationId
+      ? catalogue.findMovement(ids.variationId)?.variation
+      : catalogue.findExercise(ids.exerciseId);
+    if (removal === 'archive' && entry?.archived) {
+      throw new Refusal('A workout, routine or skill still uses it, so it stays archived.');
+    }
+    return removal;
+  });
 }
 
 /** Whatever was agreed, anything that is referred to by now is archived. */

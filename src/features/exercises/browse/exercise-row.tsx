@@ -1,7 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import type { ExerciseMatch } from '../../../domain/catalogue/browse';
 import { variationLabel } from '../../../domain/catalogue/movement-name';
-import { countOf, factLine } from '../../../domain/words';
+import { countOf, factLine, unbroken } from '../../../domain/words';
 import { RowGroup } from '../../../ui/card';
 import { ListRow } from '../../../ui/list-row';
 import { useAppNavigation } from '../../navigation/routes';
@@ -10,7 +10,7 @@ import { LateThumbnail } from '../movement-thumbnail';
 
 /** "9 variations" or, where only some answer the filter, "Rings and 2 more". */
 function describeMatches({ movement, matching, total }: ExerciseMatch): string | false {
-  if (matching === total) return total > 1 && countOf(total, 'variation');
+  if (matching === total) return total > 1 && unbroken(countOf(total, 'variation'));
   const label = variationLabel(movement.variation);
   return matching > 1 ? `${label} and ${matching - 1} more` : label;
 }

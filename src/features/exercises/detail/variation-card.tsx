@@ -7,7 +7,7 @@ import { movementName } from '../../../domain/catalogue/movement-name';
 import { Badge } from '../../../ui/badge';
 import { Button } from '../../../ui/button';
 import { Card } from '../../../ui/card';
-import { Row } from '../../../ui/layout';
+import { Row, useIsCramped } from '../../../ui/layout';
 import { useReveal, type ViewHandle } from '../../../ui/scroll';
 import { Text } from '../../../ui/text';
 import { themedStyles } from '../../../ui/theme';
@@ -24,6 +24,7 @@ const PICTURE_HEIGHT = 220;
 /** The chosen variation, which scrolls into view whenever another is chosen. */
 export function VariationCard(choice: VariationChoice): ReactNode {
   const navigation = useAppNavigation();
+  const cramped = useIsCramped();
   const reveal = useReveal();
   const card = useRef<ViewHandle>(null);
   const { exercise, variation } = choice.movement;
@@ -44,7 +45,7 @@ export function VariationCard(choice: VariationChoice): ReactNode {
           {!variation.builtIn && (
             <Button
               label="Edit variation"
-              icon={Pencil}
+              icon={cramped ? undefined : Pencil}
               small
               grow
               onPress={() =>

@@ -3,7 +3,7 @@ import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactNode } from 'react';
 import { observeVariationReport, type VariationReport } from '../../../data/variation-records';
 import { METRIC_NAMES } from '../../../domain/records/describe-record';
-import { capitalise, factLine } from '../../../domain/words';
+import { capitalise, factLine, unbroken } from '../../../domain/words';
 import { Badge } from '../../../ui/badge';
 import { RowGroup } from '../../../ui/card';
 import { Icon } from '../../../ui/icon';
@@ -51,7 +51,10 @@ function Results({ movement, bests, noEstimate, recent }: VariationReport): Reac
               <ListRow
                 key={best.metric}
                 title={capitalise(describeBest(best, movement, format))}
-                detail={factLine(METRIC_NAMES[best.metric], format.recentDay(best.day, today))}
+                detail={factLine(
+                  METRIC_NAMES[best.metric],
+                  unbroken(format.recentDay(best.day, today)),
+                )}
                 leading={
                   best.isBaseline ? (
                     <Icon shape={Flag} tone="muted" />
