@@ -63,7 +63,7 @@ async function userData(app) {
   const documents = (await Promise.all(collections.map((name) => stored(app, name)))).flat();
   const histories = [...(await look(app, observeTrainedHistories)).values()];
   return {
-    documents: documents.filter(({ builtIn }) => !builtIn),
+    documents: documents.filter(({ id, builtIn }) => !builtIn && id !== 'adopted'),
     notes: (await app.store.read(getStoredValues)).variationNotes,
     records: histories.map(({ earned, ...history }) => history),
   };
