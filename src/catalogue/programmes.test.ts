@@ -1,9 +1,9 @@
 import { traineeAt } from '../../test/support/placed';
-import { catalogue, newId } from '../../test/support/workouts';
+import { catalogue, newId, routine } from '../../test/support/workouts';
 import { LEVELS } from '../domain/catalogue/types';
 import { missingEquipment } from '../domain/coaching/equipment';
 import { stepsOfLadder } from '../domain/coaching/ladder';
-import { routinesOf } from '../domain/coaching/programme';
+import { isCopyOf, routinesOf } from '../domain/coaching/programme';
 import { programmes } from './programmes';
 
 const linesOf = ({ days }) => days.flatMap(({ groups }) => groups.flatMap(({ lines }) => lines));
@@ -37,3 +37,14 @@ test('the circuit never needs more than a wall, a door frame and a chair', () =>
     steps.flatMap(({ step }) => missingEquipment(step, ['wall', 'pole', 'bench'], catalogue)),
   ).toEqual([]);
 });
+
+test.each(programmes)(
+  '$name knows a renamed copy from a routine that shares its name',
+  (programme) => {
+    const [copy] = routinesOf(programme, traineeAt(), newId);
+    expect(programmes.filter((one) => isCopyOf(one, { ...copy, name: 'Mine' }))).toEqual([
+      programme,
+    ]);
+    expect(isCopyOf(programme, routine([], { name: copy.name }))).toBe(false);
+  },
+);

@@ -23,6 +23,9 @@ interface DraggableListProps<Item> {
 /** Without it, the list takes every swipe, including the one that goes back. */
 const ACTIVATION_DISTANCE = 12;
 
+/** The move is reported when the row comes to rest, which the library's own spring takes 2 s to do. */
+const SETTLING = { mass: 0.2, stiffness: 400, damping: 18, energyThreshold: 1e-3 };
+
 /** A form's scrolling content with rows to reorder. Every row stays mounted, to be validated. */
 export function DraggableList<Item>(props: DraggableListProps<Item>): ReactNode {
   const { items, keyOf, renderItem, onMove, joinsNext, header, footer } = props;
@@ -34,6 +37,7 @@ export function DraggableList<Item>(props: DraggableListProps<Item>): ReactNode 
           data={items}
           keyExtractor={keyOf}
           initialNumToRender={Math.max(items.length, 1)}
+          animationConfig={SETTLING}
           activationDistance={ACTIVATION_DISTANCE}
           onDragEnd={({ from, to }) => from !== to && onMove(from, to)}
           tabIndex={0}

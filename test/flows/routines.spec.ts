@@ -11,22 +11,18 @@ import {
 } from './support/steps';
 import { pickExercise, sheet, startingWith, tap, text } from './support/steps';
 
-const PULL_DAY = routine(
-  ['pull-up.standard', 'dip.standard', 'lunge.standard'].map((variationId) => ({
-    variationId,
-    targetReps: 5,
-  })),
-);
+const PULL_DAY = ['pull-up.standard', 'dip.standard', 'lunge.standard'];
 
 const expectOrder = (page, names) =>
   expect
     .poll(() => page.getByRole('group').evaluateAll((all) => all.map((one) => one.ariaLabel)))
     .toEqual(names);
 
-async function editPullDay({ page, preview }) {
+async function editPullDay({ page, preview }, variationIds = PULL_DAY) {
+  const items = variationIds.map((variationId) => ({ variationId, targetReps: 5 }));
   await preview.open();
-  await preview.loadSample({ routines: [PULL_DAY] });
-  await tap(page, 'Routines', startingWith('Pull day 3 exercises'));
+  await preview.loadSample({ routines: [routine(items)] });
+  await tap(page, 'Routines', startingWith(`Pull day ${items.length} exercises`));
 }
 
 test('check 11: an empty name gets an inline error, and nothing is saved', async ({
@@ -73,8 +69,9 @@ test('a new routine is two taps from launch to its first logged set', async ({ p
   await expectOrder(page, ['Dip', 'Pull-up']);
 });
 
-test('a pointer drags an item into a pair, and that is saved', async ({ page, preview }) => {
-  await editPullDay({ page, preview });
+test('a pointer drags an item of a scrolled list into a pair', async ({ page, preview }) => {
+  const dragged = [...Array(4).fill('Crunch'), 'Dip', 'Pull-up', 'Lunge'];
+  await editPullDay({ page, preview }, [...Array(4).fill('crunch.standard'), ...PULL_DAY]);
   await chooseFromMenu(exercise(page, 'Dip'), 'Dip', 'Pair with next');
   const handle = exercise(page, 'Pull-up').getByTestId('drag-handle');
   await handle.hover();
@@ -84,11 +81,11 @@ test('a pointer drags an item into a pair, and that is saved', async ({ page, pr
   await expect(exercise(page, 'Dip')).toHaveCSS('pointer-events', 'none');
   await page.mouse.move(x + 22, y + 50, { steps: 20 });
   await page.mouse.up();
-  await expectOrder(page, ['Dip', 'Pull-up', 'Lunge']);
+  await expectOrder(page, dragged);
 
   await tap(page, 'Save', 'Start');
   await expect(heading(page, 'Pull day')).toBeVisible();
-  await expectOrder(page, ['Dip', 'Pull-up', 'Lunge']);
+  await expectOrder(page, dragged);
   await expect(text(page, /^Circuit/)).toBeVisible();
 });
 

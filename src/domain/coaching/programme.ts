@@ -52,3 +52,8 @@ export function routinesOf(programme: Programme, trainee: Trainee, newId: NewId)
     return { ...newRoutine(newId(), trainee.now, fields), createdAt: trainee.now + index };
   });
 }
+
+/** By its notes, since a copy can be renamed and the trainee's own routine can share its name. */
+export function isCopyOf({ guidance }: Programme, routine: Routine): boolean {
+  return routine.notes.includes(guidance);
+}

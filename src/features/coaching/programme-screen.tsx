@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { copyProgramme } from '../../actions/coaching/copy-programme';
 import { programmes } from '../../catalogue/programmes';
 import { observeListedRoutines } from '../../data/routines';
-import { routinesOf, type Programme } from '../../domain/coaching/programme';
+import { isCopyOf, routinesOf, type Programme } from '../../domain/coaching/programme';
 import { describeLength } from '../../domain/routines/describe-routine';
 import { dueRoutine } from '../../domain/routines/due';
 import { factLine } from '../../domain/words';
@@ -76,9 +76,7 @@ function CopyButtons({ programme }: { programme: Programme }): ReactNode {
   const run = useRun();
   const start = useStartWorkout();
   const listed = useQuery(observeListedRoutines).data ?? [];
-  const copy = dueRoutine(
-    listed.filter(({ routine }) => programme.days.some(({ name }) => name === routine.name)),
-  );
+  const copy = dueRoutine(listed.filter(({ routine }) => isCopyOf(programme, routine)));
 
   const proceed = useOnceAtATime(async (then: 'start' | 'list') => {
     const routine = (then === 'start' && copy) || (await run(copyProgramme, programme)).value?.[0];
