@@ -29,19 +29,19 @@ async function launchWith(sample) {
   return app;
 }
 
-describe('the front lever’s journey, whose first steps ask for 3 × 20 s and 3 × 15 s', () => {
+describe('a journey, by default the front lever’s, whose first steps ask for 3 × 20 s and 3 × 15 s', () => {
   const { steps } = catalogue.findSkill('front-lever');
 
   /** One workout a day for each `[variation, ...sets]`, up to yesterday. */
-  async function journey(efforts, decisions = {}) {
+  async function journey(efforts, decisions = {}, skillId = 'front-lever') {
     const sessions = efforts.map(([id, ...sets], at) =>
       ago(efforts.length - at, [block(id, sets)]),
     );
-    const skillProgress = [{ skillId: 'front-lever', goal: null, decisions }];
+    const skillProgress = [{ skillId, goal: null, decisions }];
     const sources = await look(
       await launchWith({ sessions, skillProgress }),
       observeJourney,
-      'front-lever',
+      skillId,
     );
     const { data, describe } = journeySeries(sources, catalogue, dayOf(MONDAY_NOON), inKg);
     return data.map((datum) => describe(datum).value);
@@ -81,6 +81,15 @@ describe('the front lever’s journey, whose first steps ask for 3 × 20 s and 3
       [FULL, hold(3)],
     ];
     expect(await journey(efforts)).toEqual(['Step 1 · 20%', 'Step 1 · 30%', 'Step 5 · 50%']);
+  });
+
+  test('takes steps that share a variation in turn: 5, 15 and 30 s of handstand', async () => {
+    const efforts = [2, 6, 15].map((seconds) => ['handstand.freestanding', ...thrice(seconds)]);
+    expect(await journey(efforts, {}, 'handstand')).toEqual([
+      'Step 5 · 40%',
+      'Step 6 · 40%',
+      'Step 7 · 50%',
+    ]);
   });
 
   test('follows what the trainee marked and unmarked', async () => {

@@ -32,7 +32,7 @@ interface Attempt {
   /** Of the criterion, from 0 to 1. */
   share: number;
   masters: boolean;
-  /** It counts wherever the line stands. */
+  /** The step is being trained, and not just tried. */
   firm: boolean;
 }
 
@@ -59,7 +59,7 @@ function attemptsIn(
       const unmastered = share === 1 && !(mastery && mastery.masteredOn <= day);
       if (share === 0 || unmastered) continue;
       const masters = mastery?.source === 'auto' && mastery.evidence.sessionId === sessionId;
-      const firm = share === 1 || attempts.length + 1 >= WORKOUTS_TO_SKIP_AHEAD;
+      const firm = attempts.length + 1 >= WORKOUTS_TO_SKIP_AHEAD;
       attempts.push({ day, startedAt, sessionId, step, index, summary, share, masters, firm });
     }
     if (mastery?.source === 'manual') {
@@ -68,6 +68,19 @@ function attemptsIn(
     }
     return attempts;
   });
+}
+
+function isInReach(
+  { step, index, share, firm }: Attempt,
+  level: number,
+  steps: readonly SkillStep[],
+): boolean {
+  if (share === 1) return true;
+  // A 2 s handstand goes towards the step that asks for 5 s, and not yet the one that asks for 30.
+  const stillAhead = steps.slice(Math.floor(level), index);
+  if (stillAhead.some(({ variationId }) => variationId === step.variationId)) return false;
+  // One try at a far harder step would otherwise flatten the line for months.
+  return firm || level === 0 || index <= Math.ceil(level);
 }
 
 /** One point for each workout or day of marking. 2.4 is 40% of the way through the third step. */
@@ -81,8 +94,7 @@ function journeyOf(sources: JourneySources, catalogue: Catalogue, format: Format
     let attempt: Attempt | undefined;
     let milestone = false;
     for (const next of together) {
-      // One try at a far harder step would otherwise flatten the line for months.
-      if (level > 0 && next.index > Math.ceil(level) && !next.firm) continue;
+      if (!isInReach(next, level, sources.standing.skill.steps)) continue;
       // A step that is mastered after a later one was begun has no place on the line.
       milestone ||= next.masters && level < next.index + 1;
       level = Math.max(level, next.index + next.share);

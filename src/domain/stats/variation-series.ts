@@ -62,12 +62,12 @@ function sessionSeries(points: readonly SessionPoint[], view: VariationView): Se
 
   const measure = mainMeasure(movement.exercise);
   const last = data.at(-1);
+  const lastKg = last?.peak.weightKg ?? 0;
   // Fewer reps with more weight are no decline, so only sessions at one load are compared.
-  const first = data.find(
-    ({ peak }) => !counted || compareWeights(peak.weightKg, last?.peak.weightKg ?? 0) === 0,
-  );
+  const first = data.find(({ peak }) => !counted || compareWeights(peak.weightKg, lastKg) === 0);
+  const atLoad = isUnloaded(lastKg) ? '' : ` at ${describeLoad(lastKg, movement, format)}`;
   const writeChange = (size: number): string =>
-    counted ? describeAmount(size, measure) : `${format.plain(size)} ${format.unit}`;
+    counted ? describeAmount(size, measure) + atLoad : `${format.plain(size)} ${format.unit}`;
 
   return {
     name: METRIC_LABELS[metric],

@@ -66,7 +66,7 @@ function MasteryDates({ layout: { points, width, height } }: { layout: ChartLayo
         style={[
           styles.placed,
           x + DATE.width < width
-            ? { left: x + space.sm, top: y + 2 }
+            ? { left: x + space.md, top: y + 2 }
             : { right: width - x + space.md, bottom: height - y + 2 },
         ]}
       >

@@ -1,6 +1,7 @@
-import { memo, type ReactNode } from 'react';
+import { memo, useId, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BarChart, LineChart } from 'react-native-gifted-charts';
+import { LinearGradient, Stop } from 'react-native-svg';
 import { yOf, type ChartLayout } from '../../../domain/stats/chart-layout';
 import { useTheme } from '../../../ui/theme';
 
@@ -27,6 +28,8 @@ const gapAfter = ({ points, width }: ChartLayout, index: number): number =>
 
 function Line({ layout }: { layout: ChartLayout }): ReactNode {
   const { colours, dark } = useTheme();
+  // The library's own gradient has one id for all charts, and several can be in the stack.
+  const gradientId = useId();
   const { points, width, height, smallestGap } = layout;
   const [start, end] = [points[0]?.x ?? 0, points.at(-1)?.x ?? 0];
   return (
@@ -47,10 +50,13 @@ function Line({ layout }: { layout: ChartLayout }): ReactNode {
       thickness={2}
       strokeLinecap="round"
       areaChart
-      startFillColor={colours.accent}
-      endFillColor={colours.accent}
-      startOpacity={dark ? 0.22 : 0.4}
-      endOpacity={0.01}
+      areaGradientId={gradientId}
+      areaGradientComponent={() => (
+        <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
+          <Stop offset="0" stopColor={colours.accent} stopOpacity={dark ? 0.22 : 0.4} />
+          <Stop offset="1" stopColor={colours.accent} stopOpacity={0} />
+        </LinearGradient>
+      )}
       hideDataPoints={smallestGap < ROOM_FOR_DOTS}
       dataPointsColor={colours.accentInk}
       dataPointsRadius={DOT_RADIUS}
