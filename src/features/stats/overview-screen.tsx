@@ -12,7 +12,7 @@ import {
 import type { Total, Training } from '../../domain/stats/overview';
 import type { TimeRange } from '../../domain/stats/ranges';
 import { Card } from '../../ui/card';
-import { ChipChoice, ChipStrip, Segmented } from '../../ui/choices';
+import { ChipChoice, Segmented } from '../../ui/choices';
 import { useIsCramped } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
 import { Scroll } from '../../ui/scroll';
@@ -62,7 +62,7 @@ interface WeeksProps {
 function Weeks({ training, onRange }: WeeksProps): ReactNode {
   const catalogue = useCatalogue();
   const format = useFormat();
-  const cramped = useIsCramped();
+  const Choice = useIsCramped() ? ChipChoice : Segmented;
   const [total, setTotal] = useState<Total>('sets');
   const { range, today } = training;
   const overview = useMemo(
@@ -74,7 +74,6 @@ function Weeks({ training, onRange }: WeeksProps): ReactNode {
     [overview, total, today, format],
   );
   const { setsByCategory, workoutsWithoutBodyWeight } = overview;
-  const totals = { label: 'Total', options: OPTIONS, value: total, onChange: setTotal };
 
   return (
     <SeriesList
@@ -88,14 +87,7 @@ function Weeks({ training, onRange }: WeeksProps): ReactNode {
         </ValueRow>
       )}
     >
-      {cramped ? (
-        <ChipStrip>
-          <ChipChoice {...totals} />
-        </ChipStrip>
-      ) : (
-        <Segmented {...totals} />
-      )}
-
+      <Choice label="Total" options={OPTIONS} value={total} onChange={setTotal} />
       <RangedChart series={series} kind="bar" range={range} onRange={onRange} />
       {total === 'volume' && workoutsWithoutBodyWeight > 0 && (
         <BodyWeightNotice workouts={workoutsWithoutBodyWeight} affects="volume" />
