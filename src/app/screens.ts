@@ -35,7 +35,13 @@ export const screens = new Map(
   ]),
 );
 
-const EVERYDAY: (keyof Routes)[] = ['ActiveSession', 'SessionSummary', 'History', 'ExercisePicker'];
+const EVERYDAY: (keyof Routes)[] = [
+  'ActiveSession',
+  'SessionSummary',
+  'History',
+  'ExercisePicker',
+  'Stats',
+];
 
 /** Once Home is up, loads the screens of an ordinary visit, one in each idle moment. */
 export async function preloadScreens(): Promise<void> {

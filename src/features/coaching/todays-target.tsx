@@ -1,6 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import TargetIcon from 'lucide-react-native/icons/target';
-import { memo, use, useMemo, type ReactNode } from 'react';
+import { memo, useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import {
   applyTarget,
@@ -8,7 +8,7 @@ import {
   type TargetStatus,
 } from '../../domain/coaching/target/apply-target';
 import { describeTarget } from '../../domain/coaching/target/describe-target';
-import { todaysTarget } from '../../domain/coaching/target/todays-target';
+import { todaysTarget, type Occasion } from '../../domain/coaching/target/todays-target';
 import type { Target } from '../../domain/coaching/target/types';
 import type { VariationHistory } from '../../domain/history/types';
 import type { Block } from '../../domain/sessions/types';
@@ -20,7 +20,6 @@ import { radius, space, TOUCH_TARGET } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
 import { useFormat, useServices } from '../app-state/hooks';
 import { useEditor } from '../session-editor/editor-context';
-import { OccasionContext } from './todays-target-provider';
 
 interface TodaysTargetProps {
   block: Block;
@@ -28,20 +27,23 @@ interface TodaysTargetProps {
   history: VariationHistory | undefined;
   /** Which of the workout's blocks of this variation it is, from 0. */
   occurrence: number;
+  occasion: Occasion;
 }
 
-/** It shows only inside a `TodaysTargetProvider`, and for a variation that has been trained. */
-export function TodaysTarget({ block, history, occurrence }: TodaysTargetProps): ReactNode {
+/** It shows only for a variation that has been trained. */
+export function TodaysTarget({
+  block,
+  history,
+  occurrence,
+  occasion,
+}: TodaysTargetProps): ReactNode {
   const { id, variationId, targets, routineItemId, sets } = block;
-  const occasion = use(OccasionContext);
   const format = useFormat();
   const target = useMemo(
-    () =>
-      occasion &&
-      todaysTarget({ variationId, targets, routineItemId }, history, occurrence, occasion),
+    () => todaysTarget({ variationId, targets, routineItemId }, history, occurrence, occasion),
     [variationId, targets, routineItemId, history, occurrence, occasion],
   );
-  if (!occasion || !target) return null;
+  if (!target) return null;
   const words = describeTarget(target, occasion.catalogue.movement(variationId).exercise, format);
   return <TargetLine blockId={id} target={target} words={words} status={statusOf(target, sets)} />;
 }

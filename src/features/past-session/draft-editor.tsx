@@ -91,7 +91,7 @@ export function DraftEditor({ begin }: { begin: () => FinishedSession }): ReactN
 
   return (
     <SessionEditor
-      session={draft}
+      source={drafts}
       commands={commands}
       subtitle="Past workout"
       mainAction={<Button label="Save" kind="primary" small onPress={save} />}

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { giveSessionBodyWeight } from '../../actions/body-weight';
 import type { JudgedSession } from '../../data/history/live-queries';
 import { formatDuration, formatHoldTime } from '../../domain/format/durations';
@@ -33,6 +33,9 @@ export function SessionResults({
     format.unit,
   );
 
+  // The sets come last on the screen, and follow the rest in a background render.
+  const listed = useDeferredValue(session.blocks, []);
+
   async function askForBodyWeight(): Promise<void> {
     const label = `Body weight (${format.unit})`;
     const weightKg = await askNumber({
@@ -55,13 +58,13 @@ export function SessionResults({
           { label: 'Hold time', value: formatHoldTime(holdSec) },
         ]}
       />
+      {children}
       {lacksBodyWeight && (
         <Notice
           message="This workout has no body weight, so its volume counts added weight only and bodyweight exercises get no estimated one-rep max."
           action={{ label: 'Add body weight', onPress: askForBodyWeight }}
         />
       )}
-      {children}
       {records.length > 0 && (
         <Section title="Records">
           <RecordRows records={bestRecords(records)} />
@@ -71,7 +74,7 @@ export function SessionResults({
         title="Exercises"
         action={{ label: 'Save as routine', onPress: () => saveAsRoutine(session) }}
       >
-        {runsOf(session.blocks).map((blocks) => (
+        {runsOf(listed).map((blocks) => (
           <BlockGroup key={blocks[0]?.id} size={blocks.length}>
             {blocks.map((block) => (
               <LoggedBlock key={block.id} block={block} records={records} />

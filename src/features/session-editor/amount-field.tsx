@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { editSet, EMPTY_SET_MESSAGE, withSides } from '../../domain/sessions/edit-sets';
 import { canBeDone, type Measure } from '../../domain/sessions/sets';
@@ -32,7 +32,13 @@ interface AmountFieldProps {
 }
 
 /** A set's reps or seconds, with − and + until the set is done. */
-export function AmountField({ set, name, measure, side, onError }: AmountFieldProps): ReactNode {
+export const AmountField = memo(function AmountField({
+  set,
+  name,
+  measure,
+  side,
+  onError,
+}: AmountFieldProps): ReactNode {
   const styles = useStyles();
   const { edit, focusWeight } = useEditor();
   const { quantity, noun, less, more } = MEASURES[measure];
@@ -87,7 +93,7 @@ export function AmountField({ set, name, measure, side, onError }: AmountFieldPr
       {stepper(1)}
     </View>
   );
-}
+});
 
 const useStyles = themedStyles((colours) => ({
   field: { flexDirection: 'row', borderRadius: radius.field, backgroundColor: colours.field },

@@ -28,6 +28,7 @@ import { BlockHeading } from './block-heading';
 import { ColumnHeadings } from './columns';
 import { useEditor } from './editor-context';
 import { SetRow } from './set-row';
+import type { Advice } from './use-advice';
 
 interface BlockCardProps {
   block: Block;
@@ -40,17 +41,18 @@ interface BlockCardProps {
   revealsOtherMeasure: boolean;
   /** It was not there when the screen opened. */
   isNew: boolean;
-  bodyWeightKg: number | null;
+  advice: Advice | null;
   cramped: boolean;
 }
 
 export const BlockCard = memo(function BlockCard(props: BlockCardProps): ReactNode {
-  const { block, previous, occurrence, records, nextSetId, isNew, cramped } = props;
+  const { block, previous, occurrence, records, advice, nextSetId, isNew, cramped } = props;
   const { id, sets, targets, restSec } = block;
   const styles = useStyles();
   const format = useFormat();
   const movement = useCatalogue().movement(block.variationId);
   const { exercise } = movement;
+  const step = advice && advice.currentSteps.get(block.variationId);
   const lastTime = matchPrevious(sets, previousSets(previous, occurrence));
 
   // Once shown, the second field stays, also while it is emptied to be typed in again.
@@ -79,8 +81,22 @@ export const BlockCard = memo(function BlockCard(props: BlockCardProps): ReactNo
         hasOpenSets={sets.some((set) => !set.done)}
         cramped={cramped}
       />
-      <StepProgress block={block} bodyWeightKg={props.bodyWeightKg} previous={previous} />
-      <TodaysTarget block={block} history={props.history} occurrence={occurrence} />
+      {step && (
+        <StepProgress
+          placed={step}
+          block={block}
+          bodyWeightKg={advice.occasion.bodyWeightKg}
+          previous={previous}
+        />
+      )}
+      {advice && (
+        <TodaysTarget
+          block={block}
+          history={props.history}
+          occurrence={occurrence}
+          occasion={advice.occasion}
+        />
+      )}
       <ColumnHeadings movement={movement} cramped={cramped} />
       {sets.map((set, index) => {
         const record = records?.find(({ setEntryId }) => setEntryId === set.id);

@@ -1,7 +1,16 @@
-import { createContext, use } from 'react';
+import { createContext, use, useSyncExternalStore } from 'react';
 import type { SessionEdit } from '../../domain/sessions/edit-blocks';
-import type { SetEntry } from '../../domain/sessions/types';
+import type { Session, SetEntry } from '../../domain/sessions/types';
 import { provided } from '../../ui/provided';
+
+/** The session being edited. Each part of the screen follows it by itself, so that few have to render. */
+export interface EditedSession {
+  getState: () => Session;
+  subscribe: (onChange: () => void) => () => void;
+}
+
+export const useSession = ({ subscribe, getState }: EditedSession): Session =>
+  useSyncExternalStore(subscribe, getState);
 
 /** What differs between the active session, which stores each change, and a past one's draft. */
 export interface SessionCommands {
@@ -15,9 +24,9 @@ export interface SessionCommands {
 
 /** The weight field that the tools above the keyboard work on. */
 export interface WeightFocus {
-  setId: string;
   step: (steps: number) => void;
-  flipSign: () => void;
+  /** Only an exercise that moves the body can be assisted. */
+  flipSign: (() => void) | null;
 }
 
 /** It never changes, so that it makes no row render. */

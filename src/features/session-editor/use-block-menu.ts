@@ -1,27 +1,17 @@
-import ArrowDown from 'lucide-react-native/icons/arrow-down';
-import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import Link from 'lucide-react-native/icons/link';
 import Replace from 'lucide-react-native/icons/replace';
 import Trash from 'lucide-react-native/icons/trash';
 import TrendingDown from 'lucide-react-native/icons/trending-down';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
-import Unlink from 'lucide-react-native/icons/unlink';
 import { movementName } from '../../domain/catalogue/movement-name';
 import { neighbourOf } from '../../domain/catalogue/neighbours';
 import { editBlocks, removeBlock, restoreBlock } from '../../domain/sessions/edit-blocks';
-import {
-  groupName,
-  groupWithNext,
-  leaveGroup,
-  moveKeepingGroups,
-  runsOf,
-} from '../../domain/sessions/groups';
 import { swapVariation } from '../../domain/sessions/swap-variation';
 import type { Block, Session } from '../../domain/sessions/types';
 import type { MenuEntries } from '../../ui/sheets/menu-items';
 import { useSheets } from '../../ui/sheets/sheets';
 import { useCatalogue, useServices } from '../app-state/hooks';
 import { useExercisePicker } from '../exercise-picker/use-exercise-picker';
+import { arrangingMenu } from '../routines/arranging-menu';
 import type { SessionCommands } from './editor-context';
 import { useBlockSettings, type RevealedMeasures } from './use-block-settings';
 import { useReadHistoryBefore } from './use-histories-before';
@@ -37,12 +27,12 @@ export function useBlockMenu(
   const catalogue = useCatalogue();
   const sheets = useSheets();
   const pickExercises = useExercisePicker();
-  const readHistoryBefore = useReadHistoryBefore(session);
+  const readHistoryBefore = useReadHistoryBefore();
   const settingsOf = useBlockSettings(edit, revealed);
   const remove = useUndoableRemoval(edit);
 
   async function swap(block: Block, variationId: string | undefined): Promise<void> {
-    const history = variationId && (await readHistoryBefore(variationId));
+    const history = variationId && (await readHistoryBefore(session, variationId));
     if (history) await edit(swapVariation(block.id, { variationId, history }, catalogue, newId));
   }
 
@@ -69,25 +59,6 @@ export function useBlockMenu(
     ];
   }
 
-  function movesOf(block: Block): MenuEntries {
-    const run = runsOf(blocks).find((members) => members.includes(block)) ?? [block];
-    const move = (by: -1 | 1) => edit(editBlocks((all) => moveKeepingGroups(all, block.id, by)));
-    return [
-      block !== blocks[0] && { label: 'Move up', icon: ArrowUp, onPress: () => move(-1) },
-      block !== blocks.at(-1) && { label: 'Move down', icon: ArrowDown, onPress: () => move(1) },
-      run.at(-1) !== blocks.at(-1) && {
-        label: run.length > 1 ? 'Add next to group' : 'Pair with next',
-        icon: Link,
-        onPress: () => edit(editBlocks((all) => groupWithNext(all, block.id, newId))),
-      },
-      run.length > 1 && {
-        label: `Leave ${groupName(run.length).toLowerCase()}`,
-        icon: Unlink,
-        onPress: () => edit(editBlocks((all) => leaveGroup(all, block.id))),
-      },
-    ];
-  }
-
   return (blockId) => {
     const block = blocks.find(({ id }) => id === blockId);
     if (!block) return;
@@ -98,7 +69,7 @@ export function useBlockMenu(
       items: [
         ...settingsOf(block),
         ...swapsOf(block),
-        ...movesOf(block),
+        ...arrangingMenu(blocks, block, (apply) => edit(editBlocks(apply)), newId),
         { label: 'Remove exercise', icon: Trash, danger: true, onPress: onRemove },
       ],
     });

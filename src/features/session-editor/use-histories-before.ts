@@ -13,10 +13,11 @@ export function useHistoriesBefore(session: Session): Query<Histories> {
 }
 
 /** The same for a variation that is about to join the session. Undefined if it cannot be read. */
-export function useReadHistoryBefore(
+export function useReadHistoryBefore(): (
   session: Session,
-): (variationId: string) => Promise<VariationHistory | undefined> {
+  variationId: string,
+) => Promise<VariationHistory | undefined> {
   const run = useRun('Your previous sets could not be read');
-  return async (variationId) =>
+  return async (session, variationId) =>
     (await run(readHistoriesBefore, positionOf(session), [variationId])).value?.get(variationId);
 }

@@ -1,4 +1,4 @@
-import { useRef, type ReactNode } from 'react';
+import { memo, useRef, type ReactNode } from 'react';
 import { editSet, withWeight } from '../../domain/sessions/edit-sets';
 import type { SetEntry } from '../../domain/sessions/types';
 import { flipSign, setWeightQuantity, stepQuantity } from '../../domain/units/quantities';
@@ -18,7 +18,7 @@ interface WeightFieldProps {
   onError: (message: string | undefined) => void;
 }
 
-export function WeightField({
+export const WeightField = memo(function WeightField({
   set,
   name,
   usesBodyWeight,
@@ -60,7 +60,7 @@ export function WeightField({
       selectTextOnFocus={draft.text !== '−'}
       maxFontSizeMultiplier={wide ? LARGEST_NUMBER_SCALE : 1}
       onFocus={() => {
-        focusWeight({ setId: set.id, step, flipSign: flip });
+        focusWeight({ step, flipSign: usesBodyWeight ? flip : null });
         reveal(input.current);
       }}
       style={[
@@ -72,4 +72,4 @@ export function WeightField({
       ]}
     />
   );
-}
+});

@@ -5,17 +5,15 @@ import { WEIGHT_STEP } from '../../domain/units/weight';
 import { Button, IconButton } from '../../ui/button';
 import { Row } from '../../ui/layout';
 import { useFormat } from '../app-state/hooks';
-import { useEditor, type WeightFocus } from './editor-context';
+import type { Editor, WeightFocus } from './editor-context';
 
-interface WeightToolsProps {
+interface WeightToolsProps extends Pick<Editor, 'focusWeight'> {
   focus: WeightFocus;
-  canBeAssisted: boolean;
 }
 
 /** Sits above the keyboard while a weight is edited. */
-export function WeightTools({ focus, canBeAssisted }: WeightToolsProps): ReactNode {
+export function WeightTools({ focus, focusWeight }: WeightToolsProps): ReactNode {
   const format = useFormat();
-  const { focusWeight } = useEditor();
   useEffect(() => {
     const hiding = Keyboard.addListener('keyboardDidHide', () => focusWeight(null));
     return () => hiding.remove();
@@ -31,7 +29,7 @@ export function WeightTools({ focus, canBeAssisted }: WeightToolsProps): ReactNo
           onPress={() => focus.step(steps)}
         />
       ))}
-      {canBeAssisted && (
+      {focus.flipSign && (
         <Button small style={styles.tool} label="± Assisted" onPress={focus.flipSign} />
       )}
       <IconButton

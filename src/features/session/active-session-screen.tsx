@@ -1,26 +1,35 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
+import type { ActiveSession } from '../../domain/sessions/types';
 import { Button } from '../../ui/button';
-import { useAppState } from '../app-state/hooks';
+import type { Runtime } from '../app-state/app-state';
+import { useAppState, useRuntime } from '../app-state/hooks';
 import { useOnceAtATime } from '../app-state/use-once-at-a-time';
-import { TodaysTargetProvider } from '../coaching/todays-target-provider';
 import { openAboveHome } from '../navigation/open-above-home';
 import { useAppNavigation } from '../navigation/routes';
+import { useSession, type EditedSession } from '../session-editor/editor-context';
 import { SessionEditor } from '../session-editor/session-editor';
 import { SessionProgress } from './session-progress';
 import { useEndWorkout } from './use-end-workout';
 import { useLiveCommands } from './use-live-commands';
 
+/** A session that has ended stays on show while the screen slides away. */
+function follow(state: Runtime['state'], first: ActiveSession): EditedSession {
+  let last = first;
+  return {
+    subscribe: state.subscribe,
+    getState: () => (last = state.getState().activeSession ?? last),
+  };
+}
+
 export function ActiveSessionScreen(): ReactNode {
   const navigation = useAppNavigation();
   const commands = useLiveCommands();
   const { finish, discard } = useEndWorkout();
-
-  // A session that has ended stays on show while the screen slides away.
-  const stored = useAppState((state) => state.activeSession);
-  const [last, setLast] = useState(stored);
-  if (stored && stored !== last) setLast(stored);
-  const session = stored ?? last;
+  const { state } = useRuntime();
+  const [source, setSource] = useState<EditedSession | null>(null);
+  const first = useAppState(({ activeSession }) => (source ? null : activeSession));
+  if (first) setSource(follow(state, first));
 
   const onFinish = useOnceAtATime(async () => {
     const ended = await finish();
@@ -29,30 +38,33 @@ export function ActiveSessionScreen(): ReactNode {
       openAboveHome(navigation, { name: 'SessionSummary', params: { sessionId: ended.id } });
   });
   const onDiscard = useOnceAtATime(async () => {
-    if (stored && (await discard(stored))) navigation.popToTop();
+    const { activeSession } = state.getState();
+    if (activeSession && (await discard(activeSession))) navigation.popToTop();
   });
 
   return (
-    session && (
-      <TodaysTargetProvider session={session}>
-        <SessionEditor
-          session={session}
-          commands={commands}
-          subtitle={<SessionProgress session={session} />}
-          mainAction={<Button label="Finish" kind="primary" small onPress={onFinish} />}
-          closing={
-            <Button
-              label="Discard"
-              icon={Trash}
-              kind="quiet"
-              tone="danger"
-              small
-              grow
-              onPress={onDiscard}
-            />
-          }
-        />
-      </TodaysTargetProvider>
+    source && (
+      <SessionEditor
+        source={source}
+        commands={commands}
+        subtitle={<Progress source={source} />}
+        mainAction={<Button label="Finish" kind="primary" small onPress={onFinish} />}
+        closing={
+          <Button
+            label="Discard"
+            icon={Trash}
+            kind="quiet"
+            tone="danger"
+            small
+            grow
+            onPress={onDiscard}
+          />
+        }
+      />
     )
   );
+}
+
+function Progress({ source }: { source: EditedSession }): ReactNode {
+  return <SessionProgress session={useSession(source)} />;
 }

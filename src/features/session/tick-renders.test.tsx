@@ -8,8 +8,7 @@ import { createApp } from '../../app/create-app';
 configure({ asyncUtilTimeout: 60_000 });
 
 /** A row makes its handlers anew whenever it renders. */
-const rowHandlers = () =>
-  screen.getAllByLabelText(/^Set \d reps$/).map((input) => input.props.onChangeText);
+const rowHandlers = () => screen.getAllByRole('checkbox').map((box) => box.props.onKeyDown);
 
 test('a tick renders its own row and the next, which it outlines, and no other', async () => {
   const { Root, context } = createApp(createNodeServices({ path: databasePath() }));

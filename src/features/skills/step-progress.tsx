@@ -1,52 +1,36 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Flag from 'lucide-react-native/icons/flag';
-import { createContext, use, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
-import { observeCurrentSteps } from '../../data/skills';
 import type { PlacedStep } from '../../domain/catalogue/catalogue';
 import type { LogEntry } from '../../domain/history/types';
-import { allSets, variationsIn } from '../../domain/sessions/sets';
-import type { Block, Session } from '../../domain/sessions/types';
+import { allSets } from '../../domain/sessions/sets';
+import type { Block } from '../../domain/sessions/types';
 import { describeLiveAttempt } from '../../domain/skills/live-attempt';
 import { Icon } from '../../ui/icon';
 import { Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { space, typeScale } from '../../ui/tokens';
 import { useAppState, useCatalogue, useFormat } from '../app-state/hooks';
-import { useQuery } from '../app-state/use-query';
-
-const CurrentStepsContext = createContext<ReadonlyMap<string, PlacedStep> | undefined>(undefined);
-
-interface CurrentStepsProviderProps {
-  session: Session;
-  children: ReactNode;
-}
-
-/** Reads once for every `StepProgress` in it. The blocks wait for it, or they would jump. */
-export function CurrentStepsProvider({ session, children }: CurrentStepsProviderProps): ReactNode {
-  const variationIds = session.status === 'active' ? variationsIn(session).sort() : [];
-  const { status, data } = useQuery(observeCurrentSteps, variationIds);
-  return status !== 'loading' && <CurrentStepsContext value={data}>{children}</CurrentStepsContext>;
-}
 
 interface StepProgressProps {
+  placed: PlacedStep;
   block: Block;
   bodyWeightKg: number | null;
   previous: LogEntry | undefined;
 }
 
-/** How near a live block is to mastering a skill's current step. Nothing for other blocks. */
-export function StepProgress(props: StepProgressProps): ReactNode {
-  const placed = use(CurrentStepsContext)?.get(props.block.variationId);
-  return placed && <Lines {...props} placed={placed} />;
-}
-
 /** The screen width on which the longest wording takes two lines of ordinary text. */
 const ROOMY_WIDTH = 360;
 
-function Lines(props: StepProgressProps & { placed: PlacedStep }): ReactNode {
-  const { block, bodyWeightKg, previous, placed } = props;
+/** How near a live block is to mastering a skill's current step. */
+export function StepProgress({
+  placed,
+  block,
+  bodyWeightKg,
+  previous,
+}: StepProgressProps): ReactNode {
   const { width, fontScale } = useWindowDimensions();
   // A variation can be in the workout twice, and mastery pools its sets.
   const blocks = useAppState(

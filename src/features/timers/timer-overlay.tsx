@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { Modal } from 'react-native';
 import { editActiveSession, minimiseRest } from '../../actions/active-session';
 import { cancelHold } from '../../domain/timers/hold';
@@ -14,7 +14,9 @@ import { useTimerEffects } from './use-timer-effects';
 export function TimerOverlay({ children }: { children: ReactNode }): ReactNode {
   useTimerEffects();
   const overlay = useAppState(overlayOf);
-  return overlay ? <TimerModal overlay={overlay}>{children}</TimerModal> : children;
+  // It opens in a background render, so that the tick which starts a rest is painted first.
+  const ready = useDeferredValue(overlay !== null);
+  return overlay && ready ? <TimerModal overlay={overlay}>{children}</TimerModal> : children;
 }
 
 function TimerModal({

@@ -1,0 +1,29 @@
+import { combineLatest, type Observable } from 'rxjs';
+import type { LogPosition } from '../domain/history/log-entries';
+import type { Histories } from '../domain/history/types';
+import type { Routine } from '../domain/routines/types';
+import type { Standings } from '../domain/skills/standing';
+import { observeStandingsOn } from './coaching';
+import type { Database } from './database';
+import { observeHistoriesBefore } from './history/queries';
+import { observeRoutine } from './routines';
+
+export interface Guidance {
+  before: Histories;
+  standings: Standings;
+  routine: Routine | null;
+}
+
+/** All that a session's blocks show besides their sets. A tick changes none of it. */
+export function observeGuidance(
+  db: Database,
+  position: LogPosition,
+  variationIds: readonly string[],
+  routineId: string | null,
+): Observable<Guidance> {
+  return combineLatest({
+    before: observeHistoriesBefore(db, position, variationIds),
+    standings: observeStandingsOn(db, variationIds),
+    routine: observeRoutine(db, routineId),
+  });
+}
