@@ -188,7 +188,7 @@ describe('finishing', () => {
     [true, [true, true, false], 9],
   ])('with open sets ticked: %s', async (tickOpenSets, done, best) => {
     const app = await launch();
-    const [first] = await addOpenSets(app, NEGATIVE, [reps(5), reps(9), reps(null)]);
+    const [first] = await addOpenSets(app, NEGATIVE, [reps(5), reps(9), reps(0)]);
     await completeSet(app, first);
     const finished = await finishSession(app, { tickOpenSets });
     expect(allSets(finished).map((set) => set.done)).toEqual(done);

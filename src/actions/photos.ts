@@ -1,5 +1,5 @@
-import { firstValueFrom } from 'rxjs';
 import { getCatalogue } from '../data/catalogue';
+import { getUnreadable } from '../data/damage';
 import type { Store } from '../data/store';
 import type { PhotoPick } from '../ports/photos';
 import type { AppContext } from './context';
@@ -31,7 +31,7 @@ async function unusedPhotos({ store, services }: AppContext): Promise<string[]> 
   if (names.length === 0 || openHolds.get(store)?.size) return [];
 
   const { exercises, skills } = await store.read(getCatalogue);
-  const damaged = await firstValueFrom(store.unreadable$);
+  const damaged = await store.read(getUnreadable);
   if (damaged.some(({ collection }) => ['exercises', 'skills'].includes(collection))) return [];
 
   const used = new Set([...exercises, ...skills].map(({ imageUri }) => imageUri));

@@ -4,6 +4,7 @@ import { runningRest } from '../domain/timers/rest';
 import type { AlertPermissions } from '../ports/rest-alerts';
 import type { AppContext } from './context';
 import { requestAlertPermission, syncRestAlert } from './rest-alert';
+import { watchClock } from './watch-clock';
 
 /** An end that is noticed later than this happened while the app was away, and had its alert. */
 const PROMPT_MS = 2000;
@@ -49,6 +50,7 @@ export function watchRest(app: AppContext, listener: RestListener): () => void {
     syncAndAsk().catch(listener.onAlertFailed);
   }
 
+  const stopWatchingClock = watchClock(app);
   const sessions = app.store.observe(observeActiveSession).subscribe((outcome) => {
     if (outcome.status === 'failed') return;
     session = outcome.data;
@@ -62,6 +64,7 @@ export function watchRest(app: AppContext, listener: RestListener): () => void {
   });
 
   return () => {
+    stopWatchingClock();
     sessions.unsubscribe();
     stopListening();
     cancelTimer?.();

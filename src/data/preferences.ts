@@ -1,4 +1,5 @@
 import { map, type Observable } from 'rxjs';
+import type { Damage } from '../domain/damage';
 import type { PastImport } from '../domain/import/types';
 import { defaultPreferences } from '../domain/settings/defaults';
 import type { Preferences, Region } from '../domain/settings/types';
@@ -9,17 +10,18 @@ import type { Documents } from './schemas';
 interface Bookkeeping {
   installed: { catalogue: number; cache: number };
   imports: PastImport[];
+  damage: Damage;
 }
 
 /** Only what was set is stored, so a fresh install holds nothing of the trainee's. */
-type StoredValues = Partial<Preferences & Bookkeeping>;
+export type StoredValues = Partial<Preferences & Bookkeeping>;
 
 function valuesOf(documents: readonly Documents['keyed'][]): StoredValues {
   return Object.fromEntries(documents.map(({ key, value }) => [key, value]));
 }
 
 function withDefaults(
-  { installed, imports, ...stored }: StoredValues,
+  { installed, imports, damage, ...stored }: StoredValues,
   defaults: Preferences,
 ): Preferences {
   return { ...defaults, ...stored };

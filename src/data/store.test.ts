@@ -10,8 +10,8 @@ import {
 } from '../../test/support/app';
 import { reps } from '../../test/support/workouts';
 import { completeSet, finishSession } from '../actions/active-session';
+import { formatVersion } from '../domain/migrations';
 import { allSets } from '../domain/sessions/sets';
-import { FORMAT_VERSION } from './database';
 import { observeTrainedHistories } from './history/queries';
 import { observeActiveSession } from './sessions';
 
@@ -68,7 +68,7 @@ describe('a file that will not open is left as it is', () => {
 
   test('when a newer release wrote it', async () => {
     const file = new Sqlite(databasePath());
-    file.pragma(`user_version = ${FORMAT_VERSION + 1}`);
+    file.pragma(`user_version = ${formatVersion() + 1}`);
     file.close();
     await expectRefused('newer version');
   });

@@ -1,48 +1,57 @@
-import { audit, BehaviorSubject, catchError, defer, filter, map, NEVER, of, switchMap } from 'rxjs';
-import type { Observable } from 'rxjs';
+import { audit, BehaviorSubject, catchError, defer, filter, map, NEVER, of } from 'rxjs';
+import { switchMap, tap, type Observable } from 'rxjs';
+import type { Unreadable } from '../domain/damage';
+import { MIGRATIONS } from '../domain/migrations';
 import { Refusal } from '../domain/refusal';
-import type { OpenSql, SqlDriver } from '../ports/sql';
-import { dropTables, openDatabase, prepareFile, type Database } from './database';
-import { bringUpToDate } from './up-to-date';
+import type { OpenSql } from '../ports/sql';
+import type { Database } from './database';
+import { openConnection, type Connection } from './opening/connection';
+import { addToTally, talliedRowsIn } from './opening/tally';
 
-export type Outcome<Data> = { status: 'ready'; data: Data } | { status: 'failed'; error: unknown };
+type Failure = { status: 'failed'; error: unknown };
+export type Outcome<Data> = { status: 'ready'; data: Data } | Failure;
 
-export interface Unreadable {
-  collection: string;
-  id: string;
-}
+type Work<Result> = (db: Database) => Promise<Result>;
+type Query<Data> = (db: Database) => Observable<Data>;
 
-/** The one way to the database. Its calls run one at a time, in the order they were made. */
+/**
+ * The one way to the database. Its calls run one at a time, in the order they were made. Work that
+ * meets a damaged row is abandoned, and runs again after the repair.
+ */
 export interface Store {
   /** One transaction: all of it is on disk when this resolves, and none of it if it rejects. */
-  write: <Result>(work: (db: Database) => Promise<Result>) => Promise<Result>;
-  read: <Result>(work: (db: Database) => Promise<Result>) => Promise<Result>;
+  write: <Result>(work: Work<Result>) => Promise<Result>;
+  read: <Result>(work: Work<Result>) => Promise<Result>;
   /** Emits committed data only, and carries on after a reopening. */
-  observe: <Data>(query: (db: Database) => Observable<Data>) => Observable<Outcome<Data>>;
-  /** The documents that were found damaged, and are left out of every result. */
-  unreadable$: Observable<Unreadable[]>;
-  /** Opens the database, afresh if it is open. A failed read needs this to be tried again. */
+  observe: <Data>(query: Query<Data>) => Observable<Outcome<Data>>;
+  /** Opens the database, afresh if it is open. A failed query needs this to be tried again. */
   open: () => Promise<void>;
   /**
    * A write that starts from a fresh install's data. Nothing of what was there stays in the file,
    * damaged documents included, and all of it stays if this rejects.
    */
-  replace: (fill: (db: Database) => Promise<void>) => Promise<void>;
+  replace: (fill: Work<void>) => Promise<void>;
   /** Deletes the file and opens an empty one. */
   erase: () => Promise<void>;
   close: () => Promise<void>;
 }
 
-interface Connection {
-  driver: SqlDriver;
-  db: Database;
+/** Storage that keeps spoiling what is written must not have the screens repair it for ever. */
+const MOST_UNASKED_REPAIRS = 3;
+
+const failure = (error: unknown): Failure => ({ status: 'failed', error });
+
+function trusted<Result>({ damage }: Connection, result: Result): Result {
+  if (damage.hasNews()) throw new Error('A stored row is damaged.');
+  return result;
 }
 
-export function createStore(openSql: OpenSql): Store {
-  const connection$ = new BehaviorSubject<Connection | null>(null);
+export function createStore(openSql: OpenSql, migrations = MIGRATIONS): Store {
+  const state$ = new BehaviorSubject<Outcome<Connection> | null>(null);
   const writing$ = new BehaviorSubject(false);
-  const unreadable$ = new BehaviorSubject<Unreadable[]>([]);
   let queue: Promise<unknown> = Promise.resolve();
+  let suspects: Unreadable[] = [];
+  let unaskedRepairs = 0;
 
   function enqueue<Result>(task: () => Promise<Result>): Promise<Result> {
     const result = queue.then(task);
@@ -50,60 +59,98 @@ export function createStore(openSql: OpenSql): Store {
     return result;
   }
 
-  function onUnreadable(collection: string, id: string): void {
-    const known = unreadable$.value;
-    if (known.some((one) => one.collection === collection && one.id === id)) return;
-    unreadable$.next([...known, { collection, id }]);
-  }
+  const current = (): Connection | null =>
+    state$.value?.status === 'ready' ? state$.value.data : null;
 
-  async function connect(replacement?: (db: Database) => Promise<void>): Promise<Connection> {
-    if (connection$.value) return connection$.value;
-    const driver = await openSql();
-    let db: Database | undefined;
-    try {
-      await prepareFile(driver);
-      await driver.execute('BEGIN IMMEDIATE');
-      if (replacement) await dropTables(driver);
-      db = await openDatabase(driver, { onUnreadable });
-      await bringUpToDate(db);
-      await replacement?.(db);
-      await driver.execute('COMMIT');
-    } catch (error) {
-      await db?.close();
-      await driver.close();
-      throw error;
-    }
-    const connection = { driver, db };
-    connection$.next(connection);
+  function adopt(connection: Connection): Connection {
+    if (!connection.readOnly) suspects = [];
+    state$.next({ status: 'ready', data: connection });
     return connection;
   }
 
   /** Closing the connection also rolls back an open transaction. */
-  async function disconnect(end: 'close' | 'destroy'): Promise<void> {
-    const connection = connection$.value;
-    connection$.next(null);
+  async function disconnect(end: 'close' | 'destroy' = 'close'): Promise<void> {
+    const connection = current();
+    state$.next(null);
+    if (connection?.damage.hasNews()) suspects = connection.damage.all();
     await connection?.db.close();
     await connection?.driver[end]();
   }
 
-  async function transact<Result>(work: (db: Database) => Promise<Result>): Promise<Result> {
-    const { driver, db } = await connect();
-    let changed = false;
-    const changes = db.eventBulks$.subscribe(() => (changed = true));
+  /** If the file cannot be opened for writing, this rejects, but leaves it open for reading. */
+  async function reconnect(): Promise<Connection> {
+    await disconnect();
+    try {
+      return adopt(await openConnection(openSql, { migrations, suspects }));
+    } catch (error) {
+      const fail = (): void => state$.next(failure(error));
+      if (error instanceof Refusal) fail();
+      else
+        await openConnection(openSql, { migrations, suspects, readOnly: true }).then(adopt, fail);
+      throw error;
+    }
+  }
+
+  function reconnectToRead(): Promise<Connection> {
+    return reconnect().catch((error: unknown) => {
+      const readOnly = current();
+      if (!readOnly) throw error;
+      return readOnly;
+    });
+  }
+
+  async function connect(purpose: 'read' | 'write'): Promise<Connection> {
+    const open = current();
+    const isSound = open && !open.damage.hasNews();
+    if (purpose === 'read') return isSound ? open : reconnectToRead();
+    return isSound && !open.readOnly ? open : reconnect();
+  }
+
+  async function attempt<Result>(
+    purpose: 'read' | 'write',
+    task: (connection: Connection) => Promise<Result>,
+  ): Promise<Result> {
+    const connection = await connect(purpose);
+    try {
+      return await task(connection);
+    } catch (error) {
+      if (!connection.damage.hasNews()) throw error;
+      return task(await connect(purpose));
+    }
+  }
+
+  /**
+   * RxDB's caches still hold what was rolled back, and remember a failed read. If reopening fails
+   * too, the next call tries again, and the first error is the one to report.
+   */
+  const startAfresh = (): Promise<unknown> => Promise.allSettled([reconnect()]);
+
+  async function read<Result>(connection: Connection, work: Work<Result>): Promise<Result> {
+    try {
+      return trusted(connection, await work(connection.db));
+    } catch (error) {
+      if (!(error instanceof Refusal)) await startAfresh();
+      throw error;
+    }
+  }
+
+  async function transact<Result>(connection: Connection, work: Work<Result>): Promise<Result> {
+    const { driver, db } = connection;
+    let [changed, rowsAdded] = [false, 0];
+    const changes = db.eventBulks$.subscribe((bulk) => {
+      changed = true;
+      rowsAdded += talliedRowsIn(bulk);
+    });
     writing$.next(true);
     try {
       await driver.execute('BEGIN IMMEDIATE');
-      const result = await work(db);
+      const result = trusted(connection, await work(db));
+      await addToTally(driver, rowsAdded);
       await driver.execute('COMMIT');
       return result;
     } catch (error) {
-      if (error instanceof Refusal && !changed) {
-        await driver.execute('ROLLBACK');
-      } else {
-        // RxDB's caches still hold what was rolled back. If reopening fails too, the next call
-        // tries again, and the first error is the one to report.
-        await Promise.allSettled([disconnect('close').then(() => connect())]);
-      }
+      const isUntouched = error instanceof Refusal && !changed;
+      await (isUntouched ? driver.execute('ROLLBACK').catch(startAfresh) : startAfresh());
       throw error;
     } finally {
       changes.unsubscribe();
@@ -111,47 +158,68 @@ export function createStore(openSql: OpenSql): Store {
     }
   }
 
-  async function replace(fill: (db: Database) => Promise<void>): Promise<void> {
-    await disconnect('close');
-    const { driver } = await connect(fill).catch(async (error: unknown) => {
-      await Promise.allSettled([connect()]);
+  async function replace(replacement: Work<void>): Promise<void> {
+    await disconnect();
+    try {
+      const { driver } = adopt(await openConnection(openSql, { migrations, replacement }));
+      // Until a checkpoint the old pages stay in the file and its log. If this one finds no room,
+      // the data is replaced all the same, and SQLite makes its own later.
+      await Promise.allSettled([driver.execute('PRAGMA wal_checkpoint(TRUNCATE)')]);
+    } catch (error) {
+      await startAfresh();
       throw error;
-    });
-    unreadable$.next([]);
-    // Until a checkpoint the old pages stay in the file and its log. If this one finds no room,
-    // the data is replaced all the same, and SQLite makes its own later.
-    await Promise.allSettled([driver.execute('PRAGMA wal_checkpoint(TRUNCATE)')]);
+    }
   }
 
-  function observeCommitted<Data>(query: () => Observable<Data>): Observable<Outcome<Data>> {
-    return defer(query).pipe(
+  /** True when a repair is on its way, after which every query answers again. */
+  function asksForRepair(connection: Connection): boolean {
+    if (!connection.damage.hasNews() || unaskedRepairs >= MOST_UNASKED_REPAIRS) return false;
+    void enqueue(async () => {
+      if (current() !== connection) return;
+      unaskedRepairs += 1;
+      await startAfresh();
+    });
+    return true;
+  }
+
+  function observeOn<Data>(connection: Connection, query: Query<Data>): Observable<Outcome<Data>> {
+    return defer(() => query(connection.db)).pipe(
       audit(() => writing$.pipe(filter((writing) => !writing))),
-      map((data) => ({ status: 'ready', data }) as const),
-      catchError((error: unknown) => of({ status: 'failed', error } as const)),
+      map((data) => ({ status: 'ready', data: trusted(connection, data) }) as const),
+      catchError((error: unknown) => (asksForRepair(connection) ? NEVER : of(failure(error)))),
+    );
+  }
+
+  function observe<Data>(query: Query<Data>): Observable<Outcome<Data>> {
+    let hasAnswered = false;
+    return state$.pipe(
+      switchMap((state) => {
+        if (state?.status === 'ready') return observeOn(state.data, query);
+        // While the file will not open, a screen keeps what it shows, and with it what was typed.
+        return state && !hasAnswered ? of(state) : NEVER;
+      }),
+      tap(() => (hasAnswered = true)),
     );
   }
 
   return {
-    unreadable$,
-    write: (work) => enqueue(() => transact(work)),
-    read: (work) => enqueue(async () => work((await connect()).db)),
-    observe: (query) =>
-      connection$.pipe(
-        switchMap((open) => (open ? observeCommitted(() => query(open.db)) : NEVER)),
-      ),
+    write: (work) => enqueue(() => attempt('write', (open) => transact(open, work))),
+    read: (work) => enqueue(() => attempt('read', (open) => read(open, work))),
+    observe: (query) => defer(() => observe(query)),
     open: () =>
       enqueue(async () => {
-        await disconnect('close');
-        await connect();
+        unaskedRepairs = 0;
+        await reconnectToRead();
       }),
     replace: (fill) => enqueue(() => replace(fill)),
     erase: () =>
       enqueue(async () => {
-        await connect();
+        await connect('read');
         await disconnect('destroy');
-        unreadable$.next([]);
-        await connect();
+        suspects = [];
+        // The data is gone whether or not the empty file can be made yet.
+        await startAfresh();
       }),
-    close: () => enqueue(() => disconnect('close')),
+    close: () => enqueue(() => disconnect()),
   };
 }

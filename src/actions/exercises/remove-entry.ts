@@ -1,15 +1,14 @@
-import { firstValueFrom } from 'rxjs';
 import { getCatalogue } from '../../data/catalogue';
+import { getUnreadable } from '../../data/damage';
 import type { Database } from '../../data/database';
 import { putAll, removeByIds } from '../../data/documents';
-import { getStoredValues, putStoredValues } from '../../data/preferences';
-import type { Store } from '../../data/store';
 import { isReferredTo } from '../../data/variation-uses';
 import { listedVariations } from '../../domain/catalogue/browse';
 import type { Catalogue } from '../../domain/catalogue/catalogue';
 import { Refusal } from '../../domain/refusal';
 import type { AppContext } from '../context';
 import { sweepPhotos } from '../photos';
+import { deleteVariations } from './delete-variations';
 import { own, variationIdsOf, type EntryIds } from './own-entries';
 
 export type Removal = 'delete' | 'archive';
@@ -26,10 +25,10 @@ function affectedIds(catalogue: Catalogue, { exerciseId, variationId }: EntryIds
   return [id];
 }
 
-async function removalOf(store: Store, db: Database, variationIds: string[]): Promise<Removal> {
+async function removalOf(db: Database, variationIds: string[]): Promise<Removal> {
   if (await isReferredTo(db, variationIds)) return 'archive';
   // What cannot be read may refer to it too.
-  return (await firstValueFrom(store.unreadable$)).length > 0 ? 'archive' : 'delete';
+  return (await getUnreadable(db)).length > 0 ? 'archive' : 'delete';
 }
 
 async function setArchived(db: Database, ids: EntryIds, archived: boolean): Promise<void> {
@@ -39,21 +38,11 @@ async function setArchived(db: Database, ids: EntryIds, archived: boolean): Prom
     : putAll(db.exercises, [{ ...own(findExercise(ids.exerciseId)), archived }]));
 }
 
-async function deleteVariations(db: Database, variationIds: string[]): Promise<void> {
-  const stays = (id: string): boolean => !variationIds.includes(id);
-  const { variationNotes = {}, importMatches = [] } = await getStoredValues(db);
-  await removeByIds(db.variations, variationIds);
-  await putStoredValues(db, {
-    variationNotes: Object.fromEntries(Object.entries(variationNotes).filter(([id]) => stays(id))),
-    importMatches: importMatches.filter(({ variationId }) => stays(variationId)),
-  });
-}
-
 /** What removing would come to, so that the trainee can be asked the right question. */
 export function planRemoval({ store }: AppContext, ids: EntryIds): Promise<Removal> {
   return store.read(async (db) => {
     const catalogue = await getCatalogue(db);
-    const removal = await removalOf(store, db, affectedIds(catalogue, ids));
+    const removal = await removalOf(db, affectedIds(catalogue, ids));
     const entry = ids.variationId
       ? catalogue.findMovement(ids.variationId)?.variation
       : catalogue.findExercise(ids.exerciseId);
@@ -68,7 +57,7 @@ export function planRemoval({ store }: AppContext, ids: EntryIds): Promise<Remov
 export async function removeEntry(app: AppContext, ids: EntryIds, agreed: Removal): Promise<void> {
   await app.store.write(async (db) => {
     const variationIds = affectedIds(await getCatalogue(db), ids);
-    if (agreed === 'archive' || (await removalOf(app.store, db, variationIds)) === 'archive') {
+    if (agreed === 'archive' || (await removalOf(db, variationIds)) === 'archive') {
       return setArchived(db, ids, true);
     }
     await deleteVariations(db, variationIds);

@@ -1,9 +1,12 @@
+import { firstValueFrom } from 'rxjs';
 import { getCatalogue } from '../../data/catalogue';
 import type { Database } from '../../data/database';
 import { getAll, putAll } from '../../data/documents';
+import { observeLog } from '../../data/history/queries';
 import { refreshHistory } from '../../data/history/refresh';
 import { groupBy } from '../../domain/collections';
 import type { MasteryDecision, SkillProgress } from '../../domain/skills/types';
+import type { Instant } from '../../domain/time/types';
 import type { AppContext } from '../context';
 
 /** By step id. Null stands for no decision. */
@@ -62,12 +65,24 @@ export function putDecisions({ store }: AppContext, changes: Decisions): Promise
   });
 }
 
+/** An unmastering sets aside every workout so far, also one that the clock has been set back past. */
+async function unmasteringTime(db: Database, stepId: string, now: Instant): Promise<Instant> {
+  const placed = (await getCatalogue(db)).findStep(stepId);
+  const log = placed ? await firstValueFrom(observeLog(db, placed.step.variationId)) : [];
+  return log.reduce((latest, { endedAt }) => Math.max(latest, endedAt ?? latest), now);
+}
+
 /** Marks the steps as mastered or unmastered. `putDecisions` undoes it with the result. */
-export function markSteps(
+export async function markSteps(
   app: AppContext,
   stepIds: readonly string[],
   mastered: boolean,
 ): Promise<Decisions> {
-  const decision = { mastered, decidedAt: app.services.clock.now() };
-  return putDecisions(app, Object.fromEntries(stepIds.map((id) => [id, decision])));
+  const now = app.services.clock.now();
+  const decisions: Decisions = {};
+  for (const id of stepIds) {
+    const decidedAt = mastered ? now : await app.store.read((db) => unmasteringTime(db, id, now));
+    decisions[id] = { mastered, decidedAt };
+  }
+  return putDecisions(app, decisions);
 }

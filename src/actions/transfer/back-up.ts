@@ -25,6 +25,8 @@ export async function backUp(app: AppContext, pace = FULL_SPEED): Promise<'saved
     mimeType: 'application/zip',
     produce: (append) => writeBackup(backup, append, stage(pace, 0.2, 1)),
   });
-  if (outcome === 'saved') await editPreferences(app, () => ({ lastBackupAt: createdAt }));
+  if (outcome === 'cancelled') return outcome;
+  // A phone that is too full to note the date has been backed up all the same.
+  await Promise.allSettled([editPreferences(app, () => ({ lastBackupAt: createdAt }))]);
   return outcome;
 }

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { launch, look } from '../../../test/support/app';
+import { rebuildCache } from '../../../test/support/rebuild-cache';
 import { block, catalogue, DAY, MONDAY_NOON, reps, workout } from '../../../test/support/workouts';
 import { deleteSession, savePastSession } from '../../actions/past-sessions';
 import { emptyHistory, fold, openSteps } from '../../domain/history/fold';
@@ -10,7 +11,6 @@ import { getAll } from '../documents';
 import { observePoints } from '../stats';
 import { observeMonths } from './months';
 import { observeHistories, observeLog } from './queries';
-import { rebuildHistory } from './refresh';
 
 const VARIATIONS = ['pull-up.standard', 'pull-up.negative'];
 const EXTRAS = {
@@ -35,7 +35,8 @@ const anyChange = fc.record({
 test('after any adding, editing, back-dating and deleting, the cache equals one replay', async () => {
   const changes = fc.array(anyChange, { minLength: 4, maxLength: 12 });
   const property = fc.asyncProperty(changes, async (steps) => {
-    const app = await launch({ path: ':memory:' });
+    const app = await launch();
+    await app.store.erase();
     const sessions = new Map();
     for (const { id, deleted, startedAt, blocks } of steps) {
       if (deleted) {
@@ -65,7 +66,7 @@ test('after any adding, editing, back-dating and deleting, the cache equals one 
 
     const documents = () => app.store.read((db) => getAll(db.cache));
     const refreshed = await documents();
-    await app.store.write(rebuildHistory);
+    await rebuildCache(app);
     expect(refreshed).toEqual(await documents());
   });
   await fc.assert(property, { seed: 3, numRuns: 25 });

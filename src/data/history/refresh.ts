@@ -3,7 +3,6 @@ import type { FinishedSession } from '../../domain/sessions/types';
 import { getCatalogue } from '../catalogue';
 import type { Database } from '../database';
 import { getAll, putAll, removeByIds } from '../documents';
-import { scanFinishedSessions } from '../sessions';
 import { getSummaries, summaryId, yearOf } from './cache-documents';
 import { reviseMonths } from './months';
 import { reviseLog, type Revision } from './variation-logs';
@@ -61,11 +60,4 @@ export async function refreshHistory(db: Database, change: HistoryChange): Promi
   for (const { id } of documents) staleIds.delete(id);
   await putAll(db.cache, documents);
   await removeByIds(db.cache, [...staleIds]);
-}
-
-/** Throws the cache away and derives it again from the sessions. */
-export async function rebuildHistory(db: Database): Promise<void> {
-  const ids = (await getAll(db.cache)).map(({ id }) => id);
-  await removeByIds(db.cache, ids);
-  await scanFinishedSessions(db, (added) => refreshHistory(db, { added }));
 }

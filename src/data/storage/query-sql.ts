@@ -13,7 +13,7 @@ export function selectStatement<Doc>(
   exceptIds: string[],
 ): QueryStatement {
   const { sql, params, exact } = matchingRows(table, query.selector, exceptIds);
-  const select = `SELECT ${table.key} AS _key, _json ${sql}`;
+  const select = `SELECT ${table.key} AS _key, _checksum, _json ${sql}`;
   const order = query.sort
     .flatMap((part) => Object.entries(part))
     .map(([field, direction]) => {

@@ -12,8 +12,9 @@ import type {
 } from 'rxdb';
 import { Subject } from 'rxjs';
 import type { SqlDriver } from '../../ports/sql';
+import { documentIn } from './row-json';
 import { WRITTEN_AT_COLUMN, type Table } from './table';
-import { createTableReader, parseDocument } from './table-reader';
+import { createTableReader } from './table-reader';
 import { replacedRowsStatement, upsertStatements } from './write-sql';
 
 /** One collection on its table, which has to exist. */
@@ -47,8 +48,7 @@ export function createSqliteInstance<Doc>(
     const replaced = new Map<string, RxDocumentData<Doc>>();
     for (const row of await driver.execute(sql, params)) {
       const id = String(row._key);
-      const document =
-        row._json === null ? expected.get(id) : parseDocument<Doc>(String(row._json));
+      const document = row._json === null ? expected.get(id) : documentIn<Doc>(row);
       if (document) replaced.set(id, document);
     }
     return replaced;

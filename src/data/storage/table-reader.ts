@@ -2,6 +2,7 @@ import { getQueryMatcher, getSortComparator } from 'rxdb';
 import type { FilledMangoQuery, RxDocumentData, RxJsonSchema, RxStorageCountResult } from 'rxdb';
 import type { SqlDriver, SqlRow } from '../../ports/sql';
 import { countStatement, selectStatement } from './query-sql';
+import { documentIn } from './row-json';
 import { isAmong } from './selector-sql';
 import type { Table } from './table';
 
@@ -22,7 +23,7 @@ export function createTableReader<Doc>(
   const unreadableIds = new Set<string>();
 
   function parse(row: SqlRow): RxDocumentData<Doc> | null {
-    const document = parseDocument<Doc>(String(row._json));
+    const document = documentIn<Doc>(row);
     if (!document) {
       unreadableIds.add(String(row._key));
       onUnreadable(String(row._key));
@@ -57,7 +58,7 @@ export function createTableReader<Doc>(
       if (ids.length === 0) return [];
       const { sql, params } = isAmong(table.key, ids);
       const where = withDeleted ? sql : `${sql} AND NOT _deleted`;
-      const select = `SELECT ${table.key} AS _key, _json FROM ${table.name} WHERE ${where}`;
+      const select = `SELECT ${table.key} AS _key, _checksum, _json FROM ${table.name} WHERE ${where}`;
       return parseAll(await driver.execute(select, params));
     },
 
@@ -68,13 +69,4 @@ export function createTableReader<Doc>(
       return { count: Number(row?.count), mode: 'fast' };
     },
   };
-}
-
-export function parseDocument<Doc>(json: string): RxDocumentData<Doc> | null {
-  try {
-    const document = JSON.parse(json) as RxDocumentData<Doc> | null;
-    return typeof document?._rev === 'string' ? document : null;
-  } catch {
-    return null;
-  }
 }

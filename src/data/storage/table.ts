@@ -24,6 +24,9 @@ export interface Table {
 const WRITTEN_AT = '_meta.lwt';
 export const WRITTEN_AT_COLUMN = quote(WRITTEN_AT);
 
+export const tableName = (collection: string, version: number): string =>
+  `${collection}_v${version}`;
+
 /**
  * RxDB's schema check wants each field in `indexes` to be required and of one type. An index on a
  * field that may be null or missing goes in `internalIndexes`, which RxDB hands on unchecked:
@@ -50,7 +53,7 @@ export function describeTable<Doc>(
     });
   }
 
-  const plainName = `${collection}_v${schema.version}`;
+  const plainName = tableName(collection, schema.version);
   return { plainName, name: quote(plainName), key: quote(key), columns, indexes };
 }
 
@@ -64,7 +67,7 @@ export function createTableStatements(table: Table): string[] {
 
   return [
     // The JSON comes last, so that SQLite reaches the columns without reading overflow pages.
-    `CREATE TABLE IF NOT EXISTS ${table.name} (${columns.join(', ')}, _json TEXT NOT NULL)`,
+    `CREATE TABLE IF NOT EXISTS ${table.name} (${columns.join(', ')}, _checksum, _json TEXT NOT NULL)`,
     ...table.indexes.map((fields) => index(fields, 0)),
     index([WRITTEN_AT], 1),
   ];

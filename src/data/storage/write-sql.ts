@@ -1,5 +1,6 @@
 import { batchArray } from 'rxdb';
 import type { SqlValue } from '../../ports/sql';
+import { toRowJson } from './row-json';
 import type { Fragment } from './selector-sql';
 import type { Table } from './table';
 
@@ -8,7 +9,7 @@ const VARIABLES_PER_STATEMENT = 3000;
 
 export function upsertStatements(table: Table, documents: object[]): Fragment[] {
   const columns = [...table.columns.values()];
-  const names = [...columns.map(({ name }) => name), '_json'];
+  const names = [...columns.map(({ name }) => name), '_checksum', '_json'];
   const row = `(${names.map(() => '?').join(', ')})`;
   const changes = names
     .filter((name) => name !== table.key)
@@ -20,7 +21,7 @@ export function upsertStatements(table: Table, documents: object[]): Fragment[] 
       `ON CONFLICT (${table.key}) DO UPDATE SET ${changes.join(', ')}`,
     params: batch.flatMap((document) => [
       ...columns.map(({ read }) => toSqlValue(read(document))),
-      JSON.stringify(document),
+      ...toRowJson(document),
     ]),
   }));
 }
@@ -35,7 +36,7 @@ export function replacedRowsStatement(
 ): Fragment {
   return {
     sql:
-      `SELECT stored.${table.key} AS _key, ` +
+      `SELECT stored.${table.key} AS _key, stored._checksum, ` +
       `iif(stored._rev = expected.value ->> 1, NULL, stored._json) AS _json ` +
       `FROM json_each(?) AS expected CROSS JOIN ${table.name} AS stored ` +
       `ON stored.${table.key} = expected.value ->> 0`,

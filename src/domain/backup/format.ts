@@ -1,8 +1,5 @@
 import { Refusal } from '../refusal';
 
-/** Rises when an older release could no longer restore all that a backup holds. */
-export const BACKUP_VERSION = 1;
-
 export const MANIFEST = 'rung-backup.json';
 export const LIBRARY = 'library.json';
 export const WORKOUTS_ENTRY = /^workouts\/\d+\.json$/;

@@ -1,11 +1,13 @@
 import { strFromU8 } from 'fflate';
 import { z } from 'zod';
 import { checksum } from '../checksum';
+import { formatVersion, migrationFrom, MIGRATIONS } from '../migrations';
 import { eachAtPace, type Pace } from '../pace';
 import type { Session } from '../sessions/types';
 import { openArchive } from './archive';
-import { BACKUP_VERSION, LIBRARY, MANIFEST, PHOTO_ENTRY, WORKOUTS_ENTRY } from './format';
+import { LIBRARY, MANIFEST, PHOTO_ENTRY, WORKOUTS_ENTRY } from './format';
 import { damaged, foreign, newer } from './format';
+import { migrateLibrary, migrateList } from './migrate-backup';
 import { librarySchema } from './schemas/library';
 import { instant } from './schemas/parts';
 import { sessionsSchema } from './schemas/sessions';
@@ -16,15 +18,20 @@ const entryName = z
   .refine((name) => name === LIBRARY || WORKOUTS_ENTRY.test(name) || PHOTO_ENTRY.test(name));
 
 const versioned = z.object({ version: z.int().positive() });
-const manifestSchema = z.object({
+export const manifestSchema = z.object({
   catalogueVersion: z.int(),
   createdAt: instant,
   checksums: z.record(entryName, z.int()),
 });
 
-function parse<Value>(name: string, bytes: Uint8Array, schema: z.ZodType<Value>): Value {
+function parse<Value>(
+  name: string,
+  bytes: Uint8Array,
+  schema: z.ZodType<Value>,
+  migrate = (stored: unknown) => stored,
+): Value {
   try {
-    return schema.parse(JSON.parse(strFromU8(bytes)));
+    return schema.parse(migrate(JSON.parse(strFromU8(bytes))));
   } catch (error) {
     const place = error instanceof z.ZodError && error.issues[0]?.path.join('.').slice(0, 80);
     throw damaged(place ? `${name} has a wrong value at ${place}` : `${name} cannot be read`);
@@ -32,11 +39,17 @@ function parse<Value>(name: string, bytes: Uint8Array, schema: z.ZodType<Value>)
 }
 
 /** Reads and checks every entry, or refuses the file by name of the cause. */
-export async function readBackup(bytes: Uint8Array, pace: Pace): Promise<Backup> {
+export async function readBackup(
+  bytes: Uint8Array,
+  pace: Pace,
+  migrations = MIGRATIONS,
+): Promise<Backup> {
   const archive = openArchive(bytes);
   if (!archive.names.includes(MANIFEST) && !archive.names.includes(LIBRARY)) throw foreign();
   const manifest = archive.read(MANIFEST);
-  if (parse(MANIFEST, manifest, versioned).version > BACKUP_VERSION) throw newer();
+  const { version } = parse(MANIFEST, manifest, versioned);
+  if (version > formatVersion(migrations)) throw newer();
+  const migrate = migrationFrom(version, migrations);
   const { checksums, createdAt, catalogueVersion } = parse(MANIFEST, manifest, manifestSchema);
 
   // fflate does not compare an entry with the zip's own checksum, so the manifest repeats them.
@@ -46,12 +59,15 @@ export async function readBackup(bytes: Uint8Array, pace: Pace): Promise<Backup>
     return entry;
   }
 
-  const library = parse(LIBRARY, readIntact(LIBRARY), librarySchema);
+  const library = parse(LIBRARY, readIntact(LIBRARY), librarySchema, (old) =>
+    migrateLibrary(old, migrate),
+  );
   const names = Object.keys(checksums).filter((name) => name !== LIBRARY);
   const pages: Session[][] = [];
   await eachAtPace(names, pace, (name) => {
     const entry = readIntact(name);
-    if (WORKOUTS_ENTRY.test(name)) pages.push(parse(name, entry, sessionsSchema));
+    if (!WORKOUTS_ENTRY.test(name)) return;
+    pages.push(parse(name, entry, sessionsSchema, (old) => migrateList(old, 'sessions', migrate)));
   });
   const unlisted = archive.names.find(
     (name) => entryName.safeParse(name).success && !(name in checksums),

@@ -1,7 +1,8 @@
 import { strToU8, Zip, ZipDeflate, ZipPassThrough } from 'fflate';
 import { chunk } from '../collections';
+import { formatVersion } from '../migrations';
 import { eachAtPace, type Pace } from '../pace';
-import { BACKUP_VERSION, checkBackupSize, LIBRARY, MANIFEST, workoutsEntry } from './format';
+import { checkBackupSize, LIBRARY, MANIFEST, workoutsEntry } from './format';
 import type { Backup } from './types';
 
 const WORKOUTS_PER_ENTRY = 50;
@@ -25,7 +26,7 @@ export async function writeBackup(
     ...photoNames.map((name) => ({ name, read: () => readPhoto(name) })),
     {
       name: MANIFEST,
-      read: () => json({ version: BACKUP_VERSION, catalogueVersion, createdAt, checksums }),
+      read: () => json({ version: formatVersion(), catalogueVersion, createdAt, checksums }),
     },
   ];
 

@@ -9,7 +9,8 @@ import type { DatedWorkout } from './date-workouts';
 import { createMovementMaker } from './match/new-movements';
 import type { Question } from './questions';
 import { settle, type Known, type SettledName } from './settle';
-import type { ImportChoices, RememberedMatch, SkippedRow, SourceLog } from './types';
+import type { RememberedMatch } from '../settings/types';
+import type { ImportChoices, SkippedRow, SourceLog } from './types';
 
 const WORKOUTS_BETWEEN_PAUSES = 100;
 

@@ -1,13 +1,13 @@
 import type { Catalogue } from '../catalogue/catalogue';
 import { maxBy } from '../collections';
-import type { BodyWeightEntry } from '../settings/types';
+import type { BodyWeightEntry, RememberedMatch } from '../settings/types';
 import type { Unit } from '../units/types';
 import { roundTo } from '../units/weight';
 import type { DatedWorkout } from './date-workouts';
 import { matchNames, type MatchedName } from './match/match-names';
 import type { MovementMaker } from './match/new-movements';
 import type { Question } from './questions';
-import type { ImportChoices, RememberedMatch, WeightMeaning, WrittenWeight } from './types';
+import type { ImportChoices, WeightMeaning, WrittenWeight } from './types';
 import { believableBodyWeight, mayIncludeBody, startsAtBodyWeight } from './weights';
 
 export type SettledName = MatchedName & { weights: WeightMeaning };

@@ -1,6 +1,5 @@
 import type { Exercise } from '../catalogue/types';
 import type { SetEntry } from '../sessions/types';
-import type { Preferences } from '../settings/types';
 import type { Day, Instant } from '../time/types';
 import type { Unit } from '../units/types';
 
@@ -95,8 +94,6 @@ export interface Match {
   target: { variationId: string } | Traits;
   weights?: WeightMeaning;
 }
-
-export type RememberedMatch = Preferences['importMatches'][number] & Pick<Match, 'weights'>;
 
 /** The trainee's answers, and the matches that they changed. */
 export interface ImportChoices {

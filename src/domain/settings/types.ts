@@ -39,6 +39,14 @@ export interface BodyWeightEntry {
   weightKg: number;
 }
 
+/** The variation chosen for an exercise name in an imported file. */
+export interface RememberedMatch {
+  name: string;
+  variationId: string;
+  /** What the file's weights are, on an exercise that moves the body. */
+  weights?: 'added' | 'assistance' | 'total';
+}
+
 /** The trainee's settings and small lists, each stored whole under its key. */
 export interface Preferences {
   settings: Settings;
@@ -47,8 +55,7 @@ export interface Preferences {
   variationNotes: Record<string, string>;
   /** What the trainee last told the routine builder. */
   trainingSetup: { equipment: Equipment[]; minutes: number } | null;
-  /** The variation chosen for an exercise name in an imported file. */
-  importMatches: { name: string; variationId: string }[];
+  importMatches: RememberedMatch[];
   lastBackupAt: Instant | null;
   /** Explanations that are given only once. */
   seenHints: string[];

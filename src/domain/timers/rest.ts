@@ -6,14 +6,19 @@ import type { Instant } from '../time/types';
 
 export const REST_ADJUSTMENT_SEC = 15;
 
+/** A phone corrects its clock by this much without anyone setting it. */
+export const CLOCK_DRIFT_MS = 2000;
+
 export function withTimers(session: ActiveSession, timers: Partial<SessionTimers>): ActiveSession {
   return { ...session, timers: { ...session.timers, ...timers } };
 }
 
-/** A rest that has run out stays stored, which saves a write. */
+export const restStart = ({ endsAt, durationSec }: Rest): Instant => endsAt - durationSec * 1000;
+
+/** A rest that has run out stays stored, which saves a write. A clock set back does not revive it. */
 export function runningRest(session: ActiveSession | null, now: Instant): Rest | null {
   const rest = session?.timers.rest;
-  return rest && rest.endsAt > now ? rest : null;
+  return rest && rest.endsAt > now && restStart(rest) <= now + CLOCK_DRIFT_MS ? rest : null;
 }
 
 export function secondsLeft(rest: Rest, now: Instant): number {

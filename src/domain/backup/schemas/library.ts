@@ -1,11 +1,17 @@
 import { z } from 'zod';
 import { EQUIPMENT } from '../../catalogue/types';
-import { WEIGHT_MEANINGS, type PastImport, type RememberedMatch } from '../../import/types';
+import { WEIGHT_MEANINGS, type PastImport } from '../../import/types';
 import { LIMITS } from '../../limits';
 import type { Routine, RoutineItem } from '../../routines/types';
 import type { SetValues } from '../../sessions/types';
 import { BAND_COLOURS } from '../../settings/types';
-import type { Band, BodyWeightEntry, Preferences, Settings } from '../../settings/types';
+import type {
+  Band,
+  BodyWeightEntry,
+  Preferences,
+  RememberedMatch,
+  Settings,
+} from '../../settings/types';
 import type { MasteryDecision, SkillProgress } from '../../skills/types';
 import { UNITS } from '../../units/types';
 import type { Library } from '../types';

@@ -1,6 +1,7 @@
 import type { Catalogue, Movement } from '../../catalogue/catalogue';
 import { groupBy } from '../../collections';
-import type { ImportChoices, Match, RememberedMatch, WeightMeaning } from '../types';
+import type { RememberedMatch } from '../../settings/types';
+import type { ImportChoices, Match, WeightMeaning } from '../types';
 import type { SourceName, SourceSet, SourceWorkout } from '../types';
 import { matchName, mentionsAssistance } from './match-name';
 import type { MovementMaker } from './new-movements';

@@ -1,4 +1,4 @@
-import { launch, look } from '../../test/support/app';
+import { launch, look } from '../../../test/support/app';
 import {
   addExercise,
   addVariation,
@@ -6,18 +6,24 @@ import {
   put,
   stored,
   storedCatalogue,
-} from '../../test/support/own-exercises';
-import { block, catalogue as current, reps, routine, workout } from '../../test/support/workouts';
-import { savePastSession } from '../actions/past-sessions';
-import { saveVariationNote } from '../actions/preferences';
-import { CATALOGUE_VERSION } from '../catalogue/version';
-import { movementName } from '../domain/catalogue/movement-name';
-import { newExercise, newVariation } from '../domain/catalogue/new-entries';
-import { searchMovements } from '../domain/catalogue/search';
-import { removeByIds } from './documents';
-import { CACHE_VERSION } from './history/cache-documents';
-import { observeTrainedHistories } from './history/queries';
-import { getStoredValues, putStoredValues } from './preferences';
+} from '../../../test/support/own-exercises';
+import {
+  block,
+  catalogue as current,
+  reps,
+  routine,
+  workout,
+} from '../../../test/support/workouts';
+import { savePastSession } from '../../actions/past-sessions';
+import { saveVariationNote } from '../../actions/preferences';
+import { CATALOGUE_VERSION } from '../../catalogue/version';
+import { movementName } from '../../domain/catalogue/movement-name';
+import { newExercise, newVariation } from '../../domain/catalogue/new-entries';
+import { searchMovements } from '../../domain/catalogue/search';
+import { removeByIds } from '../documents';
+import { CACHE_VERSION } from '../history/cache-documents';
+import { observeTrainedHistories } from '../history/queries';
+import { getStoredValues, putStoredValues } from '../preferences';
 
 const [{ skill, step }] = current.stepsUsing('pull-up.negative');
 const goal = { createdAt: 1, archived: false };
@@ -106,7 +112,9 @@ test('only a launch with a new catalogue writes it, not one with a new cache', a
   async function launchWritesCatalogue() {
     app.services.sql.startLog();
     await app.store.open();
-    return app.services.sql.writes.some(({ sql }) => /exercises|variations|skills/.test(sql));
+    return app.services.sql.writes.some(({ sql }) =>
+      /INTO "(exercises|variations|skills)/.test(sql),
+    );
   }
 
   await markInstalled(app, { catalogue: CATALOGUE_VERSION - 1, cache: CACHE_VERSION });

@@ -1,0 +1,41 @@
+import { Refusal } from '../../domain/refusal';
+import type { SqlDriver } from '../../ports/sql';
+import type { Table } from '../storage/table';
+
+export function newerFile(): Refusal {
+  return new Refusal('Your log was saved by a newer version of Rung. Update the app to open it.');
+}
+
+/** Resolves to the file's format, or 0 for a new file. One from a newer release is not touched. */
+export async function prepareFile(driver: SqlDriver, newestFormat: number): Promise<number> {
+  const [row] = await driver.execute('SELECT user_version FROM pragma_user_version');
+  const format = Number(row?.user_version);
+  if (format > newestFormat) throw newerFile();
+  const pragmas = ['journal_mode = WAL', 'synchronous = FULL', 'secure_delete = ON'];
+  await Promise.all(pragmas.map((pragma) => driver.execute(`PRAGMA ${pragma}`)));
+  return format;
+}
+
+export async function getTableNames(driver: SqlDriver): Promise<string[]> {
+  const tables = await driver.execute(
+    "SELECT name FROM sqlite_schema WHERE type = 'table' AND name NOT LIKE 'sqlite%'",
+  );
+  return tables.map(({ name }) => String(name));
+}
+
+export async function dropTables(driver: SqlDriver): Promise<void> {
+  for (const name of await getTableNames(driver)) await driver.execute(`DROP TABLE "${name}"`);
+}
+
+/** Call it first. Otherwise even a read has SQLite make a file, for the index of its log. */
+export async function takeNoDiskSpace(driver: SqlDriver): Promise<void> {
+  await driver.execute('PRAGMA locking_mode = EXCLUSIVE');
+  await driver.execute('PRAGMA temp_store = MEMORY');
+}
+
+/** A temporary table hides the file's table of the same name, for this connection only. */
+export async function copyToMemory(driver: SqlDriver, table: Table): Promise<void> {
+  const { name, plainName, key } = table;
+  await driver.execute(`CREATE TEMP TABLE ${name} AS SELECT * FROM main.${name}`);
+  await driver.execute(`CREATE UNIQUE INDEX temp."${plainName}_key" ON ${name} (${key})`);
+}
