@@ -1,9 +1,11 @@
 import { firstValueFrom } from 'rxjs';
+import { getCatalogue } from '../../../src/data/catalogue';
 import { observeMonths } from '../../../src/data/history/months';
 import { observeLog, observeTrainedHistories } from '../../../src/data/history/queries';
 import { getStandings } from '../../../src/data/skills';
 import { observeAllBests, observePoints } from '../../../src/data/stats';
 import { headlineBests } from '../../../src/domain/records/headline';
+import { userData } from '../../support/transfer';
 import { countedSets, inStartOrder, judge, masteryOf } from './naive-rules';
 
 // All that History, Stats, records and skills derive from the workouts, as sorted lines of text.
@@ -73,4 +75,10 @@ export function derivedByRules({ sessions, exercises, variations, skills, progre
       lines.push(`goal ${skill.id} ${goal.archived ? 'archived' : by ? 'achieved' : 'active'}`);
   }
   return lines.sort();
+}
+
+export async function expectTrueToRules(app) {
+  const byApp = await derivedByApp(app);
+  const data = { ...(await userData(app)), ...(await app.store.read(getCatalogue)) };
+  expect(byApp).toEqual(derivedByRules(data));
 }

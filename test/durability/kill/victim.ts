@@ -1,0 +1,30 @@
+import { readFileSync, writeSync } from 'node:fs';
+import { join } from 'node:path';
+import { completeSet } from '../../../src/actions/active-session';
+import { folderApp } from './folder-app';
+import { scenarios } from './scenarios';
+
+// Ticks a set, and then runs a scenario until the write with the given number. It prints that
+// write instead of making it or, once the action has resolved, how many there were. It never
+// closes the database.
+
+const [folder, name, fatalWrite] = process.argv.slice(2);
+let writes = null;
+
+function die(lastWords) {
+  writeSync(1, lastWords);
+  process.kill(process.pid, 'SIGKILL');
+}
+
+async function run() {
+  const data = JSON.parse(readFileSync(join(folder, 'data.json'), 'utf8'));
+  const app = folderApp(folder, (what) => {
+    if (writes !== null && writes++ === Number(fatalWrite)) die(what);
+  });
+  if (!scenarios[name].isLaunch) await completeSet(app, data.openSetId);
+  writes = 0;
+  await scenarios[name].act(app, data);
+  die(String(writes));
+}
+
+void run();
