@@ -1,5 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { OpenSql, SqlValue } from '../../src/ports/sql';
+import type { OpenSql, SqlRow, SqlValue } from '../../src/ports/sql';
 
 export interface LoggedStatement {
   sql: string;
@@ -11,6 +11,8 @@ export interface SqlFaults {
   diskFull: boolean;
   /** Opening fails with this message while it is set. */
   openError: string | null;
+  /** The document with this id is read back cut short while it is set. */
+  damagedId: string | null;
 }
 
 export interface StatementFault {
@@ -40,7 +42,11 @@ const WRITE = /^\s*(INSERT|UPDATE|DELETE|CREATE|DROP)\b/i;
 const DISK_FULL = 'database or disk is full';
 
 export function watchSql(openSql: OpenSql): WatchedSql {
-  const faults = createStore<SqlFaults>(() => ({ diskFull: false, openError: null }));
+  const faults = createStore<SqlFaults>(() => ({
+    diskFull: false,
+    openError: null,
+    damagedId: null,
+  }));
   let planned: Required<StatementFault> | null = null;
   let log: LoggedStatement[] | null = null;
 
@@ -48,6 +54,14 @@ export function watchSql(openSql: OpenSql): WatchedSql {
     if (faults.getState().diskFull && WRITE.test(sql)) return DISK_FULL;
     if (!planned || !new RegExp(planned.matching, 'i').test(sql)) return null;
     return planned.after-- <= 0 && planned.times-- > 0 ? planned.message : null;
+  }
+
+  function withDamage(answer: Promise<SqlRow[]>): Promise<SqlRow[]> {
+    const { damagedId } = faults.getState();
+    if (damagedId === null) return answer;
+    return answer.then((rows) =>
+      rows.map((row) => (row._key === damagedId ? { ...row, _json: '{' } : row)),
+    );
   }
 
   return {
@@ -62,7 +76,7 @@ export function watchSql(openSql: OpenSql): WatchedSql {
           log?.push({ sql, params });
           const failure = failureOf(sql);
           return failure === null
-            ? driver.execute(sql, params)
+            ? withDamage(driver.execute(sql, params))
             : Promise.reject(new Error(failure));
         },
       };

@@ -1,4 +1,5 @@
 import { execFileSync } from 'node:child_process';
+import { readFileSync, writeFileSync } from 'node:fs';
 import { createNodeServices } from '../../dev/node/node-services';
 import { deleteAllData } from '../../src/actions/delete-all-data';
 import { savePastSession } from '../../src/actions/past-sessions';
@@ -128,6 +129,25 @@ describe('a failed read', () => {
     await expect(backedUp(app)).rejects.toThrow('disk I/O error');
     await restore(app, await backedUp(app));
     expect((await userData(app)).sessions).toHaveLength(4);
+  });
+
+  test('of broken pages in the cache leaves a way out: back up, delete all data, restore', async () => {
+    const app = await launchUsed(() => {
+      const bytes = readFileSync(databasePath());
+      const [{ page_size: size }] = onFile('PRAGMA page_size');
+      const roots = onFile(
+        'SELECT rootpage FROM sqlite_schema WHERE tbl_name = ?',
+        tableFor('cache'),
+      );
+      for (const { rootpage } of roots) bytes.fill(255, (rootpage - 1) * size, rootpage * size);
+      writeFileSync(databasePath(), bytes);
+    });
+    await expect(derivedByApp(app)).rejects.toThrow('malformed');
+    const backup = await backedUp(app);
+    await deleteAllData(app);
+    await restore(app, backup);
+    expect((await userData(app)).sessions).toHaveLength(4);
+    await expectTrueToRules(app);
   });
 
   test('of the whole file leaves screens as they are, and tells new ones', async () => {

@@ -19,7 +19,14 @@ export async function resetTally(driver: SqlDriver, db: Database): Promise<void>
 }
 
 export async function tallyAgrees(driver: SqlDriver, db: Database): Promise<boolean> {
-  return (await driver.execute(`SELECT total FROM tally WHERE total = ${rowCount(db)}`)).length > 0;
+  try {
+    const agreeing = await driver.execute(`SELECT total FROM tally WHERE total = ${rowCount(db)}`);
+    return agreeing.length > 0;
+  } catch (error) {
+    // No repair mends a broken page. Reads of it fail aloud, and the app must open for a backup.
+    if (/malformed/.test(String(error))) return true;
+    throw error;
+  }
 }
 
 export function talliedRowsIn({ collectionName, events }: RxChangeEventBulk<unknown>): number {
