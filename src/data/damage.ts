@@ -23,11 +23,11 @@ export async function getUnreadable(db: Database): Promise<Unreadable[]> {
   return stillUnreadable(db, (await getStoredValues(db)).damage?.unreadable ?? []);
 }
 
-/** Null unless there was a repair that the trainee has yet to acknowledge. */
+/** Null unless there has been a repair. */
 export function observeDamage(db: Database): Observable<Damage | null> {
   return observeStoredValues(db).pipe(
     switchMap(({ damage }) => {
-      if (!damage || damage.acknowledged) return of(null);
+      if (!damage) return of(null);
       const unreadable$ = observeUnreadable(db, damage.unreadable);
       return unreadable$.pipe(map((unreadable) => ({ ...damage, unreadable })));
     }),

@@ -65,7 +65,7 @@ describe('a damaged cache', () => {
     expect(shown.map(({ data }) => data.length)).toEqual([3]);
 
     await acknowledgeDamage(app);
-    expect(await look(await launch(), observeDamage)).toBeNull();
+    expect(await look(await launch(), observeDamage)).toMatchObject({ acknowledged: true });
   });
 
   test('that is spoilt again by every repair ends in a failed read, not a loop', async () => {

@@ -21,7 +21,7 @@ function describeLoss(unreadable: readonly Unreadable[]): string {
 export function DamageNotice(): ReactNode {
   const damage = useQuery(observeDamage).data;
   const run = useRun();
-  if (!damage) return null;
+  if (!damage || damage.acknowledged) return null;
   const isLoss = damage.unreadable.length > 0;
   return (
     <Notice

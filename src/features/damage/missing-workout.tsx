@@ -1,0 +1,28 @@
+import CalendarX from 'lucide-react-native/icons/calendar-x';
+import type { ReactNode } from 'react';
+import { observeDamage } from '../../data/damage';
+import { EmptyState, ErrorState } from '../../ui/states';
+import { Loaded } from '../app-state/loaded';
+import { useQuery } from '../app-state/use-query';
+
+/** Says why a workout that was asked for is not there. */
+export function MissingWorkout({ sessionId }: { sessionId: string }): ReactNode {
+  return (
+    <Loaded query={useQuery(observeDamage)}>
+      {(damage) =>
+        damage?.unreadable.some(({ id }) => id === sessionId) ? (
+          <ErrorState
+            title="This workout is damaged"
+            message="It cannot be read, so Rung now leaves it out. Your other workouts are safe, and an earlier backup may still hold this one."
+          />
+        ) : (
+          <EmptyState
+            icon={CalendarX}
+            title="This workout has been deleted"
+            message="Go back to choose another."
+          />
+        )
+      }
+    </Loaded>
+  );
+}
