@@ -1,13 +1,11 @@
 import { customAlphabet } from 'nanoid';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Services } from '../../src/ports/services';
-import type { OpenSql } from '../../src/ports/sql';
 import type { TimeSource } from '../stand-ins/clock';
 import { createPhone, type PhoneStandIn } from '../stand-ins/phone';
 import { actOutDeviceEvents } from './act-out';
 import { browserFiles } from './browser-files';
 import { createBrowserPhotos } from './browser-photos';
-import { regionOf } from './browser-region';
 import { rememberConditions, takeConditions, type Permissions } from './conditions';
 
 export type BrowserServices = Services &
@@ -18,7 +16,10 @@ export type BrowserServices = Services &
 
 const randomId = customAlphabet('abcdefghijklmnopqrstuvwxyz0123456789', 10);
 
-export function createBrowserServices(openSql: OpenSql): BrowserServices {
+export function createBrowserServices({
+  openSql,
+  region,
+}: Pick<Services, 'openSql' | 'region'>): BrowserServices {
   const phone = createPhone(openSql, createRealTime());
   const { clock, presence, restAlerts, sql } = phone;
   const photoPermission = createStore<Permissions['photos']>(() => 'granted');
@@ -48,7 +49,7 @@ export function createBrowserServices(openSql: OpenSql): BrowserServices {
     newId: () => randomId(),
     photos: createBrowserPhotos(() => photoPermission.getState() === 'granted'),
     files: browserFiles,
-    region: regionOf(navigator.language),
+    region,
     photoPermission,
     setPermissions,
   };

@@ -1,5 +1,6 @@
-import { useEffectEvent, useLayoutEffect, useState } from 'react';
-import type { Observable } from 'rxjs';
+import { NavigationContext } from '@react-navigation/native';
+import { use, useEffectEvent, useLayoutEffect, useState } from 'react';
+import type { Observable, Subscription } from 'rxjs';
 import type { Database } from '../../data/database';
 import { useRuntime } from './hooks';
 
@@ -15,6 +16,7 @@ export function useQuery<Args extends unknown[], Data>(
   ...args: Args
 ): Query<Data> {
   const { store } = useRuntime();
+  const screen = use(NavigationContext);
   const key = JSON.stringify(args);
   const [answer, setAnswer] = useState<{ key: string; query: Query<Data> } | null>(null);
 
@@ -30,9 +32,20 @@ export function useQuery<Args extends unknown[], Data>(
   );
   // A layout effect sends the read on its way before the screen is first painted.
   useLayoutEffect(() => {
-    const subscription = subscribe();
-    return () => subscription.unsubscribe();
-  }, [key]);
+    let subscription: Subscription | null = screen?.isFocused() === false ? null : subscribe();
+    // A covered screen keeps its last answer, so that it costs the screen in front nothing.
+    const listeners = [
+      screen?.addListener('focus', () => (subscription ??= subscribe())),
+      screen?.addListener('blur', () => {
+        subscription?.unsubscribe();
+        subscription = null;
+      }),
+    ];
+    return () => {
+      subscription?.unsubscribe();
+      for (const remove of listeners) remove?.();
+    };
+  }, [key, screen]);
 
   if (!answer) return { status: 'loading' };
   const { query } = answer;

@@ -6,7 +6,7 @@ import { RowGroup } from '../../ui/card';
 import { Checkbox } from '../../ui/checkbox';
 import { ListRow } from '../../ui/list-row';
 import { describeExercise } from '../exercises/describe-exercise';
-import { LateThumbnail } from '../exercises/movement-thumbnail';
+import { MovementThumbnail } from '../exercises/movement-thumbnail';
 
 interface MovementRowProps {
   movement: Movement;
@@ -29,7 +29,7 @@ export const MovementRow = memo(function MovementRow({
       <ListRow
         title={name}
         detail={describeExercise(movement.exercise)}
-        leading={<LateThumbnail movement={movement} />}
+        leading={<MovementThumbnail movement={movement} />}
         trailing={null}
         onPress={() => onPress(id)}
         action={

@@ -1,5 +1,5 @@
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
-import { memo, useDeferredValue, type ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Movement } from '../../domain/catalogue/catalogue';
 import { Icon } from '../../ui/icon';
@@ -33,19 +33,6 @@ export const MovementThumbnail = memo(function MovementThumbnail({
   );
 });
 
-/** For search results: the picture follows in a background render, so a keystroke waits for none. */
-export function LateThumbnail({ movement, size = 48 }: MovementThumbnailProps): ReactNode {
-  const styles = useStyles();
-  const drawn = useDeferredValue<Movement | null>(movement, null);
-  return (
-    <View style={[styles.well, { width: size, height: size }]}>
-      <View style={drawn?.variation.id !== movement.variation.id && styles.outdated}>
-        {drawn && <MovementThumbnail movement={drawn} size={size} />}
-      </View>
-    </View>
-  );
-}
-
 const useStyles = themedStyles((colours) => ({
   well: {
     alignItems: 'center',
@@ -54,5 +41,4 @@ const useStyles = themedStyles((colours) => ({
     borderRadius: radius.field,
     backgroundColor: colours.well,
   },
-  outdated: { opacity: 0 },
 }));

@@ -6,7 +6,7 @@ import { RowGroup } from '../../../ui/card';
 import { ListRow } from '../../../ui/list-row';
 import { useAppNavigation } from '../../navigation/routes';
 import { describeExercise } from '../describe-exercise';
-import { LateThumbnail } from '../movement-thumbnail';
+import { MovementThumbnail } from '../movement-thumbnail';
 
 /** "9 variations" or, where only some answer the filter, "Rings and 2 more". */
 function describeMatches({ movement, matching, total }: ExerciseMatch): string | false {
@@ -23,7 +23,7 @@ export const ExerciseRow = memo(function ExerciseRow(match: ExerciseMatch): Reac
       <ListRow
         title={exercise.name}
         detail={factLine(describeExercise(exercise), describeMatches(match))}
-        leading={<LateThumbnail movement={match.movement} size={56} />}
+        leading={<MovementThumbnail movement={match.movement} size={56} />}
         onPress={() =>
           navigation.navigate('ExerciseDetail', {
             exerciseId: exercise.id,
