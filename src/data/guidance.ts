@@ -1,4 +1,4 @@
-import { combineLatest, type Observable } from 'rxjs';
+import { combineLatest, filter, skipWhile, takeUntil, type Observable } from 'rxjs';
 import type { LogPosition } from '../domain/history/log-entries';
 import type { Histories } from '../domain/history/types';
 import type { Routine } from '../domain/routines/types';
@@ -7,6 +7,7 @@ import { observeStandingsOn } from './coaching';
 import type { Database } from './database';
 import { observeHistoriesBefore } from './history/queries';
 import { observeRoutine } from './routines';
+import { observeActiveSession } from './sessions';
 
 export interface Guidance {
   before: Histories;
@@ -21,9 +22,14 @@ export function observeGuidance(
   variationIds: readonly string[],
   routineId: string | null,
 ): Observable<Guidance> {
+  const ended$ = observeActiveSession(db).pipe(
+    skipWhile((active) => active?.id !== position.sessionId),
+    filter((active) => active === null),
+  );
+  // Finishing changes all of it, when the screen is about to go.
   return combineLatest({
     before: observeHistoriesBefore(db, position, variationIds),
     standings: observeStandingsOn(db, variationIds),
     routine: observeRoutine(db, routineId),
-  });
+  }).pipe(takeUntil(ended$));
 }
