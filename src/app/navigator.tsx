@@ -13,6 +13,9 @@ import { preloadScreens, screens } from './screens';
 
 const Stack = createNativeStackNavigator();
 
+// From iOS 26, a swipe anywhere goes back, which would take a drag along a chart for one.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 const floating = (
   <>
     <ScreenToasts />
@@ -44,7 +47,7 @@ export function Navigator(): ReactNode {
           void preloadScreens().then(() => sweepPhotos(runtime));
         }}
       >
-        <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
+        <Stack.Navigator screenOptions={{ ...SCREEN_OPTIONS, animation }}>
           <Stack.Screen name="Home" component={HomeScreen} />
           {[...screens].map(([name, { Route }]) => (
             <Stack.Screen key={name} name={name} component={Route} />

@@ -1,6 +1,6 @@
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { Platform, Pressable, View } from 'react-native';
 import DraggableFlatList from 'react-native-draggable-flatlist';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -24,7 +24,7 @@ interface DraggableListProps<Item> {
 const ACTIVATION_DISTANCE = 12;
 
 /** The move is reported when the row comes to rest, which the library's own spring takes 2 s to do. */
-const SETTLING = { mass: 0.2, stiffness: 400, damping: 18, energyThreshold: 1e-3 };
+const SETTLING = { mass: 0.2, stiffness: 400, damping: 18, energyThreshold: 1e-6 };
 
 /** A form's scrolling content with rows to reorder. Every row stays mounted, to be validated. */
 export function DraggableList<Item>(props: DraggableListProps<Item>): ReactNode {
@@ -32,7 +32,13 @@ export function DraggableList<Item>(props: DraggableListProps<Item>): ReactNode 
   const styles = useStyles();
   return (
     <GestureHandlerRootView style={styles.fill}>
-      <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.fill}>
+      {/* Android scrolls to the field once the list has shrunk. iOS does so only by the list's insets. */}
+      <KeyboardAvoidingView
+        enabled={Platform.OS === 'android'}
+        behavior="padding"
+        automaticOffset
+        style={styles.fill}
+      >
         <DraggableFlatList
           data={items}
           keyExtractor={keyOf}
@@ -43,6 +49,7 @@ export function DraggableList<Item>(props: DraggableListProps<Item>): ReactNode 
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="interactive"
+          automaticallyAdjustKeyboardInsets
           containerStyle={styles.fill}
           contentContainerStyle={styles.content}
           ListHeaderComponent={<View style={styles.part}>{header}</View>}

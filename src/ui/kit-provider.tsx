@@ -1,5 +1,5 @@
-import { useState, type ReactNode } from 'react';
-import { StatusBar, useColorScheme } from 'react-native';
+import { useEffect, useState, type ReactNode } from 'react';
+import { Keyboard, StatusBar, useColorScheme } from 'react-native';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { MotionProvider } from './motion';
@@ -11,6 +11,11 @@ import { ToastProvider } from './toasts';
 export function KitProvider({ children }: { children: ReactNode }): ReactNode {
   const theme = useColorScheme() === 'light' ? lightTheme : darkTheme;
   const [sheets] = useState(createSheets);
+  // Android's Back hides the keyboard and leaves its field focused, still showing a draft.
+  useEffect(() => {
+    const hiding = Keyboard.addListener('keyboardDidHide', () => Keyboard.dismiss());
+    return () => hiding.remove();
+  }, []);
   return (
     <ThemeContext value={theme}>
       <StatusBar barStyle={theme.dark ? 'light-content' : 'dark-content'} />

@@ -1,6 +1,6 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { FLOATING_CLEARANCE, space } from './tokens';
 
 interface ListProps<Item> extends FlashListProps<Item> {
@@ -19,8 +19,7 @@ export function List<Item>({ resetKey, ...props }: ListProps<Item>): ReactNode {
       ref={list}
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="interactive"
-      automaticallyAdjustKeyboardInsets
+      onScrollBeginDrag={() => Keyboard.dismiss()}
       maintainVisibleContentPosition={{ disabled: true }}
       ItemSeparatorComponent={Gap}
       contentContainerStyle={styles.content}

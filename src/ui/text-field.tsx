@@ -1,7 +1,9 @@
+import { use, useEffect, useImperativeHandle, useRef } from 'react';
 import type { ComponentRef, ReactNode, Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { Row } from './layout';
 import { ErrorText } from './notice';
+import { TypingInSheet } from './sheets/typing-in-sheet';
 import { Text } from './text';
 import { themedStyles, useTheme } from './theme';
 import { radius, space, typeScale } from './tokens';
@@ -13,8 +15,22 @@ export interface InputProps extends TextInputProps {
   invalid?: boolean;
 }
 
+/** Android raises no keyboard for a field whose sheet does not have the window's focus yet. */
+const SHEET_OPENING_MS = 200;
+
 /** A bare field. It needs an `aria-label`. */
-export function Input({ invalid, style, ...props }: InputProps): ReactNode {
+export function Input({ ref, invalid, autoFocus, style, ...props }: InputProps): ReactNode {
+  const onTyping = use(TypingInSheet);
+  const input = useRef<InputHandle>(null);
+  useImperativeHandle<InputHandle | null, InputHandle | null>(ref, () => input.current, []);
+
+  const focusesLate = autoFocus && onTyping !== null;
+  useEffect(() => {
+    if (!focusesLate) return;
+    const timer = setTimeout(() => input.current?.focus(), SHEET_OPENING_MS);
+    return () => clearTimeout(timer);
+  }, [focusesLate]);
+
   const styles = useStyles();
   const { colours, dark } = useTheme();
   return (
@@ -22,6 +38,9 @@ export function Input({ invalid, style, ...props }: InputProps): ReactNode {
       placeholderTextColor={colours.muted}
       keyboardAppearance={dark ? 'dark' : 'light'}
       {...props}
+      ref={input}
+      autoFocus={autoFocus && !focusesLate}
+      onChange={onTyping ?? undefined}
       style={[styles.input, props.multiline && styles.multiline, style, invalid && styles.invalid]}
     />
   );

@@ -1,4 +1,4 @@
-import { readSchedule } from './past';
+import { checkEnd, readSchedule } from './past';
 
 const at = (day, hour, minute) => new Date(2026, 5, day, hour, minute).getTime();
 
@@ -22,4 +22,13 @@ test('a workout that ends after midnight belongs to the day it started', () => {
 
 test.each(['', '24:00', '9:75', '13 pm', 'noon'])('%j is not a time', (start) => {
   expect(readSchedule('2026-06-12', start, '19:00')).toBeNull();
+});
+
+test.each([
+  ['18:30', '18:15', 'The end is before the start.'],
+  ['6:00 pm', '7:15', 'The end is before the start.'],
+  ['23:30', '1:30', 'This time is still to come.'],
+  ['23:30', '0:15', undefined],
+])('%s to %s, entered at one in the morning: %s', (start, end, message) => {
+  expect(checkEnd(readSchedule('2026-06-12', start, end), at(13, 1, 0))).toBe(message);
 });

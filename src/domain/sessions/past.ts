@@ -1,4 +1,4 @@
-import { dateOf, shiftDay } from '../time/day';
+import { dateOf, dayOf, shiftDay } from '../time/day';
 import { readTimeOn } from '../time/time-of-day';
 import type { Day, Instant } from '../time/types';
 import { finish } from './finish';
@@ -28,4 +28,14 @@ export function readSchedule(day: Day, start: string, end: string): Schedule | n
   if (startedAt === null || sameDayEnd === null) return null;
   const endedAt = sameDayEnd < startedAt ? readTimeOn(shiftDay(day, 1), end) : sameDayEnd;
   return { day, startedAt, endedAt: endedAt ?? startedAt };
+}
+
+/** Past this, an end on the next day is a slip, such as 7:15 for 7:15 pm. */
+const LONGEST_NIGHT_MS = 8 * HOUR_MS;
+
+/** Says what is wrong with a typed end, if anything. */
+export function checkEnd({ day, startedAt, endedAt }: Schedule, now: Instant): string | undefined {
+  if (dayOf(endedAt) !== day && endedAt - startedAt > LONGEST_NIGHT_MS)
+    return 'The end is before the start.';
+  return endedAt > now ? 'This time is still to come.' : undefined;
 }

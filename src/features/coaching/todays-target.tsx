@@ -1,7 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import TargetIcon from 'lucide-react-native/icons/target';
 import { memo, useMemo, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import {
   applyTarget,
   statusOf,

@@ -11,6 +11,7 @@ import { space } from '../../ui/tokens';
 import { useAppState, useFormat, useToday } from '../app-state/hooks';
 import { Loaded } from '../app-state/loaded';
 import { useQuery } from '../app-state/use-query';
+import { DamageNotice } from '../damage/damage-notice';
 import { useAppNavigation } from '../navigation/routes';
 import { ActiveSessionBanner } from './active-session-banner';
 import { Destinations } from './destinations';
@@ -44,6 +45,7 @@ export function HomeScreen(): ReactNode {
             onPress={() => navigation.navigate('Settings')}
           />
         </Row>
+        <DamageNotice />
         <ActiveSessionBanner />
         <Loaded query={home}>
           {({ recent, records, goals, dueRoutine }) => (

@@ -1,6 +1,6 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
-import { useSheets } from '../../ui/sheets/sheets';
+import { DISCARD_CHANGES, useSheets } from '../../ui/sheets/sheets';
 import { useAppNavigation } from './routes';
 
 /** Asks before a screen with unsaved edits is left. Call the result after saving, and then leave. */
@@ -12,12 +12,7 @@ export function useUnsavedGuard(unsaved: boolean): () => void {
   usePreventRemove(unsaved, ({ data }) => {
     if (released.current) return navigation.dispatch(data.action);
     void sheets
-      .confirm({
-        title: 'Discard changes?',
-        message: 'What you changed here has not been saved.',
-        confirmLabel: 'Discard changes',
-        cancelLabel: 'Keep editing',
-      })
+      .confirm(DISCARD_CHANGES)
       .then((discard) => discard && navigation.dispatch(data.action));
   });
 

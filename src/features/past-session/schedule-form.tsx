@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { readSchedule, type Schedule } from '../../domain/sessions/past';
+import { checkEnd, readSchedule, type Schedule } from '../../domain/sessions/past';
 import { readTimeOn } from '../../domain/time/time-of-day';
 import { Button } from '../../ui/button';
 import { Row } from '../../ui/layout';
@@ -21,12 +21,17 @@ export function ScheduleForm({ schedule, onDone }: ScheduleFormProps): ReactNode
   const [day, setDay] = useState(schedule.day);
   const [month, setMonth] = useState(schedule.day);
   const times = { start: format.time(schedule.startedAt), end: format.time(schedule.endedAt) };
-  const { control, handleSubmit } = useForm({ defaultValues: times });
+  const { control, getValues, handleSubmit } = useForm({ defaultValues: times });
 
   const readable: FieldRule = (text) =>
     readTimeOn(day, text) === null ? `Enter a time such as ${times.start}.` : undefined;
   const inThePast: FieldRule = (text) =>
     (readTimeOn(day, text) ?? 0) > clock.now() ? 'This time is still to come.' : readable(text);
+
+  const afterTheStart: FieldRule = (end) => {
+    const typed = readSchedule(day, getValues('start'), end);
+    return typed ? checkEnd(typed, clock.now()) : readable(end);
+  };
 
   const submit = handleSubmit(({ start, end }) => {
     const unchanged = day === schedule.day && start === times.start && end === times.end;
@@ -50,7 +55,7 @@ export function ScheduleForm({ schedule, onDone }: ScheduleFormProps): ReactNode
       />
       <Row>
         <FormField {...field} name="start" label="Start time" rule={inThePast} />
-        <FormField {...field} name="end" label="End time" rule={readable} />
+        <FormField {...field} name="end" label="End time" rule={afterTheStart} />
       </Row>
       <Button label="Done" kind="primary" onPress={submit} />
     </>

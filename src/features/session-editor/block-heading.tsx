@@ -3,7 +3,7 @@ import Pin from 'lucide-react-native/icons/pin';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
 import Timer from 'lucide-react-native/icons/timer';
 import { memo, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import type { Movement } from '../../domain/catalogue/catalogue';
 import { movementName } from '../../domain/catalogue/movement-name';
 import { Button, IconButton } from '../../ui/button';
@@ -45,7 +45,10 @@ export const BlockHeading = memo(function BlockHeading({
       tone="accentInk"
       small
       disabled={!hasOpenSets}
-      onPress={() => timeHold(blockId)}
+      onPress={() => {
+        Keyboard.dismiss();
+        timeHold(blockId);
+      }}
     />
   );
   return (

@@ -44,7 +44,7 @@ export const SetRow = memo(function SetRow({
   }, [isNext, reveal]);
 
   async function toggle(): Promise<void> {
-    if (Keyboard.isVisible()) Keyboard.dismiss();
+    Keyboard.dismiss();
     focusWeight(null);
     setError(await toggleSet(set));
   }

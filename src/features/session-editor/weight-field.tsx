@@ -28,12 +28,20 @@ export const WeightField = memo(function WeightField({
   const { edit, focusWeight } = useEditor();
   const reveal = useReveal();
   const input = useRef<InputHandle>(null);
+  const atFocus = useRef(set);
   const quantity = setWeightQuantity(useFormat().unit, usesBodyWeight);
   const draft = useNumberDraft({
     quantity,
     onError,
     value: set.weightKg,
-    onChange: (weightKg) => edit(editSet(set.id, (stored) => withWeight(stored, weightKg))),
+    onChange(weightKg) {
+      // Going back to the weight from before the edit, as after a refused one, brings its band back.
+      const { band } =
+        weightKg === atFocus.current.weightKg ? atFocus.current : { band: undefined };
+      return edit(
+        editSet(set.id, (stored) => ({ ...withWeight(stored, weightKg), ...(band && { band }) })),
+      );
+    },
   });
 
   const step = useStableCallback((steps: number) => {
@@ -60,6 +68,7 @@ export const WeightField = memo(function WeightField({
       selectTextOnFocus={draft.text !== '−'}
       maxFontSizeMultiplier={wide ? LARGEST_NUMBER_SCALE : 1}
       onFocus={() => {
+        atFocus.current = set;
         focusWeight({ step, flipSign: usesBodyWeight ? flip : null });
         reveal(input.current);
       }}

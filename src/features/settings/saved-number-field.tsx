@@ -4,7 +4,6 @@ import { readQuantity, writeQuantity, type Quantity } from '../../domain/units/q
 import { useFormat } from '../app-state/hooks';
 import { useOnceAtATime } from '../app-state/use-once-at-a-time';
 import { NumberFormField } from '../fields/form-fields';
-import { useAppNavigation } from '../navigation/routes';
 
 interface SavedNumberFieldProps {
   label: string;
@@ -16,7 +15,6 @@ interface SavedNumberFieldProps {
 
 /** A form of one field, which is saved when the field or the screen is left. */
 export function SavedNumberField({ value, onSave, ...field }: SavedNumberFieldProps): ReactNode {
-  const navigation = useAppNavigation();
   const format = useFormat();
   const stored = writeQuantity(value, field.quantity, format);
   const { control, getValues, reset } = useForm({ values: { text: stored }, mode: 'onTouched' });
@@ -27,7 +25,7 @@ export function SavedNumberField({ value, onSave, ...field }: SavedNumberFieldPr
     if (text !== stored && typed !== null && !(await onSave(typed)).ok) reset();
   });
   const saveOnLeaving = useEffectEvent(() => void save());
-  useEffect(() => navigation.addListener('beforeRemove', () => saveOnLeaving()), [navigation]);
+  useEffect(() => () => saveOnLeaving(), []);
 
   return (
     <NumberFormField

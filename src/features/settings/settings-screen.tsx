@@ -60,6 +60,7 @@ export function SettingsScreen(): ReactNode {
               onChange={(unit) => run(changeSettings, { unit })}
             />
             <SavedNumberField
+              key={settings.unit}
               label={`Body weight (${settings.unit})`}
               hint={
                 latest

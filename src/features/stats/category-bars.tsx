@@ -18,17 +18,19 @@ export function CategoryBars({ sets, style }: CategoryBarsProps): ReactNode {
   const cramped = useIsCramped();
   const most = Math.max(1, ...Object.values(sets));
   return (
-    <Row wrap style={style}>
-      {CATEGORIES.map((category) => (
-        <Stack key={category} accessible grow={!cramped} style={cramped && styles.third}>
-          <Text variant="caption" tone="muted">
-            {CATEGORY_LABELS[category]}
-          </Text>
-          <Text variant="label">{format.number(sets[category])}</Text>
-          <ProgressBar value={sets[category] / most} />
-        </Stack>
-      ))}
-    </Row>
+    <Stack style={style}>
+      <Row wrap>
+        {CATEGORIES.map((category) => (
+          <Stack key={category} accessible grow={!cramped} style={cramped && styles.third}>
+            <Text variant="caption" tone="muted">
+              {CATEGORY_LABELS[category]}
+            </Text>
+            <Text variant="label">{format.number(sets[category])}</Text>
+            <ProgressBar value={sets[category] / most} />
+          </Stack>
+        ))}
+      </Row>
+    </Stack>
   );
 }
 

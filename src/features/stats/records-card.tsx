@@ -48,9 +48,11 @@ export const RecordsCard = memo(function RecordsCard({
         onPress={() => navigation.push('Stats', { variationId })}
       />
       {!beside && (
-        <Row wrap style={styles.loads}>
-          {tiles}
-        </Row>
+        <Stack style={styles.below}>
+          <Row wrap style={styles.loads}>
+            {tiles}
+          </Row>
+        </Stack>
       )}
     </Stack>
   );
@@ -83,7 +85,8 @@ function BestAtLoad({ best, movement }: { best: Best; movement: Movement }): Rea
 
 const useStyles = themedStyles((colours) => ({
   card: { borderRadius: radius.card, backgroundColor: colours.card },
-  loads: { gap: 6, alignItems: 'stretch', padding: space.md, paddingTop: 0 },
+  loads: { gap: 6, alignItems: 'stretch' },
+  below: { padding: space.md, paddingTop: 0 },
   beside: { minWidth: 106, paddingVertical: space.sm },
   load: {
     minWidth: '31.5%',

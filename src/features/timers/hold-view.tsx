@@ -70,6 +70,15 @@ export function HoldView({ session, run, onCancel }: HoldViewProps): ReactNode {
   useBeeps(second, marks);
   useAnnouncement(call);
 
+  const place = factLine(
+    placed && describePlace(placed, catalogue),
+    run.side && `${run.side} side`,
+  );
+  const aims = factLine(
+    marks.targetSec !== null && `Target ${marks.targetSec} s`,
+    marks.bestSec !== null && `Best ${marks.bestSec} s`,
+    run.leftSec !== null && `Left ${run.leftSec} s`,
+  );
   const count = String(Math.abs(second));
   const fontSize = Math.min((width * 1.4) / Math.max(2, count.length), height * 0.4);
   return (
@@ -82,11 +91,16 @@ export function HoldView({ session, run, onCancel }: HoldViewProps): ReactNode {
         style={styles.cancel}
         onPress={onCancel}
       />
-      <Touchable aria-label="Stop the hold" onPress={stop} style={styles.stage}>
+      <Touchable
+        aria-label="Stop the hold"
+        accessibilityHint={factLine(place, aims)}
+        onPress={stop}
+        style={styles.stage}
+      >
         <Text variant="strong" tone="muted" centred>
-          {factLine(placed && describePlace(placed, catalogue), run.side && `${run.side} side`)}
+          {place}
         </Text>
-        <Text variant="display" tone={tone} centred aria-live="assertive">
+        <Text variant="display" tone={tone} centred role="status">
           {call}
         </Text>
         <Text
@@ -99,11 +113,7 @@ export function HoldView({ session, run, onCancel }: HoldViewProps): ReactNode {
           {count}
         </Text>
         <Text variant="title" centred>
-          {factLine(
-            marks.targetSec !== null && `Target ${marks.targetSec} s`,
-            marks.bestSec !== null && `Best ${marks.bestSec} s`,
-            run.leftSec !== null && `Left ${run.leftSec} s`,
-          )}
+          {aims}
         </Text>
         <Text tone="muted" centred>
           {second < 0 ? 'The count starts at the high beep.' : 'Tap anywhere to stop.'}

@@ -12,6 +12,7 @@ import { Text } from '../text';
 import { themedStyles } from '../theme';
 import { CONTENT_WIDTH, radius, space, TOUCH_TARGET } from '../tokens';
 import { useSheets, type OpenSheet } from './sheets';
+import { TypingInSheet } from './typing-in-sheet';
 
 /** One `Modal` holds every sheet, because iOS drops one that opens while another is closing. */
 export function SheetHost(): ReactNode {
@@ -21,7 +22,7 @@ export function SheetHost(): ReactNode {
   const top = stack.at(-1);
   if (!top) return null;
   return (
-    <Modal {...FULL_WINDOW} aria-label={top.title} onRequestClose={top.close}>
+    <Modal {...FULL_WINDOW} aria-label={top.title} onRequestClose={top.dismiss}>
       <View style={styles.scrim}>
         <KeyboardAvoidingView
           behavior="padding"
@@ -31,14 +32,12 @@ export function SheetHost(): ReactNode {
             <SheetCard key={sheet.key} sheet={sheet} covered={sheet !== top} />
           ))}
         </KeyboardAvoidingView>
-        {!top.holdsInput && (
-          <Pressable
-            aria-hidden
-            tabIndex={-1}
-            onPress={top.close}
-            style={StyleSheet.absoluteFill}
-          />
-        )}
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={top.dismiss}
+          style={StyleSheet.absoluteFill}
+        />
       </View>
     </Modal>
   );
@@ -61,14 +60,14 @@ function SheetCard({ sheet, covered }: { sheet: OpenSheet; covered: boolean }): 
             </Text>
           )}
         </Stack>
-        {!sheet.bare && <IconButton label="Close" icon={X} onPress={sheet.close} />}
+        {!sheet.bare && <IconButton label="Close" icon={X} onPress={sheet.dismiss} />}
       </Row>
       <ScrollView
         bounces={false}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.content, { paddingBottom: bottom + space.lg }]}
       >
-        {sheet.render(sheet.close)}
+        <TypingInSheet value={sheet.onTyping}>{sheet.render(sheet.close)}</TypingInSheet>
       </ScrollView>
     </Entrance>
   );

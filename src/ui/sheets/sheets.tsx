@@ -1,4 +1,5 @@
 import { createContext, use, type ReactNode } from 'react';
+import { Keyboard } from 'react-native';
 import { createStore, type StoreApi } from 'zustand';
 import { provided } from '../provided';
 import { MenuItems, type MenuEntries } from './menu-items';
@@ -9,7 +10,7 @@ export interface Sheet {
   detail?: string;
   /** It is drawn above the navigator, so it gets the screen's data and callbacks as props. */
   render: (close: () => void) => ReactNode;
-  /** For a form: a stray tap beside the sheet must not drop what was typed. */
+  /** For a form: it asks before it is dismissed with something typed in it. */
   holdsInput?: boolean;
   /** The content has its own way out, so the heading needs no Close button. */
   bare?: boolean;
@@ -19,6 +20,9 @@ export interface Sheet {
 export interface OpenSheet extends Sheet {
   key: number;
   close: () => void;
+  /** Closing by Back, by the Close button or by a tap beside it. */
+  dismiss: () => void;
+  onTyping: () => void;
 }
 
 type Heading = Pick<Sheet, 'title' | 'detail'>;
@@ -40,17 +44,33 @@ export interface Sheets {
   confirm: (question: Omit<Asked<true>, 'answers'> & { confirmLabel: string }) => Promise<boolean>;
 }
 
+export const DISCARD_CHANGES = {
+  title: 'Discard changes?',
+  message: 'What you changed here has not been saved.',
+  confirmLabel: 'Discard changes',
+  cancelLabel: 'Keep editing',
+};
+
 export function createSheets(): Sheets {
   const stack = createStore<OpenSheet[]>(() => []);
   let opened = 0;
 
   function open(sheet: Sheet): void {
+    // On a phone, tapping a button leaves the field beside it focused.
+    Keyboard.dismiss();
     const key = ++opened;
     const close = (): void => {
       stack.setState((sheets) => sheets.filter((other) => other.key !== key), true);
       sheet.onClose?.();
     };
-    stack.setState((sheets) => [...sheets, { ...sheet, key, close }], true);
+    let typedIn = false;
+    const dismiss = (): void => {
+      if (sheet.holdsInput && typedIn)
+        void confirm(DISCARD_CHANGES).then((sure) => sure && close());
+      else close();
+    };
+    const onTyping = (): void => void (typedIn = true);
+    stack.setState((sheets) => [...sheets, { ...sheet, key, close, dismiss, onTyping }], true);
   }
 
   function answered<Answer>({ render, ...sheet }: Answerable<Answer>): Promise<Answer | null> {
@@ -75,15 +95,17 @@ export function createSheets(): Sheets {
       render: (answer) => <Question {...question} onAnswer={answer} />,
     });
 
+  const confirm: Sheets['confirm'] = async ({ confirmLabel: label, ...question }) =>
+    (await ask({ ...question, answers: [{ label, value: true, kind: 'danger' }] })) ?? false;
+
   return {
     stack,
     open,
     ask,
-    form: (sheet) => answered({ ...sheet, holdsInput: true }),
+    form: (sheet) => answered({ holdsInput: true, ...sheet }),
     menu: ({ items, ...heading }) =>
       open({ ...heading, render: (close) => <MenuItems items={items} close={close} /> }),
-    confirm: async ({ confirmLabel: label, ...question }) =>
-      (await ask({ ...question, answers: [{ label, value: true, kind: 'danger' }] })) ?? false,
+    confirm,
   };
 }
 
