@@ -23,6 +23,8 @@ export interface StatementFault {
   /** How many then fail: one by default. */
   times?: number;
   message?: string;
+  /** The failure also ends the open transaction, as SQLite may on a full or failing disk. */
+  rollsBack?: boolean;
 }
 
 /** Stands between the app and a real SQLite, to list its statements and make some fail. */
@@ -75,9 +77,9 @@ export function watchSql(openSql: OpenSql): WatchedSql {
         execute(sql, params = []) {
           log?.push({ sql, params });
           const failure = failureOf(sql);
-          return failure === null
-            ? withDamage(driver.execute(sql, params))
-            : Promise.reject(new Error(failure));
+          if (failure === null) return withDamage(driver.execute(sql, params));
+          if (planned?.rollsBack) void Promise.allSettled([driver.execute('ROLLBACK')]);
+          return Promise.reject(new Error(failure));
         },
       };
     },
@@ -85,7 +87,14 @@ export function watchSql(openSql: OpenSql): WatchedSql {
     faults,
     setFaults: (changes) => faults.setState(changes),
     failNext(fault) {
-      planned = { matching: WRITE.source, after: 0, times: 1, message: DISK_FULL, ...fault };
+      planned = {
+        matching: WRITE.source,
+        after: 0,
+        times: 1,
+        message: DISK_FULL,
+        rollsBack: false,
+        ...fault,
+      };
     },
     startLog: () => void (log = []),
     get statements() {

@@ -1,6 +1,8 @@
 import { execFileSync } from 'node:child_process';
 import { readFileSync, writeFileSync } from 'node:fs';
+import { switchMap } from 'rxjs';
 import { createNodeServices } from '../../dev/node/node-services';
+import { finishSession } from '../../src/actions/active-session';
 import { deleteAllData } from '../../src/actions/delete-all-data';
 import { savePastSession } from '../../src/actions/past-sessions';
 import { reopenDatabase } from '../../src/actions/reopen-database';
@@ -8,6 +10,7 @@ import { observeDamage } from '../../src/data/damage';
 import { observeMonths } from '../../src/data/history/months';
 import { putStoredValues } from '../../src/data/preferences';
 import { observeRoutines } from '../../src/data/routines';
+import { observeRecentSessions } from '../../src/data/sessions';
 import { createStore } from '../../src/data/store';
 import { explainFailure } from '../../src/features/app-state/explain-failure';
 import { databasePath, launch, look, settle } from '../support/app';
@@ -103,6 +106,29 @@ describe('on a full disk', () => {
     await deleteAllData(used);
     expect(used.services.photos.stored.size).toBe(0);
     expect((await userData(await launch())).sessions).toEqual([]);
+  });
+});
+
+describe('a rollback by SQLite that the action is not told of leaves none of its writes', () => {
+  test('when a screen’s read causes it', async () => {
+    const app = await launchUsed();
+    const before = await userData(app);
+    watch(app, (db) => db.sessions.$.pipe(switchMap(() => observeRecentSessions(db, 1))));
+    app.services.sql.failNext({ matching: 'startedAt" DESC', rollsBack: true });
+    await expect(finishSession(app)).rejects.toThrow();
+    expect(await userData(app)).toEqual(before);
+    await expectTrueToRules(app);
+    expect(await look(app, observeDamage)).toBeNull();
+  });
+
+  test.each([0, 1])('when RxDB’s own write %i causes it during a restore', async (after) => {
+    const app = await launchUsed();
+    const backup = await backedUp(app);
+    await finishSession(app);
+    const before = await userData(app);
+    app.services.sql.failNext({ matching: 'INTO "_rxdb_internal', after, rollsBack: true });
+    await expect(restore(app, backup)).rejects.toThrow();
+    expect(await userData(app)).toEqual(before);
   });
 });
 

@@ -9,7 +9,7 @@ import { sweepPhotos } from '../../src/actions/photos';
 import { observeDamage } from '../../src/data/damage';
 import { allSets } from '../../src/domain/sessions/sets';
 import { databasePath, look } from '../support/app';
-import { stored, storedCatalogue } from '../support/own-exercises';
+import { stored } from '../support/own-exercises';
 import { rebuildCache } from '../support/rebuild-cache';
 import { userData } from '../support/transfer';
 import { folderApp } from './kill/folder-app';

@@ -5,6 +5,7 @@ import { getUnreadable } from '../damage';
 import { openDatabase, tableOf, type Database } from '../database';
 import { createDamageWatch, type DamageWatch } from './damage-watch';
 import { copyToMemory, dropTables, prepareFile, takeNoDiskSpace } from './file';
+import { guardTransactions } from './guard-transactions';
 import { migrateTables } from './migrate';
 import { resetTally } from './tally';
 import { bringUpToDate, findUpkeep, KEPT_UP, recordDamage, type Upkeep } from './up-to-date';
@@ -48,7 +49,7 @@ export async function openConnection(
   const format = formatVersion(migrations);
   const damage = createDamageWatch();
   suspects.forEach(damage.report);
-  const driver = await openSql();
+  const driver = guardTransactions(await openSql());
   let db: Database | undefined;
   try {
     if (readOnly) await takeNoDiskSpace(driver);

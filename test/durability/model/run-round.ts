@@ -51,7 +51,13 @@ async function act(world, trail) {
   if (dice.chance(0.06)) {
     const matching = dice.pick(['.', 'SELECT', 'INSERT|UPDATE|DELETE', 'COMMIT']);
     const after = matching === 'COMMIT' ? 0 : dice.between(0, dice.pick([0, 2, 12]));
-    sql.failNext({ matching, after, times: dice.pick([1, 1, 2, 99]), message: FAULT });
+    sql.failNext({
+      matching,
+      after,
+      times: dice.pick([1, 1, 2, 99]),
+      message: FAULT,
+      rollsBack: dice.chance(0.5),
+    });
   }
   clock.advance(dice.between(0, 40) * 1000);
   try {
