@@ -22,42 +22,8 @@ async function withPhoto(app, draft) {
 
 const ownVariation = ({ variations: [{ id, exerciseId }] }) => ({ exerciseId, variationId: id });
 
-/**
- * Every action that writes more than once. Each gets the app, and the trainee's data as it was
- * after any `prepare`, which may add to it.
- */
-export const scenarios = {
-  finish: { act: (app) => finishSession(app) },
+export const smallScenarios = {
   discard: { act: discardSession },
-  'edit a workout': {
-    act: (app, { sessions: [, first] }) =>
-      savePastSession(app, { ...first, blocks: first.blocks.slice(1) }),
-  },
-  'delete a workout': { act: (app, { sessions }) => deleteSession(app, sessions[1].id) },
-  import: { act: async (app) => (await transfers()).importTwoYears(app) },
-  'undo an import': { act: (app, { imports }) => undoImport(app, imports[0].id) },
-  restore: {
-    async prepare(app, { exercises }) {
-      const backup = await (await transfers()).backUpAsText(app);
-      await editExercise(app, exercises[0].id, await withPhoto(app, {}));
-      return { backup };
-    },
-    act: async (app, { backup }) => (await transfers()).restoreFromText(app, backup),
-  },
-  'update the catalogue': {
-    prepare: (app) =>
-      app.store.write(async (db) => {
-        const bundled = (await getAll(db.skills)).filter(({ builtIn }) => builtIn);
-        await putAll(
-          db.skills,
-          bundled.map((skill) => ({ ...skill, name: 'Old', steps: [] })),
-        );
-        await putStoredValues(db, { installed: { catalogue: 0, cache: CACHE_VERSION } });
-      }),
-    isLaunch: true,
-    act: (app) => app.store.open(),
-  },
-  'delete all data': { act: deleteAllData },
   'fill in body weights': { act: (app) => weighing.fillMissingBodyWeights(app) },
   'give a body weight': {
     act: (app, { sessions }) => weighing.giveSessionBodyWeight(app, sessions[0].id, 70),
@@ -90,4 +56,42 @@ export const scenarios = {
   },
   'delete a skill': { act: (app) => deleteSkill(app, 'rope') },
   'delete a routine': { act: (app) => deleteRoutine(app, 'pull-day') },
+};
+
+/**
+ * Every action that writes more than once. Each gets the app, and the trainee's data as it was
+ * after any `prepare`, which may add to it.
+ */
+export const scenarios = {
+  finish: { act: (app) => finishSession(app) },
+  'edit a workout': {
+    act: (app, { sessions: [, first] }) =>
+      savePastSession(app, { ...first, blocks: first.blocks.slice(1) }),
+  },
+  'delete a workout': { act: (app, { sessions }) => deleteSession(app, sessions[1].id) },
+  import: { act: async (app) => (await transfers()).importTwoYears(app) },
+  'undo an import': { act: (app, { imports }) => undoImport(app, imports[0].id) },
+  restore: {
+    async prepare(app, { exercises }) {
+      const backup = await (await transfers()).backUpAsText(app);
+      await editExercise(app, exercises[0].id, await withPhoto(app, {}));
+      return { backup };
+    },
+    act: async (app, { backup }) => (await transfers()).restoreFromText(app, backup),
+  },
+  'update the catalogue': {
+    prepare: (app) =>
+      app.store.write(async (db) => {
+        const bundled = (await getAll(db.skills)).filter(({ builtIn }) => builtIn);
+        await putAll(
+          db.skills,
+          bundled.map((skill) => ({ ...skill, name: 'Old', steps: [] })),
+        );
+        await putStoredValues(db, { installed: { catalogue: 0, cache: CACHE_VERSION } });
+      }),
+    isLaunch: true,
+    act: (app) => app.store.open(),
+  },
+  'delete all data': { act: deleteAllData },
+  ...smallScenarios,
 };

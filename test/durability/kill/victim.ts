@@ -4,27 +4,26 @@ import { completeSet } from '../../../src/actions/active-session';
 import { folderApp } from './folder-app';
 import { scenarios } from './scenarios';
 
-// Ticks a set, and then runs a scenario until the write with the given number. It prints that
-// write instead of making it or, once the action has resolved, how many there were. It never
-// closes the database.
+// Ticks a set, and then runs a scenario until the write with the given number. It prints the
+// writes that it came to, and never closes the database.
 
 const [folder, name, fatalWrite] = process.argv.slice(2);
 let writes = null;
 
-function die(lastWords) {
-  writeSync(1, lastWords);
+function die() {
+  writeSync(1, JSON.stringify(writes));
   process.kill(process.pid, 'SIGKILL');
 }
 
 async function run() {
   const data = JSON.parse(readFileSync(join(folder, 'data.json'), 'utf8'));
   const app = folderApp(folder, (what) => {
-    if (writes !== null && writes++ === Number(fatalWrite)) die(what);
+    if (writes !== null && writes.push(what) > Number(fatalWrite)) die();
   });
   if (!scenarios[name].isLaunch) await completeSet(app, data.openSetId);
-  writes = 0;
+  writes = [];
   await scenarios[name].act(app, data);
-  die(String(writes));
+  die();
 }
 
 void run();
