@@ -9,6 +9,8 @@ export default defineConfig({
     ssr: join(import.meta.dirname, 'victim.ts'),
     minify: true,
     emptyOutDir: true,
-    rolldownOptions: { output: { format: 'cjs', entryFileNames: 'victim.cjs', chunkFileNames: '[name].cjs' } },
+    rolldownOptions: {
+      output: { format: 'cjs', entryFileNames: 'victim.cjs', chunkFileNames: '[name].cjs' },
+    },
   },
 });
