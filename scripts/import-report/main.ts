@@ -28,7 +28,8 @@ async function main(): Promise<void> {
   const { path, choices } = readOptions(process.argv.slice(2));
   const standIns = createNodeServices({ path: ':memory:', now: Date.now() });
   // npm runs a script from the project's root, and says here where it was called from.
-  const pick = () => promised(() => pickFromDisk(resolve(process.env.INIT_CWD ?? '', path)));
+  const file = pickFromDisk(resolve(process.env.INIT_CWD ?? '', path));
+  const pick = () => Promise.resolve(file);
   const services = { ...standIns, files: { ...standIns.files, pick } };
   const store = createStore(services.openSql);
   try {

@@ -67,13 +67,14 @@ function setCells(set: SetEntry, index: number, startedAt: Instant): Cells {
 function rowsOf(session: FinishedSession, catalogue: Catalogue): Cell[][] {
   const workout = workoutCells(session);
   const blocks = session.blocks.filter(({ sets }) => sets.length > 0);
-  const groups = runsOf(blocks).filter((run) => run.length > 1);
+  const runs = runsOf(blocks).filter((run) => run.length > 1);
+  const groups = new Map(runs.flatMap((run, index) => run.map((block) => [block, index + 1])));
   return blocks.flatMap((block, position) => {
     const shared: Cells = {
       ...workout,
       ...movementCells(catalogue.movement(block.variationId)),
       block: position + 1,
-      group: groups.findIndex((run) => run.includes(block)) + 1 || null,
+      group: groups.get(block),
       rest: block.restSec,
     };
     return block.sets.map((set, index) => {

@@ -37,7 +37,8 @@ function weigh(
   unit: Unit,
 ): number | null | string {
   if (!weight) return null;
-  const kg = addedKg(toKg(weight, unit), weights, bodyWeightKg);
+  const meaning = weight.isAdded && weights === 'total' ? 'added' : weights;
+  const kg = addedKg(toKg(weight, unit), meaning, bodyWeightKg);
   if (!isWithin(kg, LIMITS.weightKg)) {
     return `A weight of ${weight.value} ${weight.unit ?? unit} is beyond the limit.`;
   }
@@ -53,6 +54,8 @@ function buildBlocks(workout: SettledWorkout, building: Building): Block[] {
   function build(source: SourceBlock, run: number): Block[] {
     const placement = building.placements.get(source.name);
     if (!placement) return [];
+    const repsAreSeconds =
+      source.name.repsMayBeSeconds && placement.movement.exercise.type === 'hold';
     const blocks: Block[] = [];
     for (const set of source.number === null ? source.sets : [...source.sets].sort(byNumber)) {
       const weightKg = weigh(set, placement, workout, building.unit);
@@ -71,6 +74,7 @@ function buildBlocks(workout: SettledWorkout, building: Building): Block[] {
         blocks.push(block);
       }
       const entry: SetEntry = { id: newId(), weightKg, ...set.values };
+      if (repsAreSeconds && !entry.holdSec) [entry.holdSec, entry.reps] = [entry.reps, null];
       if (set.doneAfterSec !== null && Math.abs(set.doneAfterSec) < 100 * YEAR_SEC) {
         entry.doneAt = workout.startedAt + Math.round(set.doneAfterSec * 1000);
       }

@@ -135,3 +135,9 @@ test('a hand-kept spreadsheet', async () => {
   ]);
   expect(plan.sessions.map(({ day }) => day)).toEqual(['2026-03-17', '2026-03-21']);
 });
+
+test('an app’s exercise may be called as a total or a heading is', async () => {
+  const rows = ['Total', 'Exercise Name'].map((name) => `2026-03-01 09:00:00,${name},1,5\n`);
+  const plan = await planFor(`Date,Exercise Name,Set Order,Reps\n${rows.join('')}`);
+  expect(outline(plan)).toEqual(['Total: 5', 'Exercise Name: 5']);
+});

@@ -53,7 +53,7 @@ export async function planImport(
   const { catalogue, knownKeys, newId, now } = context;
   const fresh = log.workouts.filter(({ importKey }) => !knownKeys.has(importKey));
   const maker = createMovementMaker(catalogue, newId, now);
-  const settled = settle(fresh, choices, context, maker);
+  const settled = settle({ fresh, all: log.workouts }, choices, context, maker);
   if ('about' in settled) return settled;
   const { workouts, names, unit } = settled;
 

@@ -62,15 +62,15 @@ function withBodyWeights(
   });
 }
 
-/** Decides what the workouts' names and weights mean, or asks the next thing it needs to. */
+/** Decides what the fresh workouts' names and weights mean, or asks the next thing it needs to. */
 export function settle(
-  dated: readonly DatedWorkout[],
+  dated: Record<'fresh' | 'all', readonly DatedWorkout[]>,
   choices: ImportChoices,
   known: Known,
   maker: MovementMaker,
 ): Settled | Question {
   const matched = matchNames(dated, choices, known, maker);
-  const unitQuestion = choices.unit ? null : askUnit(matched, dated);
+  const unitQuestion = choices.unit ? null : askUnit(matched, dated.fresh);
   if (unitQuestion) return unitQuestion;
   const unit = choices.unit ?? 'kg';
 
@@ -79,7 +79,12 @@ export function settle(
     return { about: 'weightsIncludeBody', names: heavy.map(({ name }) => name.text) };
   }
 
-  const workouts = withBodyWeights(dated, known.bodyWeights, unit, choices.bodyWeightKg ?? null);
+  const workouts = withBodyWeights(
+    dated.fresh,
+    known.bodyWeights,
+    unit,
+    choices.bodyWeightKg ?? null,
+  );
   const latestKg = workouts.at(-1)?.bodyWeightKg;
   const includesBody = (name: MatchedName) =>
     choices.weightsIncludeBody &&

@@ -17,6 +17,8 @@ export interface WrittenDate extends Record<DateOrder, Day | null> {
 export interface WrittenWeight {
   value: number;
   unit: Unit | null;
+  /** "BW + 50" and "+50" cannot include the body. */
+  isAdded: boolean;
 }
 
 export interface SkippedRow {
@@ -43,6 +45,8 @@ export interface SourceName {
   text: string;
   traits: Partial<Traits>;
   origin: Origin | null;
+  /** Its sheet has one column for reps and seconds alike. */
+  repsMayBeSeconds: boolean;
 }
 
 export interface SourceSet {

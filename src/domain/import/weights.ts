@@ -7,6 +7,8 @@ import type { WeightMeaning, WrittenWeight } from './types';
 /** A number with no unit is taken for a body weight only in this range. */
 const USUAL_BODY_KG = { min: 40, max: 130 };
 const NEAR_ZERO_KG = 15;
+/** Nobody adds this much without ever having added less. */
+const UNLIKELY_FIRST_LOAD_KG = 55;
 
 export function toKg(weight: WrittenWeight, fileUnit: Unit): number {
   return toStoredKg(weight.value, weight.unit ?? fileUnit);
@@ -16,23 +18,27 @@ const isNear = (kg: number, otherKg: number, share: number): boolean =>
   Math.abs(kg - otherKg) <= otherKg * share;
 
 /** Lightest first, without those near zero. */
-function loadsOf({ sets }: MatchedName, unit: Unit): number[] {
-  return sets
-    .map(({ weight }) => (weight ? toKg(weight, unit) : 0))
+function loadsOf({ everySet }: MatchedName, unit: Unit): number[] {
+  return everySet
+    .map(({ weight }) => (weight && !weight.isAdded ? toKg(weight, unit) : 0))
     .filter((kg) => kg > NEAR_ZERO_KG)
     .sort((a, b) => a - b);
 }
 
 /**
  * The bodyweight exercises whose weights look like a whole person's, provided that one of them is
- * almost never near zero. Legs are left out, as they really do carry that much.
+ * almost never near zero or leaps there from nothing. Legs are left out, as they really do carry that much.
  */
 export function mayIncludeBody(names: readonly MatchedName[], unit: Unit): MatchedName[] {
   const heavy = names
     .filter(({ weights, movement }) => weights === null && movement.exercise.category !== 'legs')
     .map((name) => ({ name, loads: loadsOf(name, unit) }))
     .filter(({ loads }) => (loads[Math.floor(loads.length / 2)] ?? 0) >= USUAL_BODY_KG.min);
-  const always = heavy.some(({ name, loads }) => loads.length >= name.sets.length * 0.9);
+  const always = heavy.some(
+    ({ name, loads }) =>
+      loads.length >= name.everySet.length * 0.9 ||
+      ((loads[0] ?? 0) >= UNLIKELY_FIRST_LOAD_KG && loads.length > 2),
+  );
   return always ? heavy.map(({ name }) => name) : [];
 }
 

@@ -29,7 +29,8 @@ const sheet = (rows) =>
 test('every bundled variation is found by the name that the app shows', async () => {
   const ids = catalogue.variations.map(({ id }) => id);
   const plan = await planFor(sheet(ids.map((id) => `${movementName(catalogue.movement(id))};5;`)));
-  expect(outline(plan)).toEqual(ids.map((id) => `${id}: 5`));
+  const unitOf = (id) => (catalogue.movement(id).exercise.type === 'hold' ? 's' : '');
+  expect(outline(plan)).toEqual(ids.map((id) => `${id}: 5${unitOf(id)}`));
 });
 
 test('"assisted" makes a weight negative only on an exercise known to move the body', async () => {

@@ -10,6 +10,8 @@ import { suggestTraits } from './traits';
 export interface MatchedName {
   name: SourceName;
   sets: SourceSet[];
+  /** With those of workouts imported earlier, so that a later export is read as the first was. */
+  everySet: SourceSet[];
   target: Match['target'];
   movement: Movement;
   /** Whether it had a sure match before the trainee changed anything. */
@@ -33,7 +35,15 @@ function suggest(name: SourceName, sets: SourceSet[], { catalogue, remembered }:
   const found =
     matchName(name, catalogue) ??
     (unloaded ? matchName({ ...name, text: `bodyweight ${name.text}` }, catalogue) : null);
-  return { target: found ? { variationId: found.variation.id } : suggestTraits(name, sets) };
+  // A counted "Front lever" is another exercise than the hold, where its reps would never show.
+  const measure = found?.exercise.type === 'hold' ? 'holdSec' : 'reps';
+  const isMeasured =
+    name.origin !== null ||
+    (measure === 'holdSec' && name.repsMayBeSeconds) ||
+    sets.some(({ values }) => values[measure]);
+  return {
+    target: found && isMeasured ? { variationId: found.variation.id } : suggestTraits(name, sets),
+  };
 }
 
 function meaningOf(name: SourceName, match: Match, movement: Movement): WeightMeaning | null {
@@ -44,18 +54,26 @@ function meaningOf(name: SourceName, match: Match, movement: Movement): WeightMe
   return movement.variation.assisted || mentionsAssistance(name.text) ? 'assistance' : null;
 }
 
+function setsByName(workouts: readonly SourceWorkout[]): Map<SourceName, SourceSet[]> {
+  const byName = groupBy(
+    workouts.flatMap(({ blocks }) => blocks),
+    ({ name }) => name,
+  );
+  return new Map([...byName].map(([name, blocks]) => [name, blocks.flatMap(({ sets }) => sets)]));
+}
+
 /** Each name with what it becomes: those that need a look first, and then the most used. */
 export function matchNames(
-  workouts: readonly SourceWorkout[],
+  { fresh, all }: Record<'fresh' | 'all', readonly SourceWorkout[]>,
   choices: ImportChoices,
   known: Known,
   maker: MovementMaker,
 ): MatchedName[] {
-  const blocks = workouts.flatMap((workout) => workout.blocks);
-  return [...groupBy(blocks, (block) => block.name)]
-    .map(([name, named]) => {
-      const sets = named.flatMap((block) => block.sets);
-      const suggested = suggest(name, sets, known);
+  const inFile = setsByName(all);
+  return [...(fresh.length === all.length ? inFile : setsByName(fresh))]
+    .map(([name, sets]) => {
+      const everySet = inFile.get(name) ?? sets;
+      const suggested = suggest(name, everySet, known);
       const recognised = 'variationId' in suggested.target;
       const match = choices.matches?.get(name.key) ?? suggested;
       const { target } = match;
@@ -66,6 +84,7 @@ export function matchNames(
       return {
         name,
         sets,
+        everySet,
         target,
         movement,
         recognised,

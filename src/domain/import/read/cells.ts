@@ -1,6 +1,6 @@
 import type { WrittenDate, WrittenWeight } from '../types';
 import { readDate } from './dates';
-import type { Header } from './header';
+import { hasTimeColumn, type Header } from './header';
 import type { Field, Layout, Row } from './layouts';
 import { findDecimalMark, readNumber, readSeconds, readWeight, WEIGHT_UNITS } from './numbers';
 import { keyword, readLine, readText } from './text';
@@ -10,6 +10,7 @@ type Reader<Value> = (cell: string | undefined) => Value;
 /** Reads the cells of one file, by its layout, its columns' units and its decimal mark. */
 export interface Cells {
   layout: Layout;
+  hasTimeColumn: boolean;
   text: Reader<string>;
   line: Reader<string>;
   keyword: Reader<string>;
@@ -50,6 +51,7 @@ export function createCells({ layout, columns }: Header, rows: readonly Row[]): 
 
   return {
     layout,
+    hasTimeColumn: hasTimeColumn(columns),
     text: once((cell) => readText(cell, layout)),
     line: once((cell) => readLine(cell, layout)),
     keyword: once(keyword),
@@ -57,7 +59,7 @@ export function createCells({ layout, columns }: Header, rows: readonly Row[]): 
     number: once((cell) => readNumber(cell, mark)),
     hold: secondsIn(unitOf('hold')),
     rest: secondsIn(unitOf('rest')),
-    duration: secondsIn(layout.handKept ? unitOf('hold') || 'min' : unitOf('duration')),
+    duration: secondsIn(unitOf('duration')),
     weight: weightIn('weight'),
     otherWeight: weightIn('otherWeight'),
     bodyWeight: weightIn('bodyWeight'),

@@ -9,6 +9,9 @@ const DAY_SEC = 86_400;
 /** Spreadsheets count days from 30 December 1899. */
 const SERIAL_OF_1970 = 25_569;
 const SERIAL = /^\d{5}([.,]\d+)?$/;
+/** "13.04.26", "13-Apr-26" or "Apr 13, 26". */
+const SHORT_YEAR =
+  /\d([./-] ?| )\d\d?\1\d\d\b|(\d[a-z]{0,2}[. /-]*[^\d\s(]{3,} ?|[a-z.] \d\d?[a-z]{0,2}, )'?\d\d$/i;
 const TIME =
   /[\sT,](\d\d?):([0-5]\d)(?::([0-5]\d)(?:[.,]\d+)?)? ?(?:([AP])\.? ?M\.?)? ?(Z|UTC|GMT)?(?:([+-])(\d\d):?(\d\d)?)?$/i;
 
@@ -29,6 +32,8 @@ const certain = (day: Day | null): Days => ({ dmy: day, mdy: day });
 function readDays(text: string): Days {
   const numbers = /^(\d{4})(\d\d)(\d\d)$/.exec(text)?.slice(1) ?? text.match(/\d+/g) ?? [];
   const [first = '', second, third] = numbers;
+  // "Week 1, 13/04" has three numbers and no year, so a short year counts only in a usual shape.
+  if (!/\d{4}/.test(text) && !SHORT_YEAR.test(text)) return certain(null);
   if (numbers.length === 2) {
     // The last, because a weekday comes before it and "mar" is also Tuesday.
     const month = plainWords(text.replace(/\d/g, ' ')).map(monthNamed).filter(Boolean).at(-1);
@@ -62,7 +67,7 @@ function readSerial(text: string): WrittenDate {
 /** Null for anything but a date with its year. */
 export function readDate(cell: string): WrittenDate | null {
   if (cell.length > LONGEST_DATE) return null;
-  const whole = cell.normalize('NFKC');
+  const whole = cell.normalize('NFKC').replace(/(\d{4},? \d\d?)[.h](\d\d)$/, '$1:$2');
   if (SERIAL.test(whole)) return readSerial(whole);
   const clock = TIME.exec(whole);
   const text = whole.slice(0, clock?.index).trim();

@@ -2,6 +2,7 @@ import Papa from 'papaparse';
 import { maxBy } from '../../collections';
 import { Refusal } from '../../refusal';
 import { listOf } from '../../words';
+import { MAX_SETS_IN_A_ROW } from '../limits';
 import { LAYOUTS, SPREADSHEET, type Field, type Layout } from './layouts';
 import { SECONDS_IN, WEIGHT_UNITS } from './numbers';
 import { keyword, plainWords } from './text';
@@ -9,12 +10,14 @@ import { keyword, plainWords } from './text';
 const DELIMITERS = [',', ';', '\t', '|'];
 const LINES_SEARCHED = 50;
 const CHARACTERS_SEARCHED = 50_000;
-const DISTANCE_UNITS = ['km', 'meters', 'metres', 'mi', 'miles'];
+const OTHER_UNITS = ['km', 'meters', 'metres', 'mi', 'miles', 'hh', 'mm', 'ss'];
+const FILLERS = ['in', 'or'];
+const NUMBERED_SET = 'set#';
 
 export interface Column {
   index: number;
   name: string;
-  /** The last word of "Weight (kg)" or "duration_seconds", or empty. */
+  /** The unit in "Weight (kg)" or "duration_seconds", or empty. */
   unit: string;
 }
 
@@ -23,6 +26,7 @@ export type Columns = Partial<Record<Field, Column>>;
 export interface Header {
   layout: Layout;
   columns: Columns;
+  furtherSets: Columns[];
   delimiter: string;
   cells: string[];
   line: number;
@@ -31,13 +35,45 @@ export interface Header {
 }
 
 const isUnit = (word: string): boolean =>
-  WEIGHT_UNITS.has(word) || SECONDS_IN.has(word) || DISTANCE_UNITS.includes(word);
+  WEIGHT_UNITS.has(word) || SECONDS_IN.has(word) || OTHER_UNITS.includes(word);
 
+/** "Reps 2" and "Set 2 reps" are both named "reps", and "Set 2" is named as "Set 1" is. */
 function readHeading(cell: string, index = 0): Column {
-  const words = plainWords(cell).filter((word) => word !== 'in');
-  const last = words.at(-1) ?? '';
-  const unit = isUnit(last) ? last : '';
-  return { index, unit, name: (unit && words.length > 1 ? words.slice(0, -1) : words).join('') };
+  const words = plainWords(cell).filter((word) => !FILLERS.includes(word));
+  const units = words.filter(isUnit);
+  const name = (units.length < words.length ? words.filter((word) => !isUnit(word)) : words)
+    .join('')
+    .replace(/^(?:set|satz|serie|s)\d\d?(\D*)$|^(\D+)\d\d?$/, '$1$2');
+  const unit = units.length === 1 ? units.join('') : '';
+  const numbered = WEIGHT_UNITS.has(unit) ? 'weight' : SECONDS_IN.has(unit) ? 'hold' : NUMBERED_SET;
+  return { index, unit, name: name || (words.length > 0 ? numbered : '') };
+}
+
+/** Where a sheet has a column for each set: the columns of the second set, the third and so on. */
+function furtherSets(columns: Columns, found: readonly Column[]): Columns[] {
+  const like = (field: Field): Column[] =>
+    found.filter(({ name, unit }) => name === columns[field]?.name && unit === columns[field].unit);
+  if (like('exercise').length > 1) {
+    throw new Refusal(
+      'This sheet has several columns of exercises side by side. Put them below each other, ' +
+        'under one row of headings.',
+    );
+  }
+  if (
+    columns.reps?.name === NUMBERED_SET &&
+    !columns.weight &&
+    found.some(({ name }) => name === 'reps')
+  ) {
+    throw new Refusal(
+      'Beside Reps, a column such as Set 1 could hold reps or weights. Call it Set 1 reps or ' +
+        'Set 1 weight, and call a column of planned reps Target.',
+    );
+  }
+  const sets: Columns[] = [];
+  for (const field of ['reps', 'hold', 'time', 'weight', 'rpe'] as const) {
+    for (const [index, column] of like(field).entries()) (sets[index] ??= {})[field] = column;
+  }
+  return sets.slice(1, MAX_SETS_IN_A_ROW);
 }
 
 function columnsFor({ headings }: Layout, found: readonly Column[]): Columns {
@@ -53,14 +89,20 @@ function columnsFor({ headings }: Layout, found: readonly Column[]): Columns {
   const [kg, lb] = ['kg', 'lb'].map((unit) =>
     named(headings.weight).find((column) => WEIGHT_UNITS.get(column.unit) === unit),
   );
+  // Beside a column for each set, a count of sets is only the plan.
+  if (columns.reps?.name === NUMBERED_SET) columns.sets = undefined;
   return { ...columns, weight: (lb && kg) ?? columns.weight, otherWeight: kg && lb };
+}
+
+export function hasTimeColumn({ hold, time, duration }: Columns): boolean {
+  return Boolean(hold ?? time ?? duration);
 }
 
 function missingFrom(columns: Columns): string[] {
   return [
     ...(columns.start ? [] : ['the date']),
     ...(columns.exercise ? [] : ['the exercise']),
-    ...(columns.reps || columns.hold ? [] : ['reps or time held']),
+    ...(columns.reps || hasTimeColumn(columns) ? [] : ['reps or time held']),
   ];
 }
 
@@ -85,7 +127,7 @@ export function findHeader(text: string): Header {
   const candidates: Column[][] = [];
   let end = 0;
   for (const [index, line] of lines.entries()) {
-    end += line.length + 1;
+    end = text.indexOf('\n', end) + 1 || text.length;
     for (const delimiter of DELIMITERS.filter((mark) => line.includes(mark))) {
       const split = (row = ''): string[] => Papa.parse<string[]>(row, { delimiter }).data[0] ?? [];
       const cells = split(line);
@@ -94,10 +136,12 @@ export function findHeader(text: string): Header {
       const found = cells
         .map(readHeading)
         .map((column) => ({ ...column, unit: column.unit || (unitsBelow[column.index] ?? '') }));
-      for (const layout of LAYOUTS) {
+      // No app counts its sets, however much else a sheet has in common with one.
+      for (const layout of found.some(({ name }) => name === 'sets') ? [SPREADSHEET] : LAYOUTS) {
         const columns = columnsFor(layout, found);
         if (missingFrom(columns).length === 0 && layout.marks.every((field) => columns[field])) {
-          return { layout, columns, delimiter, cells, line: index + 1, end };
+          const further = layout.handKept ? furtherSets(columns, found) : [];
+          return { layout, columns, furtherSets: further, delimiter, cells, line: index + 1, end };
         }
       }
       candidates.push(found);

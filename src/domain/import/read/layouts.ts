@@ -1,10 +1,12 @@
 import { EXPORT_COLUMNS, type ExportField } from '../../export/columns';
 
 export type Field =
-  ExportField | 'duration' | 'equipment' | 'sets' | 'unit' | 'distance' | 'warmUp' | 'rir';
+  ExportField | 'time' | 'duration' | 'equipment' | 'sets' | 'unit' | 'distance' | 'warmUp' | 'rir';
 
 /** A row's cells that are not blank, trimmed. */
-export type Row = { line: number; problem?: string } & Partial<Record<Field, string>>;
+export type Row = { line: number; problem?: string; unnamed?: true } & Partial<
+  Record<Field, string>
+>;
 
 export interface Layout {
   source: string;
@@ -34,18 +36,23 @@ export const SPREADSHEET: Layout = {
     exercise:
       'Exercise|Exercises|Exercise name|Exercise title|Excercise|Movement|Move|Lift|Skill|' +
       'Activity|Übung|Exercice|Ejercicio|Exercício|Esercizio|Oefening|Name',
-    equipment: 'Variation|Progression|Equipment',
+    variation: 'Variation|Variant|Variante|Progression|Level',
+    equipment: 'Equipment',
+    band: 'Assistance|Assist|Assisted|Band|Bands|Band assistance|Band colour|Band color',
     sets:
-      'Sets|Set|Number of sets|No of sets|Set count|Set number|Set no|' + 'Sätze|Satz|Séries|Série',
+      'Sets done|Sets completed|Actual sets|Sets|Set|Number of sets|No of sets|Total sets|' +
+      'Work sets|Working sets|Set count|Set number|Set no|Rounds|Sätze|Satz|Séries|Série',
     reps:
-      'Reps|Rep|Repetitions|Reps per set|Reps done|Number of reps|No of reps|Rep count|' +
-      'Sets x reps|Reps/time|Reps/hold|Wiederholungen|Wdh|Repeticiones|Repetições|Ripetizioni',
-    hold:
-      'Hold|Hold time|Time held|Seconds|Secs|Sec|Time|Duration|Minutes|' +
-      'Sekunden|Zeit|Dauer|Temps|Durée|Tiempo',
+      'Set 1|Reps done|Reps completed|Actual reps|Reps actual|Reps|Rep|Repetitions|Reps per set|' +
+      'Number of reps|No of reps|Rep count|Sets x reps|Sets/reps|Reps/time|Reps/hold|' +
+      'Wiederholungen|Wdh|Repeticiones|Repetições|Ripetizioni|Herhalingen',
+    hold: 'Hold|Hold time|Hold duration|Time held|Seconds|Secs|Sec|Sekunden|Secondes|Segundos',
+    time: 'Time|Time of day|Zeit|Uhrzeit|Temps|Tiempo|Tijd',
+    duration: 'Duration|Minutes|Dauer|Durée|Duración|Durata',
     weight:
-      'Added weight|Extra weight|Additional weight|Weight added|Weight|Weights|Weight used|' +
-      'Load|Added|kg|kgs|lb|lbs|Gewicht|Poids|Charge|Peso|Carga',
+      'Added weight|Extra weight|Additional weight|Weight added|Added load|Extra load|Weight|' +
+      'Weights|Weight used|Wt|Load|Added|Extra|kg|kgs|lb|lbs|Zusatzgewicht|Gewicht|Lest|Poids|' +
+      'Charge|Lastre|Peso|Carga',
     unit: 'Unit|Units|Weight unit',
     bodyWeight: 'Body weight|BW|Körpergewicht',
     distance: 'Distance|km',
@@ -56,7 +63,8 @@ export const SPREADSHEET: Layout = {
     rpe: 'RPE|Effort',
     rir: 'RIR',
     category: 'Category|Muscle group',
-    note: 'Notes|Note|Comments|Comment|Remarks|Notizen|Notas',
+    note: 'Notes|Note|Exercise notes|Comments|Comment|Remarks|Notizen|Notiz|Bemerkung|Notas|Notities',
+    workoutNote: 'Workout notes|Session notes',
   },
 };
 

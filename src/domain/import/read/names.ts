@@ -9,9 +9,12 @@ import { isYes } from './sets';
 
 const NO_QUALIFIER = ['', 'none', 'other', STANDARD_VARIATION];
 
+const qualifierOf = ({ variation, equipment }: Row): string | undefined =>
+  variation && equipment ? `${variation} ${equipment}` : (variation ?? equipment);
+
 function describe(row: Row, cells: Cells): SourceName {
   const exerciseName = cells.line(row.exercise);
-  const qualifier = cells.line(row.variation ?? row.equipment);
+  const qualifier = cells.line(qualifierOf(row));
   const isBare = NO_QUALIFIER.includes(cells.keyword(qualifier));
   const text = isBare ? exerciseName : `${exerciseName} (${qualifier})`;
   const { exerciseId, variationId } = row;
@@ -20,6 +23,7 @@ function describe(row: Row, cells: Cells): SourceName {
   return {
     text,
     key: variationId ?? spelling,
+    repsMayBeSeconds: !cells.hasTimeColumn,
     traits: {
       category:
         CATEGORIES.find((one) => one === cells.keyword(row.category)) ??
@@ -45,7 +49,7 @@ export function createNameReader(cells: Cells): (row: Row) => SourceName {
   const bySpelling = new Map<string, SourceName>();
   const byKey = new Map<string, SourceName>();
   return (row) => {
-    const qualifier = row.variationId ?? row.variation ?? row.equipment;
+    const qualifier = row.variationId ?? qualifierOf(row);
     const spelling = qualifier ? `${row.exercise}\n${qualifier}` : (row.exercise ?? '');
     const known = bySpelling.get(spelling);
     if (known) return known;

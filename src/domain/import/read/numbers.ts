@@ -8,7 +8,7 @@ const spelt = <Value>(value: Value, spellings: string): [string, Value][] =>
 
 export const WEIGHT_UNITS = new Map<string, Unit>([
   ...spelt<Unit>('kg', 'kg kgs kilo kilos kilograms'),
-  ...spelt<Unit>('lb', 'lb lbs pound pounds'),
+  ...spelt<Unit>('lb', 'lb lbs pound pounds #'),
 ]);
 
 export const SECONDS_IN = new Map([
@@ -29,7 +29,7 @@ const THOUSANDS_OR_DECIMAL = /^[-+]?[1-9]([.,])\d{3}$/;
 
 function tidy(cell: string): string {
   if (cell.length > LONGEST_NUMBER) return '?';
-  return cell.normalize('NFKC').toLowerCase().replace(/[−–]/g, '-').trim();
+  return cell.normalize('NFKC').toLowerCase().replace(/[−–]/g, '-').replace(/”|′′/g, '"').trim();
 }
 
 export function findDecimalMark(cells: readonly (string | undefined)[]): string | null {
@@ -52,11 +52,12 @@ export function readNumber(cell: string, decimalMark: DecimalMark): number | nul
 
 /** "20", "+20 kg", "45lbs", "BW" or "BW + 10". */
 export function readWeight(cell: string, decimalMark: DecimalMark): WrittenWeight | null {
-  const text = tidy(cell).replace(/^(bw|body ?weight|body)\b/, '');
-  const suffix = /[a-z]+$/.exec(text)?.[0] ?? '';
+  const written = tidy(cell);
+  const text = written.replace(/^(bw|body ?weight|body)\b|\.$/g, '');
+  const suffix = /[a-z#]+$/.exec(text)?.[0] ?? '';
   const unit = WEIGHT_UNITS.get(suffix) ?? null;
   const value = readNumber(unit ? text.slice(0, -suffix.length) : text, decimalMark);
-  return value === null ? null : { value, unit };
+  return value === null ? null : { value, unit, isAdded: /^[b+]/.test(written) };
 }
 
 /** "45", "1:15", "0:01:15" or "1h 4m". A bare number is in the column's unit. */

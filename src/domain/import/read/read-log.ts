@@ -12,9 +12,11 @@ import type { Row } from './layouts';
 import { createNameReader } from './names';
 import { readRows } from './rows';
 import { foreignLabel, readSet } from './sets';
+import { spellOutYears } from './short-years';
 import { quoted } from './text';
 
 const ROWS_BETWEEN_PAUSES = 1000;
+const LONGEST_PAUSE_SEC = 3600;
 const FIRST_DAY = '1970-01-01';
 
 function newWorkout(row: Row, start: WrittenDate, cells: Cells): SourceWorkout {
@@ -36,7 +38,7 @@ function createGatherer(cells: Cells, today: Day) {
   const workouts = new Map<string, OpenWorkout>();
   // A phone's clock can be behind, so only a year that is far ahead is taken for a typo.
   const lastDay = `${Number(today.slice(0, 4)) + 1}-12-31`;
-  let above: { row: Row; open: OpenWorkout } | undefined;
+  let above: { row: Row; open: OpenWorkout; sitting: string; second: number } | undefined;
 
   function workoutOf(row: Row): OpenWorkout | string {
     if (!row.start) return 'It has no date.';
@@ -44,16 +46,23 @@ function createGatherer(cells: Cells, today: Day) {
       if (above.row.workoutId === row.workoutId) return above.open;
     }
     const start = cells.date(row.start);
-    if (!start) return `${quoted(row.start)} is not a clear date, such as 2026-04-13.`;
+    if (!start)
+      return `${quoted(row.start)} is not a clear date with its year, such as 2026-04-13.`;
     const day = start.dmy ?? start.mdy ?? '';
     if (day < FIRST_DAY || day > lastDay) return `The year of ${quoted(row.start)} must be a typo.`;
-    const key = [day, start.secondOfDay, row.workoutId, cells.keyword(cells.line(row.title))].join(
-      ' ',
-    );
+    const sitting = `${day} ${row.workoutId} ${cells.keyword(cells.line(row.title))}`;
+    const second = start.secondOfDay ?? NaN;
+    if (cells.layout.handKept && above?.sitting === sitting) {
+      // A sheet that a form fills stamps each row with its own time.
+      if (Math.abs(second - above.second) < LONGEST_PAUSE_SEC) {
+        return (above = { ...above, row, second }).open;
+      }
+    }
+    const key = `${sitting} ${second}`;
     const open = workouts.get(key) ?? { workout: newWorkout(row, start, cells), latest: new Map() };
     workouts.set(key, open);
     checkCount('workouts', workouts.size);
-    above = { row, open };
+    above = { row, open, sitting, second };
     return open;
   }
 
@@ -89,6 +98,7 @@ export async function readLog(file: string, today: Day, pace: Pace): Promise<Sou
   const header = findHeader(text);
   const { layout } = header;
   const written = await readRows(text, header, stage(pace, 0, 0.5));
+  spellOutYears(written);
   const rows = layout.handKept ? spellOutSheet(written, header.columns) : written;
 
   const gatherer = createGatherer(createCells(header, rows), today);

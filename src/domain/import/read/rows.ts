@@ -2,7 +2,7 @@ import Papa from 'papaparse';
 import type { Pace } from '../../pace';
 import { Refusal } from '../../refusal';
 import { checkCount } from '../limits';
-import type { Column, Header } from './header';
+import type { Column, Columns, Header } from './header';
 import type { Field, Row } from './layouts';
 
 /** How much text is parsed between pauses, and so the most that one row can hold. */
@@ -10,23 +10,37 @@ const WINDOW = 100_000;
 const MAX_BROKEN_ROWS = 200;
 const BROKEN = 'A quotation mark is not closed, or the row is too long.';
 const TOO_WIDE = 'It has more cells than the header, so a separator is inside a value.';
-const TOTAL = /^\s*((grand |sub|weekly )?totals?|sum|average)[:.]?\s*$/i;
+const NO_HEADING = 'The number after its reps has no heading. For more sets, use Set 1, Set 2.';
+const TOTAL =
+  /^((grand|sub|daily|weekly|monthly|day|week|month)[ \d-]{0,4})?(totals?|totaal|totale|sum|summe|suma|gesamt|average|avg)( (reps|sets|volume|time|week|month)[ \d]{0,3})?[:.]?$/i;
 
 /** Totals, repeated headers and stray captions were never meant as sets, so they are not listed. */
 function isFurniture(row: Row, cells: readonly string[], header: Header): boolean {
   const { exercise, start = '' } = row;
   if (!exercise) {
-    return !/\d/.test(`${start}${row.reps}${row.hold}`) || cells.some((cell) => TOTAL.test(cell));
+    const says =
+      row.note ??
+      row.workoutNote ??
+      /\d/.test(`${start}${row.reps}${row.hold}${row.time}${row.duration}${row.weight}`);
+    return !says || cells.some((cell) => TOTAL.test(cell.trim()));
   }
-  const heading = header.cells[header.columns.exercise?.index ?? 0];
-  return TOTAL.test(exercise) || TOTAL.test(start) || exercise === heading?.trim();
+  if (TOTAL.test(start) || start === header.cells[header.columns.start?.index ?? 0]?.trim())
+    return true;
+  // An exercise may be called "Total" too, and then its sets are numbered.
+  return TOTAL.test(exercise) && !(start && row.order);
 }
+
+const listed = (columns: Columns) =>
+  (Object.entries(columns) as [Field, Column | undefined][]).flatMap(([field, column]) =>
+    column ? [{ field, index: column.index }] : [],
+  );
 
 /** The rows below the header that hold something, each with the line that it starts on. */
 export async function readRows(text: string, header: Header, pace: Pace): Promise<Row[]> {
-  const columns = (Object.entries(header.columns) as [Field, Column | undefined][]).flatMap(
-    ([field, column]) => (column ? [{ field, index: column.index }] : []),
-  );
+  const columns = listed(header.columns);
+  const furtherSets = header.furtherSets.map(listed);
+  const afterReps = (header.columns.reps?.index ?? NaN) + 1;
+  const isMerged = header.cells[afterReps] === '' && !header.columns.sets;
   const width = header.cells.length;
   const rows: Row[] = [];
   let position = header.end;
@@ -41,7 +55,22 @@ export async function readRows(text: string, header: Header, pace: Pace): Promis
     }
     if (!row || isFurniture(row, cells, header)) return;
     if (cells.length > width && cells.slice(width).join('').trim()) row.problem = TOO_WIDE;
-    rows.push(row);
+    if (isMerged && Number(cells[afterReps])) row.problem = NO_HEADING;
+    if (furtherSets.length === 0) rows.push(row);
+    else rows.push(...setsAcross(row, cells));
+  }
+
+  function setsAcross(first: Row, cells: readonly string[]): Row[] {
+    const further = furtherSets.flatMap((set) => {
+      const own: Partial<Row> = {};
+      for (const { field, index } of set) own[field] = cells[index]?.trim() || undefined;
+      return /\w/.test(own.reps ?? own.hold ?? own.time ?? own.weight ?? '')
+        ? { ...first, ...own }
+        : [];
+    });
+    return further.length === 0
+      ? [first]
+      : [first, ...further].map((row) => ({ ...row, sets: '' }));
   }
 
   /** Stops short of a row that the window cuts off or that a stray quotation mark runs on from. */

@@ -18,7 +18,11 @@ export const KINDS = new Map<string, SetKind>([
   ['failed', 'failure'],
 ]);
 const YES = new Set(['yes', 'y', 'true', '1', 'x']);
-const NOT_DONE = new Set(['no', 'n', 'false', '0', 'notstarted', 'skipped', 'planned']);
+export const NO = new Set('no n false 0 none na nein falsch non faux falso nee'.split(' '));
+const NOT_DONE = new Set([
+  ...NO,
+  ...'notstarted notdone skip skipped missed planned todo ❌ ✗'.split(' '),
+]);
 
 export function isYes(cell: string | undefined, cells: Cells): boolean {
   return YES.has(cells.keyword(cell));
@@ -41,7 +45,7 @@ function readSetWeight(row: Row, cells: Cells): WrittenWeight | null {
   const weight = row.weight ? cells.weight(row.weight) : cells.otherWeight(row.otherWeight);
   if (!weight || (weight.value === 0 && !cells.layout.exact)) return null;
   const unit = row.unit && WEIGHT_UNITS.get(cells.keyword(row.unit));
-  return unit ? { value: weight.value, unit } : weight;
+  return unit && /\d$/.test(row.weight ?? '') ? { ...weight, unit } : weight;
 }
 
 function addDetails(values: SourceSet['values'], row: Row, cells: Cells): void {
