@@ -21,6 +21,9 @@ test.each([
   ['Exercise,Reps,Hold', 'Front lever,5,', 'Front lever (imported): 5'],
   ['Exercise,Time (m:ss)', 'Plank,1:30/45', 'plank.standard: 90s, 45s'],
   ['Exercise,Time (min)', 'Plank,"[1.5, 2]"', 'plank.standard: 90s, 120s'],
+  ['Exercise,Minutes,Seconds', 'Plank,1,30', 'plank.standard: 90s'],
+  ['Time,Exercise,Reps', '6pm,Dip,8', 'dip.standard: 8'],
+  ['Time,Exercise,Reps', 'morning,Dip,8', 'dip.standard: 8'],
   ['Time,Exercise,Duration', '18:00,Plank,60', 'plank.standard: 60s'],
 
   ['Exercise,Sets,Set 1,Set 2,Set 3,Weight', 'Dip,3,8,7,,10', 'dip.standard: 8@10, 7@10'],
@@ -50,6 +53,7 @@ test.each([
   ['Exercise,Hold', 'L-sit,00:20:00', 'may have changed'],
   ['Exercise,Reps,,', 'Dip,8,7,6', 'has no heading'],
   ['Exercise,Reps,Set 1,Set 2', 'Bench press,8,60,60', 'reps or weights'],
+  ['Weight,Exercise,Reps,Weight', '72,Dip,8,10', 'Two columns give a weight'],
   ['Exercise,Reps,Date,Exercise,Reps', 'Dip,8,2026-03-02,Dip,9', 'side by side'],
 ])('under %s, the row %s is not guessed at', (headings, row, message) =>
   expect(sheet(headings, row)).rejects.toThrow(message),
@@ -58,6 +62,13 @@ test.each([
 test('a top set and two lighter ones are counts, and a circuit’s set numbers are not', async () => {
   expect((await sheet('Exercise,Sets,Reps', 'Dip,1,3', 'Dip,2,8')).sets).toBe(3);
   expect((await sheet('Exercise,Set,Reps', 'Dip,1,3', 'Pull-up,2,8')).sets).toBe(2);
+});
+
+test('a workout’s length is no hold, even beside a single rep', async () => {
+  const plan = await sheet('Duration,Exercise,Reps', '45,Muscle-up,1', '45,Plank,60');
+  const [{ startedAt, endedAt, blocks }] = plan.sessions;
+  expect(endedAt - startedAt).toBe(45 * 60_000);
+  expect(blocks.map(({ sets }) => sets[0].holdSec)).toEqual([null, 60]);
 });
 
 test('totals are no sets, in any language or with no label', async () => {

@@ -10,7 +10,7 @@ type Reader<Value> = (cell: string | undefined) => Value;
 /** Reads the cells of one file, by its layout, its columns' units and its decimal mark. */
 export interface Cells {
   layout: Layout;
-  hasTimeColumn: boolean;
+  repsMayBeSeconds: boolean;
   text: Reader<string>;
   line: Reader<string>;
   keyword: Reader<string>;
@@ -51,7 +51,10 @@ export function createCells({ layout, columns }: Header, rows: readonly Row[]): 
 
   return {
     layout,
-    hasTimeColumn: hasTimeColumn(columns),
+    repsMayBeSeconds:
+      Boolean(layout.handKept) &&
+      !columns.hold &&
+      !(hasTimeColumn(columns) && rows.some(({ hold }) => hold)),
     text: once((cell) => readText(cell, layout)),
     line: once((cell) => readLine(cell, layout)),
     keyword: once(keyword),

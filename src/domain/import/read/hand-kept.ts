@@ -1,7 +1,6 @@
 import { groupBy, sumBy } from '../../collections';
 import { checkCount } from '../limits';
-import type { Column, Columns } from './header';
-import type { Row } from './layouts';
+import type { Column, Columns, Row } from './layouts';
 import { spellOutSets } from './set-lists';
 import { KINDS, NO } from './sets';
 import { keyword } from './text';
@@ -49,7 +48,7 @@ function markTotal(rows: readonly Row[]): void {
 function withoutCaptions(day: readonly Row[]): Row[] {
   const sets = day.filter(isSet);
   const [first] = sets;
-  if (!first) return day.filter(({ note, workoutNote }) => note ?? workoutNote);
+  if (!first) return day.filter(({ start, note, workoutNote }) => start && (note ?? workoutNote));
   for (const { note, workoutNote, bodyWeight, duration } of day.filter((row) => !isSet(row))) {
     for (const text of [workoutNote, note]) {
       if (text) first.workoutNote = `${first.workoutNote ?? ''}\n${text}`;

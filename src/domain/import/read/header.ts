@@ -2,9 +2,9 @@ import Papa from 'papaparse';
 import { maxBy } from '../../collections';
 import { Refusal } from '../../refusal';
 import { listOf } from '../../words';
-import { MAX_SETS_IN_A_ROW } from '../limits';
-import { LAYOUTS, SPREADSHEET, type Field, type Layout } from './layouts';
+import { LAYOUTS, SPREADSHEET, type Column, type Columns, type Layout } from './layouts';
 import { SECONDS_IN, WEIGHT_UNITS } from './numbers';
+import { furtherSets, NUMBERED_SET } from './set-columns';
 import { keyword, plainWords } from './text';
 
 const DELIMITERS = [',', ';', '\t', '|'];
@@ -12,16 +12,6 @@ const LINES_SEARCHED = 50;
 const CHARACTERS_SEARCHED = 50_000;
 const OTHER_UNITS = ['km', 'meters', 'metres', 'mi', 'miles', 'hh', 'mm', 'ss'];
 const FILLERS = ['in', 'or'];
-const NUMBERED_SET = 'set#';
-
-export interface Column {
-  index: number;
-  name: string;
-  /** The unit in "Weight (kg)" or "duration_seconds", or empty. */
-  unit: string;
-}
-
-export type Columns = Partial<Record<Field, Column>>;
 
 export interface Header {
   layout: Layout;
@@ -46,34 +36,12 @@ function readHeading(cell: string, index = 0): Column {
     .replace(/^(?:set|satz|serie|s)\d\d?(\D*)$|^(\D+)\d\d?$/, '$1$2');
   const unit = units.length === 1 ? units.join('') : '';
   const numbered = WEIGHT_UNITS.has(unit) ? 'weight' : SECONDS_IN.has(unit) ? 'hold' : NUMBERED_SET;
-  return { index, unit, name: name || (words.length > 0 ? numbered : '') };
-}
-
-/** Where a sheet has a column for each set: the columns of the second set, the third and so on. */
-function furtherSets(columns: Columns, found: readonly Column[]): Columns[] {
-  const like = (field: Field): Column[] =>
-    found.filter(({ name, unit }) => name === columns[field]?.name && unit === columns[field].unit);
-  if (like('exercise').length > 1) {
-    throw new Refusal(
-      'This sheet has several columns of exercises side by side. Put them below each other, ' +
-        'under one row of headings.',
-    );
-  }
-  if (
-    columns.reps?.name === NUMBERED_SET &&
-    !columns.weight &&
-    found.some(({ name }) => name === 'reps')
-  ) {
-    throw new Refusal(
-      'Beside Reps, a column such as Set 1 could hold reps or weights. Call it Set 1 reps or ' +
-        'Set 1 weight, and call a column of planned reps Target.',
-    );
-  }
-  const sets: Columns[] = [];
-  for (const field of ['reps', 'hold', 'time', 'weight', 'rpe'] as const) {
-    for (const [index, column] of like(field).entries()) (sets[index] ??= {})[field] = column;
-  }
-  return sets.slice(1, MAX_SETS_IN_A_ROW);
+  return {
+    index,
+    unit,
+    isNumbered: /\d/.test(cell),
+    name: name || (words.length > 0 ? numbered : ''),
+  };
 }
 
 function columnsFor({ headings }: Layout, found: readonly Column[]): Columns {

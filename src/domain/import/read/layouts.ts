@@ -3,10 +3,20 @@ import { EXPORT_COLUMNS, type ExportField } from '../../export/columns';
 export type Field =
   ExportField | 'time' | 'duration' | 'equipment' | 'sets' | 'unit' | 'distance' | 'warmUp' | 'rir';
 
-/** A row's cells that are not blank, trimmed. */
+/** A row's cells that are not blank, trimmed. An unnamed one took its exercise from above. */
 export type Row = { line: number; problem?: string; unnamed?: true } & Partial<
   Record<Field, string>
 >;
+
+export interface Column {
+  index: number;
+  name: string;
+  /** The unit in "Weight (kg)" or "duration_seconds", or empty. */
+  unit: string;
+  isNumbered: boolean;
+}
+
+export type Columns = Partial<Record<Field, Column>>;
 
 export interface Layout {
   source: string;

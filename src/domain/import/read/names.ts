@@ -23,7 +23,7 @@ function describe(row: Row, cells: Cells): SourceName {
   return {
     text,
     key: variationId ?? spelling,
-    repsMayBeSeconds: !cells.hasTimeColumn,
+    repsMayBeSeconds: cells.repsMayBeSeconds,
     traits: {
       category:
         CATEGORIES.find((one) => one === cells.keyword(row.category)) ??

@@ -2,8 +2,8 @@ import Papa from 'papaparse';
 import type { Pace } from '../../pace';
 import { Refusal } from '../../refusal';
 import { checkCount } from '../limits';
-import type { Column, Columns, Header } from './header';
-import type { Field, Row } from './layouts';
+import type { Header } from './header';
+import type { Column, Columns, Field, Row } from './layouts';
 
 /** How much text is parsed between pauses, and so the most that one row can hold. */
 const WINDOW = 100_000;
