@@ -1,30 +1,24 @@
-import { useEffect, type ComponentType, type ReactNode } from 'react';
-import { createStore, useStore } from 'zustand';
+import { createElement, useEffect, useState, type ComponentType, type ReactNode } from 'react';
+import { loadOnDemand } from '../ui/load-on-demand';
 import { Page } from '../ui/page';
 import { LoadingState } from '../ui/states';
 
 export interface LazyScreen {
   Route: (props: { route: { params?: object } }) => ReactNode;
-  preload: () => Promise<void>;
+  preload: () => Promise<unknown>;
 }
 
-/** Unlike `React.lazy`, which holds a fallback up for 300 ms, it shows the screen once it is there. */
 export function lazyScreen(load: () => Promise<ComponentType<object>>): LazyScreen {
-  const loaded = createStore<{ Screen?: ComponentType<object>; error?: Error }>(() => ({}));
-  const preload = (): Promise<void> =>
-    load().then(
-      (Screen) => loaded.setState({ Screen }, true),
-      (cause: unknown) =>
-        loaded.setState({ error: new Error('A screen did not load.', { cause }) }),
-    );
+  const { useModule, preload } = loadOnDemand(load);
 
   function Route({ route }: { route: { params?: object } }): ReactNode {
-    const { Screen, error } = useStore(loaded);
+    const screen = useModule();
+    const [error, setError] = useState<Error>();
     useEffect(() => {
-      if (!Screen) void preload();
-    }, [Screen]);
+      if (!screen) void preload().then((failure) => failure && setError(failure));
+    }, [screen]);
     if (error) throw error;
-    if (Screen) return <Screen {...route.params} />;
+    if (screen) return createElement(screen, route.params);
     return (
       <Page>
         <LoadingState />

@@ -22,7 +22,7 @@ interface ButtonProps extends TouchableProps {
   icon?: IconShape;
   tone?: Tone;
   small?: boolean;
-  /** Shares a `Row` evenly with its neighbours. */
+  /** Takes half of a wrapping `Row`, or a line of its own where its label needs more. */
   grow?: boolean;
 }
 
@@ -83,7 +83,7 @@ const useStyles = themedStyles((colours) => ({
     borderRadius: radius.field,
   },
   large: { minHeight: 52, gap: space.sm, borderRadius: radius.button },
-  grow: { flexGrow: 1, flexBasis: 0, minWidth: 120 },
+  grow: { flexGrow: 1, minWidth: '48.4%' },
   primary: { backgroundColor: colours.accent },
   secondary: { backgroundColor: colours.field },
   quiet: {},

@@ -1,3 +1,5 @@
+import Check from 'lucide-react-native/icons/check';
+import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Icon, type IconShape } from './icon';
@@ -58,7 +60,7 @@ export function ChipStrip({ children }: { children: ReactNode }): ReactNode {
   );
 }
 
-interface OneOfProps<Value> {
+export interface OneOfProps<Value> {
   /** The group's accessible name. */
   label: string;
   options: readonly { value: Value; label: string; leading?: ReactNode }[];
@@ -90,34 +92,38 @@ export function ChipChoice<Value>({
   );
 }
 
-/** One of two to four, side by side. */
-export function Segmented<Value>({
-  label,
-  options,
-  value,
-  onChange,
-}: OneOfProps<Value>): ReactNode {
+interface ManyOfProps<Value> extends Pick<OneOfProps<Value>, 'label' | 'options'> {
+  chosen: readonly Value[];
+  /** Gets all that are then chosen, and the one that was pressed. */
+  onChange: (chosen: Value[], toggled: Value) => unknown;
+}
+
+export function ManyOf<Value>({ label, options, chosen, onChange }: ManyOfProps<Value>): ReactNode {
   const styles = useStyles();
   return (
-    <View role="radiogroup" aria-label={label} style={styles.segments}>
-      {options.map((option) => {
-        const selected = option.value === value;
+    <View role="group" aria-label={label} style={styles.chips}>
+      {options.map(({ value, label }) => {
+        const selected = chosen.includes(value);
+        const others = chosen.filter((other) => other !== value);
         return (
-          <Touchable
-            key={option.label}
-            role="radio"
-            aria-checked={selected}
-            onPress={() => onChange(option.value)}
-            style={[styles.segment, selected && styles.selected]}
-          >
-            <Text variant="label" tone={selected ? 'accentInk' : 'text'} centred>
-              {option.label}
-            </Text>
-          </Touchable>
+          <Chip
+            key={label}
+            label={label}
+            icon={selected ? Check : Plus}
+            selected={selected}
+            onPress={() => onChange(selected ? others : [...others, value], value)}
+          />
         );
       })}
     </View>
   );
+}
+
+/** The options of a choice, in the order of their labels. */
+export function optionsOf<Value extends string>(
+  labels: Record<Value, string>,
+): { value: Value; label: string }[] {
+  return (Object.keys(labels) as Value[]).map((value) => ({ value, label: labels[value] }));
 }
 
 const useStyles = themedStyles((colours) => ({
@@ -143,18 +149,4 @@ const useStyles = themedStyles((colours) => ({
   chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
   strip: { flexGrow: 0, flexShrink: 0, marginHorizontal: -space.lg },
   stripContent: { paddingHorizontal: space.lg, gap: 6 },
-  segments: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    borderRadius: radius.field,
-    backgroundColor: colours.field,
-  },
-  segment: {
-    flexGrow: 1,
-    justifyContent: 'center',
-    paddingHorizontal: space.sm,
-    borderRadius: radius.field,
-    borderWidth: 1.5,
-    borderColor: colours.field,
-  },
 }));

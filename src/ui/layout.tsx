@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
-import { space } from './tokens';
+import { space, TEXT_SCALE_LIMIT } from './tokens';
 
 interface StackProps extends ViewProps {
   gap?: keyof typeof space;
@@ -21,10 +21,20 @@ export function Row({
   return <Stack {...props} gap={gap} style={[styles.row, wrap && styles.wrap, style]} />;
 }
 
+/** How much larger than usual the content's text is drawn. */
+export function useTextScale(): number {
+  return Math.min(useWindowDimensions().fontScale, TEXT_SCALE_LIMIT.content);
+}
+
 /** True on a small phone or with large text, where what stands side by side has to stack. */
 export function useIsCramped(): boolean {
   const { width, fontScale } = useWindowDimensions();
   return width / fontScale < 350;
+}
+
+/** False where text is so large that a picture between it and a control would break its words. */
+export function useHasRoomForPicture(): boolean {
+  return useWindowDimensions().width / useTextScale() >= 240;
 }
 
 const gaps = StyleSheet.create({

@@ -1,7 +1,6 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactNode } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
-import { FLOATING_CLEARANCE, space } from './tokens';
+import { LIST_BASICS } from './list-basics';
 
 interface ListProps<Item> extends FlashListProps<Item> {
   /** The list returns to its top when this changes, as it should for a new search. */
@@ -17,22 +16,9 @@ export function List<Item>({ resetKey, ...props }: ListProps<Item>): ReactNode {
   return (
     <FlashList
       ref={list}
-      tabIndex={0}
-      keyboardShouldPersistTaps="handled"
-      onScrollBeginDrag={() => Keyboard.dismiss()}
+      {...LIST_BASICS}
       maintainVisibleContentPosition={{ disabled: true }}
-      ItemSeparatorComponent={Gap}
-      contentContainerStyle={styles.content}
       {...props}
     />
   );
 }
-
-function Gap(): ReactNode {
-  return <View style={styles.gap} />;
-}
-
-const styles = StyleSheet.create({
-  content: { paddingHorizontal: space.lg, paddingBottom: FLOATING_CLEARANCE },
-  gap: { height: space.sm },
-});

@@ -5,9 +5,10 @@ import { StyleSheet, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './button';
+import { useFocusOnArrival } from './focus';
 import { Row, Stack } from './layout';
 import { Page } from './page';
-import { Text } from './text';
+import { Pinned, Text, type TextProps } from './text';
 import { useTheme } from './theme';
 import { space } from './tokens';
 
@@ -35,12 +36,16 @@ export function Screen({ toolbar, footer, children, ...header }: ScreenProps): R
   const { bottom } = useSafeAreaInsets();
   return (
     <Page role="main">
-      {header.title !== undefined && <Header {...header} />}
-      {!!toolbar && <View style={styles.toolbar}>{toolbar}</View>}
+      <Pinned>
+        {header.title !== undefined && <Header {...header} />}
+        {!!toolbar && <View style={styles.toolbar}>{toolbar}</View>}
+      </Pinned>
       <Stack grow>{children}</Stack>
       <KeyboardStickyView offset={{ opened: bottom }}>
-        <Floating />
-        {!!footer && <Footer>{footer}</Footer>}
+        <Pinned>
+          <Floating />
+          {!!footer && <Footer>{footer}</Footer>}
+        </Pinned>
       </KeyboardStickyView>
     </Page>
   );
@@ -52,9 +57,9 @@ function Header({ title, subtitle, actions }: HeaderProps): ReactNode {
     <Row gap="xs" style={styles.header}>
       <IconButton label="Back" icon={ChevronLeft} tone="text" onPress={() => navigation.goBack()} />
       <Stack grow>
-        <Text role="heading" variant="title" numberOfLines={2}>
+        <ScreenTitle variant="title" numberOfLines={2}>
           {title}
-        </Text>
+        </ScreenTitle>
         {!!subtitle && (
           <Text variant="detail" tone="muted">
             {subtitle}
@@ -63,6 +68,15 @@ function Header({ title, subtitle, actions }: HeaderProps): ReactNode {
       </Stack>
       {actions}
     </Row>
+  );
+}
+
+export function ScreenTitle(props: TextProps): ReactNode {
+  const title = useFocusOnArrival();
+  return (
+    <View ref={title} accessible role="heading" tabIndex={-1}>
+      <Text {...props} />
+    </View>
   );
 }
 
@@ -81,7 +95,7 @@ const styles = StyleSheet.create({
     minHeight: 64,
     paddingVertical: space.sm,
     paddingLeft: space.xs,
-    paddingRight: space.md,
+    paddingRight: space.lg,
   },
   toolbar: { gap: space.xs, paddingHorizontal: space.lg, paddingBottom: space.sm },
   floating: {

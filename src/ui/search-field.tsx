@@ -6,7 +6,7 @@ import { IconButton } from './button';
 import { Icon } from './icon';
 import { Row } from './layout';
 import { Input } from './text-field';
-import { space, TOUCH_TARGET } from './tokens';
+import { space, TEXT_SCALE_LIMIT, TOUCH_TARGET } from './tokens';
 
 interface SearchFieldProps {
   /** Both its name and its placeholder: "Search exercises". */
@@ -28,6 +28,7 @@ export function SearchField({ label, value, onChange }: SearchFieldProps): React
         autoCorrect={false}
         enterKeyHint="search"
         maxLength={100}
+        maxFontSizeMultiplier={TEXT_SCALE_LIMIT.pinned}
         style={styles.input}
       />
       <View style={styles.icon}>

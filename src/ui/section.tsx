@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Button } from './button';
 import { Row, Stack } from './layout';
 import { Text } from './text';
+import { space } from './tokens';
 
 interface SectionProps {
   title: string;
@@ -13,7 +14,7 @@ interface SectionProps {
 export function Section({ title, action, children }: SectionProps): ReactNode {
   return (
     <Stack gap="sm" style={styles.section}>
-      <Row>
+      <Row wrap style={styles.heading}>
         <Text role="heading" aria-level={2} variant="label" tone="muted" style={styles.title}>
           {title}
         </Text>
@@ -26,7 +27,8 @@ export function Section({ title, action, children }: SectionProps): ReactNode {
 
 const styles = StyleSheet.create({
   section: { paddingTop: 6 },
-  title: { flex: 1 },
+  heading: { rowGap: space.xs },
+  title: { flexGrow: 1 },
   // The touch target reaches into the space around the heading, so headings stay one height.
-  action: { marginVertical: -12, paddingHorizontal: 0 },
+  action: { marginVertical: -space.md, paddingVertical: space.md, paddingHorizontal: 0 },
 });

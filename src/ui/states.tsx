@@ -1,4 +1,5 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import SearchX from 'lucide-react-native/icons/search-x';
 import { useEffect, useState, type ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { useAnnouncement } from './announce';
@@ -35,6 +36,17 @@ export function EmptyState({
       </Text>
       {!!children && <View style={styles.actions}>{children}</View>}
     </View>
+  );
+}
+
+/** For a screen that was further down the stack when what it shows was deleted. */
+export function DeletedState({ noun }: { noun: string }): ReactNode {
+  return (
+    <EmptyState
+      icon={SearchX}
+      title={`This ${noun} has been deleted`}
+      message="Go back to choose another."
+    />
   );
 }
 

@@ -1,12 +1,12 @@
 import { use, useEffect, useImperativeHandle, useRef } from 'react';
 import type { ComponentRef, ReactNode, Ref } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { TextInput, type TextInputProps } from 'react-native';
+import { noteFieldFocused } from './focus';
+import { Labelled } from './labelled';
 import { Row } from './layout';
-import { ErrorText } from './notice';
 import { TypingInSheet } from './sheets/typing-in-sheet';
-import { Text } from './text';
 import { themedStyles, useTheme } from './theme';
-import { radius, space, typeScale } from './tokens';
+import { radius, space, TEXT_SCALE_LIMIT, typeScale } from './tokens';
 
 export type InputHandle = ComponentRef<typeof TextInput>;
 
@@ -35,11 +35,16 @@ export function Input({ ref, invalid, autoFocus, style, ...props }: InputProps):
   const { colours, dark } = useTheme();
   return (
     <TextInput
+      maxFontSizeMultiplier={TEXT_SCALE_LIMIT.content}
       placeholderTextColor={colours.muted}
       keyboardAppearance={dark ? 'dark' : 'light'}
       {...props}
       ref={input}
       autoFocus={autoFocus && !focusesLate}
+      onFocus={(event) => {
+        noteFieldFocused();
+        props.onFocus?.(event);
+      }}
       onChange={onTyping ?? undefined}
       style={[styles.input, props.multiline && styles.multiline, style, invalid && styles.invalid]}
     />
@@ -66,26 +71,16 @@ export function TextField({
 }: TextFieldProps): ReactNode {
   const styles = useStyles();
   return (
-    <View style={[styles.field, grow && styles.grow]}>
-      <Text variant="label" tone="muted" aria-hidden>
-        {label}
-      </Text>
+    <Labelled label={label} hint={hint} error={error} style={grow && styles.grow}>
       <Row>
         <Input aria-label={label} accessibilityHint={error ?? hint} invalid={!!error} {...props} />
         {trailing}
       </Row>
-      {!!error && <ErrorText>{error}</ErrorText>}
-      {!error && !!hint && (
-        <Text variant="detail" tone="muted">
-          {hint}
-        </Text>
-      )}
-    </View>
+    </Labelled>
   );
 }
 
 const useStyles = themedStyles((colours) => ({
-  field: { gap: 6 },
   grow: { flexGrow: 1, flexBasis: 0, minWidth: 88, alignSelf: 'flex-start' },
   input: {
     flex: 1,

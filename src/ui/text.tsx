@@ -1,13 +1,20 @@
-import type { ReactNode } from 'react';
+import { createContext, use, type ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 import type { Tone } from './colours';
 import { themedStyles } from './theme';
-import { typeScale } from './tokens';
+import { TEXT_SCALE_LIMIT, typeScale } from './tokens';
 
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof typeScale;
   tone?: Tone;
   centred?: boolean;
+}
+
+const PinnedContext = createContext(false);
+
+/** Around what stays put while the content scrolls. Its text grows less with the phone's setting. */
+export function Pinned({ children }: { children: ReactNode }): ReactNode {
+  return <PinnedContext value>{children}</PinnedContext>;
 }
 
 export function Text({
@@ -18,8 +25,11 @@ export function Text({
   ...props
 }: TextProps): ReactNode {
   const tones = useTones();
+  const size = variant === 'display' || variant === 'title' ? variant : 'content';
+  const limit = TEXT_SCALE_LIMIT[use(PinnedContext) ? 'pinned' : size];
   return (
     <NativeText
+      maxFontSizeMultiplier={limit}
       {...props}
       style={[styles.base, styles[variant], tones[tone], centred && styles.centred, style]}
     />

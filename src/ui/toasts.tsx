@@ -1,6 +1,7 @@
 import { createContext, use, useEffect, useState, type ReactNode } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import { createStore, useStore, type StoreApi } from 'zustand';
+import { announce } from './announce';
 import { Button } from './button';
 import { Entrance } from './entrance';
 import { Icon, type IconShape } from './icon';
@@ -19,13 +20,15 @@ export interface Toast {
 }
 
 interface Toasts {
-  current: (Toast & { withdraw: () => void }) | null;
+  current: (Toast & { withdraw: () => void; isNew: () => boolean }) | null;
   /** Replaces the toast that is showing. Returns a way to withdraw it early. */
   show: (toast: Toast) => () => void;
 }
 
 const READING_MS = 4500;
 const DECIDING_MS = 8000;
+const NEW_FOR_MS = 1000;
+const SETTLING_MS = 100;
 
 const ToastsContext = createContext<StoreApi<Toasts> | null>(null);
 
@@ -39,8 +42,10 @@ function createToasts(): StoreApi<Toasts> {
       };
       const timer = setTimeout(withdraw, toast.action ? DECIDING_MS : READING_MS);
       get().current?.withdraw();
-      set({ current: { ...toast, withdraw } });
-      AccessibilityInfo.announceForAccessibility(`${toast.title}. ${toast.detail ?? ''}`);
+      const shownAt = performance.now();
+      const isNew = (): boolean => performance.now() - shownAt < NEW_FOR_MS;
+      set({ current: { ...toast, withdraw, isNew } });
+      announce(`${toast.title}. ${toast.detail ?? ''}`);
       return withdraw;
     },
   }));
@@ -56,10 +61,26 @@ export function useToast(): Toasts['show'] {
   return provided(use(ToastsContext)).getState().show;
 }
 
+/** For when whatever the toast speaks of is over. */
+export function useClearToast(): () => void {
+  const toasts = provided(use(ToastsContext));
+  return () => toasts.getState().current?.withdraw();
+}
+
 /** Where the toast appears. Touches pass through it, except on its button. */
 export function ToastOutlet(): ReactNode {
   const styles = useStyles();
-  const { current: toast } = useStore(provided(use(ToastsContext)));
+  const { current } = useStore(provided(use(ToastsContext)));
+
+  // A live region speaks only of changes, so one that appears together with its toast starts empty.
+  const [settled, setSettled] = useState(() => !current?.isNew());
+  useEffect(() => {
+    if (settled) return;
+    const timer = setTimeout(() => setSettled(true), SETTLING_MS);
+    return () => clearTimeout(timer);
+  }, [settled]);
+  const toast = settled && current;
+
   return (
     <View role="status" style={styles.outlet}>
       {toast && (

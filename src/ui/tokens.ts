@@ -22,3 +22,6 @@ export const typeScale = {
 
 /** Room at the end of scrolling content for the rest pill with a toast above it. */
 export const FLOATING_CLEARANCE = 168;
+
+/** How far text follows the phone's text size. What does not scroll has to leave room for what does. */
+export const TEXT_SCALE_LIMIT = { content: 2, title: 1.75, display: 1.5, pinned: 1.4 } as const;

@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, type PressableProps, type ViewProps } from 'react-native';
+import { notePressed } from './focus';
+import type { ViewHandle } from './scroll';
 import { TOUCH_TARGET } from './tokens';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
@@ -21,7 +23,10 @@ export function Touchable({
     <Pressable
       {...props}
       role={role}
-      onPress={() => void onPress()}
+      onPress={(event) => {
+        notePressed(event.currentTarget as ViewHandle);
+        onPress();
+      }}
       // Pressable answers Space only for a button.
       onKeyDown={(event) => {
         if (event.nativeEvent.key !== ' ' || !TOGGLES.includes(role) || props.disabled) return;

@@ -10,7 +10,7 @@ export const CATEGORY_LABELS: Record<Category, string> = {
 
 export const EXERCISE_TYPE_LABELS: Record<ExerciseType, string> = {
   reps: 'Reps',
-  weighted: 'Weighted',
+  weighted: 'Weighted reps',
   hold: 'Hold',
 };
 

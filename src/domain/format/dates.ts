@@ -4,7 +4,7 @@ import { dateOf, daysBetween } from '../time/day';
 import type { Day, Instant } from '../time/types';
 
 export interface DateFormat {
-  /** "8 Jan", with the year unless it is the year of `today`. */
+  /** "8 Jan" in the year of `today`, and else "8 Jan 2027", "Jan 8, 2027" or "2027-01-08". */
   day: (day: Day, today?: Day) => string;
   /** "Friday 8 January", with the year on the same terms. */
   longDay: (day: Day, today?: Day) => string;
@@ -15,14 +15,18 @@ export interface DateFormat {
   time: (moment: Instant) => string;
 }
 
+const sameYear = (day: Day, other?: Day): boolean => day.slice(0, 4) === other?.slice(0, 4);
+
 export function createDateFormat({ dateOrder, uses24HourClock }: Region): DateFormat {
   const dayFirst = dateOrder === 'dmy';
   const write = (pattern: string, day: Day, today?: Day): string => {
-    const year = day.slice(0, 4) === today?.slice(0, 4) ? '' : dayFirst ? ' yyyy' : ', yyyy';
+    const year = sameYear(day, today) ? '' : dayFirst ? ' yyyy' : ', yyyy';
     return format(dateOf(day), pattern + year);
   };
   const shortDay = (day: Day, today?: Day): string =>
-    write(dayFirst ? 'd MMM' : 'MMM d', day, today);
+    dateOrder === 'ymd' && !sameYear(day, today)
+      ? day
+      : write(dayFirst ? 'd MMM' : 'MMM d', day, today);
   return {
     day: shortDay,
     longDay: (day, today) => write(dayFirst ? 'EEEE d MMMM' : 'EEEE, MMMM d', day, today),

@@ -1,6 +1,7 @@
 import type { Region } from '../settings/types';
 import type { Unit } from '../units/types';
 import { roundTo, toShown, toShownEstimate } from '../units/weight';
+import { countOf } from '../words';
 import { createDateFormat, type DateFormat } from './dates';
 
 /** Writes numbers, weights and dates in the trainee's unit and region. */
@@ -13,6 +14,8 @@ export interface Format extends DateFormat {
   signed: (value: number) => string;
   /** "5,625". */
   number: (value: number) => string;
+  /** "2,492 sets", for a count that can pass a thousand. */
+  count: typeof countOf;
   /** "20 kg". */
   weight: (weightKg: number) => string;
   /** "116.7 kg", for a computed weight. */
@@ -29,6 +32,7 @@ export function createFormat(unit: Unit, region: Region): Format {
     return `${rounded < 0 ? '−' : ''}${grouped}${fraction ? region.decimalSeparator + fraction : ''}`;
   };
   const plain = (value: number): string => write(value, '');
+  const number = (value: number): string => write(value, region.groupingSeparator);
   const signed = (value: number): string => `${value > 0 ? '+' : ''}${plain(value)}`;
   const weight = (weightKg: number): string => `${plain(toShown(weightKg, unit))} ${unit}`;
   return {
@@ -38,7 +42,8 @@ export function createFormat(unit: Unit, region: Region): Format {
     plain,
     signed,
     weight,
-    number: (value) => write(value, region.groupingSeparator),
+    number,
+    count: (count, ...nouns) => countOf(count, ...nouns).replace(String(count), number(count)),
     estimate: (weightKg) => `${plain(toShownEstimate(weightKg, unit))} ${unit}`,
     load: (weightKg, usesBodyWeight) =>
       usesBodyWeight ? `${signed(toShown(weightKg, unit))} ${unit}` : weight(weightKg),

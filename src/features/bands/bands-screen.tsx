@@ -1,11 +1,11 @@
 import Cable from 'lucide-react-native/icons/cable';
-import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { deleteBand } from '../../actions/preferences';
 import type { Band } from '../../domain/settings/types';
-import { Button, IconButton } from '../../ui/button';
+import { IconButton } from '../../ui/button';
 import { RowGroup } from '../../ui/card';
+import { CreateButton } from '../../ui/header-buttons';
 import { ListRow } from '../../ui/list-row';
 import { Screen } from '../../ui/screen';
 import { Scroll } from '../../ui/scroll';
@@ -32,7 +32,7 @@ export function BandsScreen(): ReactNode {
   return (
     <Screen
       title="Bands"
-      footer={<Button label="Add a band" icon={Plus} kind="primary" onPress={() => openForm()} />}
+      actions={<CreateButton first={bands.length === 0} onPress={() => openForm()} />}
     >
       <Scroll>
         {bands.length === 0 && (

@@ -7,6 +7,7 @@ import { readQuantity, weightQuantity, writeQuantity } from '../../domain/units/
 import { capitalise } from '../../domain/words';
 import { Button } from '../../ui/button';
 import { ChipChoice } from '../../ui/choices';
+import { Labelled } from '../../ui/labelled';
 import { useSheets } from '../../ui/sheets/sheets';
 import { useFormat, useServices } from '../app-state/hooks';
 import { useRun } from '../app-state/use-run';
@@ -64,10 +65,12 @@ function BandForm({ id, band, onSaved }: BandFormProps): ReactNode {
         control={control}
         name="name"
         label="Name"
-        placeholder="Thin red"
+        placeholder="Such as Thin red"
         rule={nameRule}
       />
-      <ChipChoice label="Colour" options={COLOUR_OPTIONS} value={colour} onChange={setColour} />
+      <Labelled label="Colour">
+        <ChipChoice label="Colour" options={COLOUR_OPTIONS} value={colour} onChange={setColour} />
+      </Labelled>
       <NumberFormField
         control={control}
         name="assistance"

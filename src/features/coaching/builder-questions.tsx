@@ -1,13 +1,9 @@
-import Check from 'lucide-react-native/icons/check';
-import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { EQUIPMENT_LABELS } from '../../domain/catalogue/labels';
 import { equipmentOfSkills } from '../../domain/coaching/equipment';
 import type { Preferences } from '../../domain/settings/types';
 import type { SkillStanding } from '../../domain/skills/standing';
-import { Chip, ChipChoice } from '../../ui/choices';
-import { Row } from '../../ui/layout';
+import { ChipChoice, ManyOf } from '../../ui/choices';
 import { Notice } from '../../ui/notice';
 import { Section } from '../../ui/section';
 import { useCatalogue } from '../app-state/hooks';
@@ -16,10 +12,6 @@ import { useAppNavigation } from '../navigation/routes';
 export type Answers = NonNullable<Preferences['trainingSetup']> & { skippedGoalIds: string[] };
 
 const LENGTHS = [15, 20, 30, 45, 60, 90].map((value) => ({ value, label: `${value} min` }));
-
-function toggle<Item>(items: readonly Item[], item: Item): Item[] {
-  return items.includes(item) ? items.filter((other) => other !== item) : [...items, item];
-}
 
 interface BuilderQuestionsProps {
   goals: readonly SkillStanding[];
@@ -31,20 +23,9 @@ export function BuilderQuestions({ goals, answers, onChange }: BuilderQuestionsP
   const navigation = useAppNavigation();
   const catalogue = useCatalogue();
   const { equipment, minutes, skippedGoalIds } = answers;
-  const choice = (
-    key: string,
-    label: string,
-    selected: boolean,
-    toggled: Partial<Answers>,
-  ): ReactNode => (
-    <Chip
-      key={key}
-      label={label}
-      selected={selected}
-      icon={selected ? Check : Plus}
-      onPress={() => onChange({ ...answers, ...toggled })}
-    />
-  );
+  const goalIds = goals.map(({ skill }) => skill.id);
+  const goalsBut = (ids: string[]): string[] => goalIds.filter((id) => !ids.includes(id));
+
   return (
     <>
       <Section title="Goals">
@@ -54,23 +35,24 @@ export function BuilderQuestions({ goals, answers, onChange }: BuilderQuestionsP
             action={{ label: 'Browse Skills', onPress: () => navigation.navigate('Skills') }}
           />
         ) : (
-          <Row wrap style={styles.chips}>
-            {goals.map(({ skill: { id, name } }) =>
-              choice(id, name, !skippedGoalIds.includes(id), {
-                skippedGoalIds: toggle(skippedGoalIds, id),
-              }),
-            )}
-          </Row>
+          <ManyOf
+            label="Goals"
+            options={goals.map(({ skill }) => ({ value: skill.id, label: skill.name }))}
+            chosen={goalsBut(skippedGoalIds)}
+            onChange={(chosen) => onChange({ ...answers, skippedGoalIds: goalsBut(chosen) })}
+          />
         )}
       </Section>
       <Section title="Equipment at hand">
-        <Row wrap style={styles.chips}>
-          {equipmentOfSkills(catalogue).map((item) =>
-            choice(item, EQUIPMENT_LABELS[item], equipment.includes(item), {
-              equipment: toggle(equipment, item),
-            }),
-          )}
-        </Row>
+        <ManyOf
+          label="Equipment at hand"
+          options={equipmentOfSkills(catalogue).map((value) => ({
+            value,
+            label: EQUIPMENT_LABELS[value],
+          }))}
+          chosen={equipment}
+          onChange={(chosen) => onChange({ ...answers, equipment: chosen })}
+        />
       </Section>
       <Section title="Time available">
         <ChipChoice
@@ -83,5 +65,3 @@ export function BuilderQuestions({ goals, answers, onChange }: BuilderQuestionsP
     </>
   );
 }
-
-const styles = StyleSheet.create({ chips: { columnGap: 6, rowGap: 0 } });

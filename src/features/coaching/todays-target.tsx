@@ -74,7 +74,7 @@ const TargetLine = memo(function TargetLine(props: TargetLineProps): ReactNode {
     <>
       <Icon shape={TargetIcon} tone={offered ? 'accentInk' : 'muted'} size={16} />
       <Stack grow>
-        <Text variant="label">Today: {words}</Text>
+        <Text variant="label">Target: {words}</Text>
         <Text variant="caption" tone="muted">
           {target.reason}
         </Text>
@@ -95,7 +95,10 @@ const TargetLine = memo(function TargetLine(props: TargetLineProps): ReactNode {
     <Touchable
       aria-label={label}
       style={styles.line}
-      onPress={() => edit(applyTarget(blockId, target, newId))}
+      onPress={() => {
+        Keyboard.dismiss();
+        return edit(applyTarget(blockId, target, newId));
+      }}
     >
       {content}
     </Touchable>

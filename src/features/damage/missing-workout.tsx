@@ -1,7 +1,6 @@
-import CalendarX from 'lucide-react-native/icons/calendar-x';
 import type { ReactNode } from 'react';
 import { observeDamage } from '../../data/damage';
-import { EmptyState, ErrorState } from '../../ui/states';
+import { DeletedState, ErrorState } from '../../ui/states';
 import { Loaded } from '../app-state/loaded';
 import { useQuery } from '../app-state/use-query';
 
@@ -16,11 +15,7 @@ export function MissingWorkout({ sessionId }: { sessionId: string }): ReactNode 
             message="It cannot be read, so Rung now leaves it out. Your other workouts are safe, and an earlier backup may still hold this one."
           />
         ) : (
-          <EmptyState
-            icon={CalendarX}
-            title="This workout has been deleted"
-            message="Go back to choose another."
-          />
+          <DeletedState noun="workout" />
         )
       }
     </Loaded>

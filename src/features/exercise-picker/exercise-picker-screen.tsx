@@ -3,7 +3,7 @@ import { observeTrainedHistories } from '../../data/history/queries';
 import type { Category } from '../../domain/catalogue/types';
 import { countOf } from '../../domain/words';
 import { Button } from '../../ui/button';
-import { ChipStrip } from '../../ui/choices';
+import { CreateButton } from '../../ui/header-buttons';
 import { Screen } from '../../ui/screen';
 import { SearchField } from '../../ui/search-field';
 import { Section } from '../../ui/section';
@@ -73,13 +73,12 @@ export function ExercisePickerScreen({
   return (
     <Screen
       title={title}
-      actions={<Button label="Create" small onPress={create} />}
+      actions={<CreateButton onPress={create} />}
       toolbar={
         <>
           <SearchField label="Search exercises" value={search} onChange={setSearch} />
-          <ChipStrip>
-            <CategoryFilter value={category} onChange={setCategory} />
-          </ChipStrip>
+
+          <CategoryFilter value={category} onChange={setCategory} />
         </>
       }
       footer={

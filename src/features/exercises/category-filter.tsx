@@ -1,14 +1,9 @@
 import { memo, type ReactNode } from 'react';
 import { CATEGORY_LABELS } from '../../domain/catalogue/labels';
-import { CATEGORIES, type Category } from '../../domain/catalogue/types';
-import { ChipChoice } from '../../ui/choices';
+import { type Category } from '../../domain/catalogue/types';
+import { ChipChoice, ChipStrip, optionsOf } from '../../ui/choices';
 
-export const CATEGORY_OPTIONS = CATEGORIES.map((value) => ({
-  value,
-  label: CATEGORY_LABELS[value],
-}));
-
-const OPTIONS = [{ value: null, label: 'All' }, ...CATEGORY_OPTIONS];
+const OPTIONS = [{ value: null, label: 'All' }, ...optionsOf(CATEGORY_LABELS)];
 
 interface CategoryFilterProps {
   value: Category | null;
@@ -16,5 +11,9 @@ interface CategoryFilterProps {
 }
 
 export const CategoryFilter = memo(function CategoryFilter(props: CategoryFilterProps): ReactNode {
-  return <ChipChoice label="Category" options={OPTIONS} {...props} />;
+  return (
+    <ChipStrip>
+      <ChipChoice label="Category" options={OPTIONS} {...props} />
+    </ChipStrip>
+  );
 });

@@ -1,16 +1,11 @@
-import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
 import { Screen } from '../../ui/screen';
-import { EmptyState } from '../../ui/states';
+import { DeletedState } from '../../ui/states';
 
 export function MissingExercise(): ReactNode {
   return (
     <Screen title="Exercise">
-      <EmptyState
-        icon={SearchX}
-        title="This exercise is no longer here"
-        message="Go back to choose another."
-      />
+      <DeletedState noun="exercise" />
     </Screen>
   );
 }

@@ -22,7 +22,12 @@ interface WaysOn {
 }
 
 interface SearchResultsProps<Item>
-  extends WaysOn, Pick<FlashListProps<Item>, 'keyExtractor' | 'getItemType' | 'renderItem'> {
+  extends
+    WaysOn,
+    Pick<
+      FlashListProps<Item>,
+      'keyExtractor' | 'getItemType' | 'renderItem' | 'ListHeaderComponent'
+    > {
   data: readonly Item[];
   /** Changes with the filters. */
   filterKey: string;

@@ -4,8 +4,8 @@ import { MotionProvider } from '../../ui/motion';
 import { AnimatedFigure } from './animated-figure';
 
 // React Native's Jest preset cannot run `import()`.
-jest.mock('./load-on-demand', () => ({
-  loadOnDemand: () => () => jest.requireActual('./figure-player'),
+jest.mock('../../ui/load-on-demand', () => ({
+  loadOnDemand: () => ({ useModule: () => jest.requireActual('./figure-player') }),
 }));
 
 const pushUp = (paused) => (

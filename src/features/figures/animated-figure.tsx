@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { loadOnDemand } from '../../ui/load-on-demand';
 import { useReducedMotion } from '../../ui/motion';
-import { loadOnDemand } from './load-on-demand';
 
-const usePlayer = loadOnDemand(() => import('./figure-player'));
+const { useModule: usePlayer } = loadOnDemand(() => import('./figure-player'));
 
 interface Props {
   figureId: string;

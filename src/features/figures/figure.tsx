@@ -1,9 +1,9 @@
 import { useDeferredValue, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { loadOnDemand } from '../../ui/load-on-demand';
 import { FigureCanvas } from './figure-canvas';
-import { loadOnDemand } from './load-on-demand';
 
-const useStills = loadOnDemand(() => import('../../catalogue/stills'));
+const { useModule: useStills } = loadOnDemand(() => import('../../catalogue/stills'));
 
 interface Props {
   figureId: string;

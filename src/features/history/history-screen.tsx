@@ -31,9 +31,7 @@ export function HistoryScreen(): ReactNode {
           onPress={() => navigation.navigate('Calendar')}
         />
       }
-      toolbar={
-        <SearchField label="Search exercise, title or note" value={typed} onChange={setTyped} />
-      }
+      toolbar={<SearchField label="Search workouts" value={typed} onChange={setTyped} />}
       footer={
         !searching && (
           <Button

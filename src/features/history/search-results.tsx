@@ -2,10 +2,9 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { memo, useMemo, type ReactNode } from 'react';
 import { observeMonths } from '../../data/history/months';
 import { historySearch } from '../../domain/stats/history-search';
-import { countOf } from '../../domain/words';
 import { EmptyState } from '../../ui/states';
 import { Text } from '../../ui/text';
-import { useCatalogue } from '../app-state/hooks';
+import { useCatalogue, useFormat } from '../app-state/hooks';
 import { Loaded } from '../app-state/loaded';
 import { useQuery } from '../app-state/use-query';
 import { WorkoutList } from './workout-list';
@@ -16,6 +15,7 @@ export const SearchResults = memo(function SearchResults({
   search: string;
 }): ReactNode {
   const catalogue = useCatalogue();
+  const format = useFormat();
   const query = useQuery(observeMonths, null);
   const find = useMemo(
     () => historySearch(query.data?.flat() ?? [], catalogue),
@@ -24,7 +24,7 @@ export const SearchResults = memo(function SearchResults({
   const found = useMemo(() => find(search), [find, search]);
   const count = (
     <Text role="status" variant="detail">
-      {countOf(found.length, 'workout')} found
+      {format.count(found.length, 'workout')} found
     </Text>
   );
   return (

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { observeHome } from '../../data/home';
 import { IconButton } from '../../ui/button';
 import { Row, Stack } from '../../ui/layout';
-import { Screen } from '../../ui/screen';
+import { Screen, ScreenTitle } from '../../ui/screen';
 import { Scroll } from '../../ui/scroll';
 import { Text } from '../../ui/text';
 import { space } from '../../ui/tokens';
@@ -35,9 +35,9 @@ export function HomeScreen(): ReactNode {
             <Text variant="detail" tone="muted">
               {format.longDay(today, today)}
             </Text>
-            <Text role="heading" variant="display">
+            <ScreenTitle variant="display">
               {training ? 'Keep going' : 'Ready to train'}
-            </Text>
+            </ScreenTitle>
           </Stack>
           <IconButton
             label="Settings"

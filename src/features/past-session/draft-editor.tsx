@@ -9,8 +9,8 @@ import { describeOpenSets, tickOpenSets } from '../../domain/sessions/finish';
 import type { Schedule } from '../../domain/sessions/past';
 import { allSets, canBeDone } from '../../domain/sessions/sets';
 import type { FinishedSession } from '../../domain/sessions/types';
-import { Button } from '../../ui/button';
 import { RowGroup } from '../../ui/card';
+import { SaveButton } from '../../ui/header-buttons';
 import { Icon } from '../../ui/icon';
 import { ListRow } from '../../ui/list-row';
 import { useSheets } from '../../ui/sheets/sheets';
@@ -94,7 +94,7 @@ export function DraftEditor({ begin }: { begin: () => FinishedSession }): ReactN
       source={drafts}
       commands={commands}
       subtitle="Past workout"
-      mainAction={<Button label="Save" kind="primary" small onPress={save} />}
+      mainAction={<SaveButton onPress={save} />}
       opening={
         <RowGroup>
           <ListRow

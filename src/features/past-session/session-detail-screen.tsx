@@ -1,4 +1,3 @@
-import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Copy from 'lucide-react-native/icons/copy';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
@@ -14,12 +13,12 @@ import { Screen } from '../../ui/screen';
 import { Scroll } from '../../ui/scroll';
 import { Section } from '../../ui/section';
 import { useSheets } from '../../ui/sheets/sheets';
-import { EmptyState } from '../../ui/states';
 import { Text } from '../../ui/text';
 import { useFormat, useToday } from '../app-state/hooks';
 import { Loaded } from '../app-state/loaded';
 import { useQuery } from '../app-state/use-query';
 import { useRun } from '../app-state/use-run';
+import { MissingWorkout } from '../damage/missing-workout';
 import { useAppNavigation } from '../navigation/routes';
 import { useStartWorkout } from '../session/use-start-workout';
 import { EarnedSteps } from '../skills/earned-steps';
@@ -94,11 +93,7 @@ export function SessionDetailScreen({ sessionId }: PastSessionRoutes['SessionDet
                 <EarnedSteps sessionId={sessionId} />
               </SessionResults>
             ) : (
-              <EmptyState
-                icon={CalendarX}
-                title="This workout has been deleted"
-                message="Go back to choose another."
-              />
+              <MissingWorkout sessionId={sessionId} />
             )
           }
         </Loaded>

@@ -1,5 +1,11 @@
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import { useEffect, useState, type ReactNode } from 'react';
+import {
+  useController,
+  type Control,
+  type FieldPathByValue,
+  type FieldValues,
+} from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { holdPhotos, pickPhoto } from '../../actions/photos';
 import type { PhotoPick } from '../../ports/photos';
@@ -14,9 +20,9 @@ import { useOnceAtATime } from '../app-state/use-once-at-a-time';
 import { useRun } from '../app-state/use-run';
 import { PhotoImage } from './photo-image';
 
-interface PhotoFieldProps {
-  value: string | null;
-  onChange: (imageUri: string | null) => void;
+interface PhotoFieldProps<Values extends FieldValues> {
+  control: Control<Values>;
+  name: FieldPathByValue<Values, string | null>;
 }
 
 const PROBLEMS: Partial<Record<PhotoPick['outcome'], string>> = {
@@ -28,7 +34,8 @@ const PROBLEMS: Partial<Record<PhotoPick['outcome'], string>> = {
  * Keep it mounted for as long as its form is open: it holds what was picked, and when it goes,
  * every photo that was not saved goes too.
  */
-export function PhotoField({ value, onChange }: PhotoFieldProps): ReactNode {
+export function PhotoField<Values extends FieldValues>(props: PhotoFieldProps<Values>): ReactNode {
+  const { value, onChange } = useController(props).field;
   const app = useRuntime();
   const run = useRun('The photo was not added');
   const [problem, setProblem] = useState<string>();

@@ -1,10 +1,8 @@
-import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { groupName } from '../../domain/sessions/groups';
-import { Badge } from '../../ui/badge';
 import { themedStyles } from '../../ui/theme';
 import { radius } from '../../ui/tokens';
+import { GroupLabel } from '../session-editor/block-group';
 
 interface GroupSliceProps {
   /** Within its pair or circuit, from 0. */
@@ -21,13 +19,7 @@ export function GroupSlice({ position = 0, size = 1, children }: GroupSliceProps
     <View
       style={[styles.slice, position === 0 && styles.first, position === size - 1 && styles.last]}
     >
-      {position === 0 && (
-        <Badge
-          label={`${groupName(size)} · one set of each in turn`}
-          icon={Repeat}
-          tone="accentInk"
-        />
-      )}
+      {position === 0 && <GroupLabel size={size} />}
       {children}
     </View>
   );

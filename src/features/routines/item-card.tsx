@@ -15,7 +15,7 @@ import { Badge } from '../../ui/badge';
 import { IconButton } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { Icon } from '../../ui/icon';
-import { Row, Stack } from '../../ui/layout';
+import { Row, Stack, useHasRoomForPicture } from '../../ui/layout';
 import { useSheets } from '../../ui/sheets/sheets';
 import { Text } from '../../ui/text';
 import { space } from '../../ui/tokens';
@@ -36,6 +36,7 @@ interface ItemCardProps {
 
 export function ItemCard({ list, item, index, handle }: ItemCardProps): ReactNode {
   const { control } = useFormContext<RoutineValues>();
+  const pictured = useHasRoomForPicture();
   const sheets = useSheets();
   const { newId } = useServices();
   const movement = useCatalogue().movement(item.variationId);
@@ -67,7 +68,7 @@ export function ItemCard({ list, item, index, handle }: ItemCardProps): ReactNod
   return (
     <Card role="group" aria-label={name} style={styles.card}>
       <Row gap="md" style={styles.heading}>
-        <MovementThumbnail movement={movement} />
+        {pictured && <MovementThumbnail movement={movement} />}
         <Stack grow>
           <Text variant="strong">{exercise.name}</Text>
           <Text variant="detail" tone="muted">

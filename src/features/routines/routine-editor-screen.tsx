@@ -1,10 +1,9 @@
-import ListX from 'lucide-react-native/icons/list-x';
 import { useState, type ReactNode } from 'react';
 import { observeRoutine } from '../../data/routines';
 import { newRoutine } from '../../domain/routines/items';
 import { Screen } from '../../ui/screen';
 import { Scroll } from '../../ui/scroll';
-import { EmptyState } from '../../ui/states';
+import { DeletedState } from '../../ui/states';
 import { useServices } from '../app-state/hooks';
 import { Loaded } from '../app-state/loaded';
 import { useQuery } from '../app-state/use-query';
@@ -28,15 +27,7 @@ export function RoutineEditorScreen({
   return (
     <Screen title="Routine Editor">
       <Scroll>
-        <Loaded query={stored}>
-          {() => (
-            <EmptyState
-              icon={ListX}
-              title="This routine has been deleted"
-              message="Go back to choose another."
-            />
-          )}
-        </Loaded>
+        <Loaded query={stored}>{() => <DeletedState noun="routine" />}</Loaded>
       </Scroll>
     </Screen>
   );

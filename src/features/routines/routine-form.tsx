@@ -9,6 +9,7 @@ import type { Routine } from '../../domain/routines/types';
 import { runsOf } from '../../domain/sessions/groups';
 import { Button } from '../../ui/button';
 import { DraggableList } from '../../ui/draggable-list';
+import { SaveButton } from '../../ui/header-buttons';
 import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
@@ -64,10 +65,7 @@ export function RoutineForm({ routine, isStored, isDraft }: RoutineFormProps): R
   );
 
   return (
-    <Screen
-      title="Routine Editor"
-      actions={<Button label="Save" kind="primary" small onPress={save} />}
-    >
+    <Screen title="Routine Editor" actions={<SaveButton onPress={save} />}>
       <FormProvider {...form}>
         <DraggableList
           items={list.items}

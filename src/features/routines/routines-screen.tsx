@@ -1,9 +1,8 @@
 import ListChecks from 'lucide-react-native/icons/list-checks';
-import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { observeListedRoutines } from '../../data/routines';
 import { dueRoutine } from '../../domain/routines/due';
-import { Button } from '../../ui/button';
+import { CreateButton } from '../../ui/header-buttons';
 import { Screen } from '../../ui/screen';
 import { Scroll } from '../../ui/scroll';
 import { EmptyState } from '../../ui/states';
@@ -23,11 +22,8 @@ export function RoutinesScreen(): ReactNode {
     <Screen
       title="Routines"
       actions={
-        <Button
-          label="Create"
-          icon={Plus}
-          kind={query.data?.length === 0 ? 'primary' : 'secondary'}
-          small
+        <CreateButton
+          first={query.data?.length === 0}
           onPress={() => navigation.navigate('RoutineEditor', {})}
         />
       }

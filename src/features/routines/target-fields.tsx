@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { useController, useFormContext, useFormState, useWatch } from 'react-hook-form';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { Exercise } from '../../domain/catalogue/types';
 import { quantitiesOf, type TypedField } from '../../domain/routines/typed-targets';
 import { flipSign, readQuantity, type Quantity } from '../../domain/units/quantities';
-import { Segmented } from '../../ui/choices';
-import { Row, Stack } from '../../ui/layout';
+import { Row, Stack, useTextScale } from '../../ui/layout';
 import { ErrorText } from '../../ui/notice';
+import { Segmented } from '../../ui/segmented';
 import { Text } from '../../ui/text';
 import { Input } from '../../ui/text-field';
 import { useFormat } from '../app-state/hooks';
@@ -59,7 +59,7 @@ interface FieldProps {
 
 function TargetField({ index, field, quantity }: FieldProps & { field: TypedField }): ReactNode {
   const format = useFormat();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useTextScale();
   const inRange = quantityRule(quantity, format, field === 'targetSets' || field === 'restSec');
 
   function aboveReps(text: string, { items }: RoutineValues): string | undefined {

@@ -53,6 +53,7 @@ export const BlockCard = memo(function BlockCard(props: BlockCardProps): ReactNo
   const movement = useCatalogue().movement(block.variationId);
   const { exercise } = movement;
   const step = advice && advice.currentSteps.get(block.variationId);
+  const hasTimeButton = advice !== null && exercise.type === 'hold';
   const lastTime = matchPrevious(sets, previousSets(previous, occurrence));
 
   // Once shown, the second field stays, also while it is emptied to be typed in again.
@@ -75,20 +76,12 @@ export const BlockCard = memo(function BlockCard(props: BlockCardProps): ReactNo
         detail={factLine(
           variationLabel(movement.variation),
           targets && unbroken(describeTargets(targets)),
-          restSec !== null && unbroken(describeRest(restSec)),
+          !hasTimeButton && restSec !== null && unbroken(describeRest(restSec)),
         )}
         note={block.note}
         hasOpenSets={sets.some((set) => !set.done)}
         cramped={cramped}
       />
-      {step && (
-        <StepProgress
-          placed={step}
-          block={block}
-          bodyWeightKg={advice.occasion.bodyWeightKg}
-          previous={previous}
-        />
-      )}
       {advice && (
         <TodaysTarget
           block={block}
@@ -118,6 +111,14 @@ export const BlockCard = memo(function BlockCard(props: BlockCardProps): ReactNo
         );
       })}
       <AddSetButton blockId={id} />
+      {step && (
+        <StepProgress
+          placed={step}
+          block={block}
+          bodyWeightKg={advice.occasion.bodyWeightKg}
+          previous={previous}
+        />
+      )}
     </View>
   );
 });

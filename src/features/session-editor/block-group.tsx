@@ -19,7 +19,7 @@ export function BlockGroup({ size, children }: { size: number; children: ReactNo
   );
 }
 
-const GroupLabel = memo(function GroupLabel({ size }: { size: number }): ReactNode {
+export const GroupLabel = memo(function GroupLabel({ size }: { size: number }): ReactNode {
   const styles = useStyles();
   return (
     <Row style={styles.label}>

@@ -44,6 +44,7 @@ export const BlockHeading = memo(function BlockHeading({
       icon={Timer}
       tone="accentInk"
       small
+      style={styles.time}
       disabled={!hasOpenSets}
       onPress={() => {
         Keyboard.dismiss();
@@ -53,7 +54,7 @@ export const BlockHeading = memo(function BlockHeading({
   );
   return (
     <Stack gap="sm" style={styles.heading}>
-      <Row gap="xs">
+      <Row style={styles.line}>
         <Touchable
           style={styles.title}
           accessibilityHint="Opens the exercise"
@@ -99,6 +100,8 @@ function Note({ icon, text }: { icon: IconShape; text: string | undefined }): Re
 
 const styles = StyleSheet.create({
   heading: { paddingLeft: 6 },
+  line: { gap: 0 },
+  time: { paddingHorizontal: 10 },
   title: {
     flex: 1,
     flexDirection: 'row',

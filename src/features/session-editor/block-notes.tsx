@@ -37,7 +37,7 @@ export function BlockNotes({ block, edit, onDone }: BlockNotesProps): ReactNode 
         maxLength={MAX_NOTES_LENGTH}
         onChangeText={(text) => void run(saveVariationNote, block.variationId, text.trim())}
       />
-      <Button label="Done" onPress={onDone} />
+      <Button label="Done" kind="primary" onPress={onDone} />
     </>
   );
 }

@@ -51,7 +51,7 @@ export function DetailsFields({ session, edit, onDone }: DetailsFieldsProps): Re
         hint="For this workout’s volume and estimated one-rep max."
         error={error}
       />
-      <Button label="Done" onPress={onDone} />
+      <Button label="Done" kind="primary" onPress={onDone} />
     </>
   );
 }

@@ -19,7 +19,7 @@ export function WeightTools({ focus, focusWeight }: WeightToolsProps): ReactNode
     return () => hiding.remove();
   }, [focusWeight]);
   return (
-    <Row wrap gap="xs" role="toolbar" aria-label="Weight">
+    <Row gap="xs" role="toolbar" aria-label="Weight">
       {[-1, 1].map((steps) => (
         <Button
           key={steps}
@@ -44,4 +44,6 @@ export function WeightTools({ focus, focusWeight }: WeightToolsProps): ReactNode
   );
 }
 
-const styles = StyleSheet.create({ tool: { flexGrow: 1, paddingHorizontal: 6 } });
+const styles = StyleSheet.create({
+  tool: { flexGrow: 1, flexShrink: 1, alignSelf: 'stretch', paddingHorizontal: 2 },
+});

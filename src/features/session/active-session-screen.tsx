@@ -2,6 +2,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import type { ActiveSession } from '../../domain/sessions/types';
 import { Button } from '../../ui/button';
+import { useClearToast } from '../../ui/toasts';
 import type { Runtime } from '../app-state/app-state';
 import { useAppState, useRuntime } from '../app-state/hooks';
 import { useOnceAtATime } from '../app-state/use-once-at-a-time';
@@ -26,6 +27,7 @@ export function ActiveSessionScreen(): ReactNode {
   const navigation = useAppNavigation();
   const commands = useLiveCommands();
   const { finish, discard } = useEndWorkout();
+  const clearToast = useClearToast();
   const { state } = useRuntime();
   const [source, setSource] = useState<EditedSession | null>(null);
   const first = useAppState(({ activeSession }) => (source ? null : activeSession));
@@ -33,13 +35,16 @@ export function ActiveSessionScreen(): ReactNode {
 
   const onFinish = useOnceAtATime(async () => {
     const ended = await finish();
+    if (ended) clearToast();
     if (ended === 'discarded') navigation.popToTop();
     else if (ended)
       openAboveHome(navigation, { name: 'SessionSummary', params: { sessionId: ended.id } });
   });
   const onDiscard = useOnceAtATime(async () => {
     const { activeSession } = state.getState();
-    if (activeSession && (await discard(activeSession))) navigation.popToTop();
+    if (!activeSession || !(await discard(activeSession))) return;
+    clearToast();
+    navigation.popToTop();
   });
 
   return (

@@ -11,11 +11,11 @@ import {
 import { UNITS } from '../../domain/units/types';
 import { countOf } from '../../domain/words';
 import { Card, RowGroup } from '../../ui/card';
-import { Segmented } from '../../ui/choices';
 import { ListRow } from '../../ui/list-row';
 import { Screen } from '../../ui/screen';
 import { Scroll } from '../../ui/scroll';
 import { Section } from '../../ui/section';
+import { Segmented } from '../../ui/segmented';
 import { SwitchRow } from '../../ui/switch-row';
 import { useAppState, useFormat, useToday } from '../app-state/hooks';
 import { useQuery } from '../app-state/use-query';

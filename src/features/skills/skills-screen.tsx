@@ -1,5 +1,4 @@
 import ListChecks from 'lucide-react-native/icons/list-checks';
-import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo, useState, type ReactNode } from 'react';
 import { observeStandings } from '../../data/skills';
@@ -8,7 +7,8 @@ import { describeStatus } from '../../domain/skills/describe-status';
 import { NO_FILTER, skillRows } from '../../domain/skills/skill-list';
 import { factLine } from '../../domain/words';
 import { Button } from '../../ui/button';
-import { Chip, ChipStrip } from '../../ui/choices';
+import { Chip } from '../../ui/choices';
+import { CreateButton } from '../../ui/header-buttons';
 import { Row } from '../../ui/layout';
 import { List } from '../../ui/list';
 import { Screen } from '../../ui/screen';
@@ -37,14 +37,7 @@ export function SkillsScreen(): ReactNode {
   return (
     <Screen
       title="Skills"
-      actions={
-        <Button
-          label="Create"
-          icon={Plus}
-          small
-          onPress={() => navigation.navigate('SkillEditor', {})}
-        />
-      }
+      actions={<CreateButton onPress={() => navigation.navigate('SkillEditor', {})} />}
       toolbar={
         <>
           <SearchField
@@ -52,12 +45,11 @@ export function SkillsScreen(): ReactNode {
             value={filter.search}
             onChange={(search) => setFilter({ ...filter, search })}
           />
-          <ChipStrip>
-            <CategoryFilter
-              value={filter.category}
-              onChange={(category) => setFilter({ ...filter, category })}
-            />
-          </ChipStrip>
+
+          <CategoryFilter
+            value={filter.category}
+            onChange={(category) => setFilter({ ...filter, category })}
+          />
         </>
       }
     >

@@ -9,9 +9,10 @@ import { allSets } from '../../domain/sessions/sets';
 import type { Block } from '../../domain/sessions/types';
 import { describeLiveAttempt } from '../../domain/skills/live-attempt';
 import { Icon } from '../../ui/icon';
-import { Row } from '../../ui/layout';
+import { Row, useTextScale } from '../../ui/layout';
 import { Text } from '../../ui/text';
-import { space, typeScale } from '../../ui/tokens';
+import { themedStyles } from '../../ui/theme';
+import { CONTENT_WIDTH, space, typeScale } from '../../ui/tokens';
 import { useAppState, useCatalogue, useFormat } from '../app-state/hooks';
 
 interface StepProgressProps {
@@ -31,7 +32,9 @@ export function StepProgress({
   bodyWeightKg,
   previous,
 }: StepProgressProps): ReactNode {
-  const { width, fontScale } = useWindowDimensions();
+  const styles = useStyles();
+  const { width } = useWindowDimensions();
+  const fontScale = useTextScale();
   // A variation can be in the workout twice, and mastery pools its sets.
   const blocks = useAppState(
     useShallow(({ activeSession }) =>
@@ -46,8 +49,11 @@ export function StepProgress({
     useFormat(),
   );
 
-  const room = Math.max(2, Math.ceil((2 * ROOMY_WIDTH * fontScale) / width));
-  const height = Math.ceil(room * typeScale.caption.lineHeight * fontScale);
+  const room = Math.max(
+    2,
+    Math.ceil((2 * ROOMY_WIDTH * fontScale) / Math.min(width, CONTENT_WIDTH)),
+  );
+  const height = Math.ceil(room * typeScale.caption.lineHeight * fontScale) + 2 * space.sm;
   const tone = met ? 'accentInk' : 'muted';
   return (
     <Row style={[styles.lines, { height }]}>
@@ -59,4 +65,11 @@ export function StepProgress({
   );
 }
 
-const styles = StyleSheet.create({ lines: { paddingHorizontal: space.sm } });
+const useStyles = themedStyles((colours) => ({
+  lines: {
+    marginTop: -6,
+    marginHorizontal: space.sm,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderTopColor: colours.line,
+  },
+}));

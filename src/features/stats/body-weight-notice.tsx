@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { fillMissingBodyWeights } from '../../actions/body-weight';
 import { observeLatestBodyWeight } from '../../data/body-weights';
-import { countOf } from '../../domain/words';
 import { Notice } from '../../ui/notice';
+import { useFormat } from '../app-state/hooks';
 import { useQuery } from '../app-state/use-query';
 import { useRun } from '../app-state/use-run';
 import { useWeighIn } from './use-weigh-in';
@@ -13,18 +13,22 @@ const EFFECTS = {
 };
 
 interface BodyWeightNoticeProps {
-  /** How many workouts lack a body weight. */
-  workouts: number;
+  /** How many workouts lack a body weight, where that is known. */
+  workouts?: number;
   affects: keyof typeof EFFECTS;
 }
 
 export function BodyWeightNotice({ workouts, affects }: BodyWeightNoticeProps): ReactNode {
+  const format = useFormat();
   const run = useRun();
   const { add } = useWeighIn([]);
   const latest = useQuery(observeLatestBodyWeight).data;
+  const subject = workouts
+    ? format.count(workouts, 'workout has', 'workouts have')
+    : 'These workouts have';
   return (
     <Notice
-      message={`${countOf(workouts, 'workout has', 'workouts have')} no body weight. ${EFFECTS[affects]}`}
+      message={`${subject} no body weight. ${EFFECTS[affects]}`}
       action={
         latest
           ? { label: 'Fill in from the weight log', onPress: () => run(fillMissingBodyWeights) }

@@ -14,7 +14,7 @@ import { RowGroup } from '../../ui/card';
 import { ListRow } from '../../ui/list-row';
 import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
-import { EmptyState } from '../../ui/states';
+import { DeletedState, EmptyState } from '../../ui/states';
 import { Text } from '../../ui/text';
 import { useCatalogue, useFormat, useToday } from '../app-state/hooks';
 import { Loaded } from '../app-state/loaded';
@@ -35,17 +35,7 @@ export function JourneyScreen({ skillId }: StatsRoutes['SkillJourney']): ReactNo
       subtitle={standing && factLine(standing.skill.name, describeReached(standing))}
     >
       <Loaded query={query}>
-        {(sources) =>
-          sources ? (
-            <Journey sources={sources} />
-          ) : (
-            <EmptyState
-              icon={TrendingUp}
-              title="This skill has been deleted"
-              message="Go back to choose another."
-            />
-          )
-        }
+        {(sources) => (sources ? <Journey sources={sources} /> : <DeletedState noun="skill" />)}
       </Loaded>
     </Screen>
   );

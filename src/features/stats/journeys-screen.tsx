@@ -40,7 +40,7 @@ export function JourneysScreen(): ReactNode {
             ListEmptyComponent={
               <EmptyState
                 icon={TrendingUp}
-                title="No journey has begun"
+                title="No journeys yet"
                 message="Train any step of a skill, and one line follows you from there to its last."
               >
                 <Button label="Browse Skills" onPress={() => navigation.navigate('Skills')} />

@@ -12,11 +12,12 @@ import {
 import type { Total, Training } from '../../domain/stats/overview';
 import type { TimeRange } from '../../domain/stats/ranges';
 import { Card } from '../../ui/card';
-import { ChipChoice, Segmented } from '../../ui/choices';
+import { ChipChoice } from '../../ui/choices';
 import { useIsCramped } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
 import { Scroll } from '../../ui/scroll';
 import { Section } from '../../ui/section';
+import { Segmented } from '../../ui/segmented';
 import { EmptyState } from '../../ui/states';
 import { Text } from '../../ui/text';
 import { space } from '../../ui/tokens';

@@ -4,7 +4,7 @@ import { TIME_RANGES, type TimeRange } from '../../domain/stats/ranges';
 import type { ChartKind, Series } from '../../domain/stats/series';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
-import { Segmented } from '../../ui/choices';
+import { Segmented } from '../../ui/segmented';
 import { EmptyState } from '../../ui/states';
 import { Chart } from './chart/chart';
 

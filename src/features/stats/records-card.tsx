@@ -17,6 +17,7 @@ import { Touchable } from '../../ui/touchable';
 import { useAppState, useCatalogue, useFormat, useToday } from '../app-state/hooks';
 import { MovementThumbnail } from '../exercises/movement-thumbnail';
 import { useAppNavigation } from '../navigation/routes';
+import { useOpenWorkout } from '../session/use-open-workout';
 
 /** A variation's most reps, or longest hold, at each load, heaviest first. */
 export const RecordsCard = memo(function RecordsCard({
@@ -60,18 +61,14 @@ export const RecordsCard = memo(function RecordsCard({
 
 function BestAtLoad({ best, movement }: { best: Best; movement: Movement }): ReactNode {
   const styles = useStyles();
-  const navigation = useAppNavigation();
+  const openWorkout = useOpenWorkout();
   const format = useFormat();
   const today = useToday();
   const { weightKg, value, day, sessionId } = best;
   const underWay = useAppState((state) => state.activeSession?.id === sessionId);
-  const open = (): void =>
-    underWay
-      ? navigation.navigate('ActiveSession', undefined, { pop: true })
-      : navigation.navigate('SessionDetail', { sessionId });
 
   return (
-    <Touchable style={styles.load} onPress={open}>
+    <Touchable style={styles.load} onPress={() => openWorkout(sessionId)}>
       <Text variant="caption">{capitalise(describeLoad(weightKg, movement, format))}</Text>
       <Text variant="figure" tone="record">
         {describeAmount(value, mainMeasure(movement.exercise))}

@@ -5,7 +5,7 @@ import type { Movement } from '../../domain/catalogue/catalogue';
 import { movementName } from '../../domain/catalogue/movement-name';
 import type { VariationHistory } from '../../domain/history/types';
 import { trainedFirst } from '../../domain/stats/trained-first';
-import { countOf, factLine } from '../../domain/words';
+import { factLine } from '../../domain/words';
 import { RowGroup } from '../../ui/card';
 import { List } from '../../ui/list';
 import { ListRow } from '../../ui/list-row';
@@ -68,7 +68,7 @@ function Choice({
       <ListRow
         title={movementName(movement)}
         detail={factLine(
-          history && countOf(history.sessionCount, 'session'),
+          history && format.count(history.sessionCount, 'workout'),
           last && format.recentDay(last.day, today),
         )}
         leading={<MovementThumbnail movement={movement} />}

@@ -2,9 +2,9 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { observeCharted } from '../../data/stats';
 import { chartVariation, type Choices } from '../../domain/stats/variation-chart';
-import { Segmented } from '../../ui/choices';
 import { Screen } from '../../ui/screen';
 import { Scroll } from '../../ui/scroll';
+import { Segmented } from '../../ui/segmented';
 import { useCatalogue, useFormat, useToday } from '../app-state/hooks';
 import { Loaded } from '../app-state/loaded';
 import { useQuery } from '../app-state/use-query';
@@ -66,4 +66,4 @@ export function StatsScreen({ variationId }: { variationId?: string }): ReactNod
   );
 }
 
-const styles = StyleSheet.create({ kinds: { minWidth: 120, marginRight: 4 } });
+const styles = StyleSheet.create({ kinds: { minWidth: 120 } });

@@ -19,7 +19,7 @@ export function VariationStats({ chart, onChoose }: VariationStatsProps): ReactN
   const { movement, metrics, metric, range, kind, series, lack, workoutsWithoutBodyWeight } = chart;
   const Chips = useIsCramped() ? ChipStrip : Fragment;
   return (
-    <SeriesList series={series} heading={metric === 'volume' ? 'Weeks' : 'Sessions'}>
+    <SeriesList series={series} heading={metric === 'volume' ? 'Weeks' : 'Workouts'}>
       <VariationChoice movement={movement} />
       <Chips>
         <ChipChoice

@@ -10,7 +10,7 @@ import { factLine } from '../../domain/words';
 import { useAnnouncement } from '../../ui/announce';
 import { Button } from '../../ui/button';
 import { Page } from '../../ui/page';
-import { Text } from '../../ui/text';
+import { Pinned, Text } from '../../ui/text';
 import { space } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
 import { useCatalogue, useServices, useSettings } from '../app-state/hooks';
@@ -83,42 +83,44 @@ export function HoldView({ session, run, onCancel }: HoldViewProps): ReactNode {
   const fontSize = Math.min((width * 1.4) / Math.max(2, count.length), height * 0.4);
   return (
     <Page style={styles.page}>
-      <Button
-        label="Cancel"
-        icon={X}
-        kind="quiet"
-        tone="text"
-        style={styles.cancel}
-        onPress={onCancel}
-      />
-      <Touchable
-        aria-label="Stop the hold"
-        accessibilityHint={factLine(place, aims)}
-        onPress={stop}
-        style={styles.stage}
-      >
-        <Text variant="strong" tone="muted" centred>
-          {place}
-        </Text>
-        <Text variant="display" tone={tone} centred role="status">
-          {call}
-        </Text>
-        <Text
-          role="timer"
-          variant="display"
-          tone={tone}
-          allowFontScaling={false}
-          style={{ fontSize, lineHeight: fontSize * 1.1, flexShrink: 0 }}
+      <Pinned>
+        <Button
+          label="Cancel"
+          icon={X}
+          kind="quiet"
+          tone="text"
+          style={styles.cancel}
+          onPress={onCancel}
+        />
+        <Touchable
+          aria-label="Stop the hold"
+          accessibilityHint={factLine(place, aims)}
+          onPress={stop}
+          style={styles.stage}
         >
-          {count}
-        </Text>
-        <Text variant="title" centred>
-          {aims}
-        </Text>
-        <Text tone="muted" centred>
-          {second < 0 ? 'The count starts at the high beep.' : 'Tap anywhere to stop.'}
-        </Text>
-      </Touchable>
+          <Text variant="strong" tone="muted" centred>
+            {place}
+          </Text>
+          <Text variant="display" tone={tone} centred role="status">
+            {call}
+          </Text>
+          <Text
+            role="timer"
+            variant="display"
+            tone={tone}
+            allowFontScaling={false}
+            style={{ fontSize, lineHeight: fontSize * 1.1, flexShrink: 0 }}
+          >
+            {count}
+          </Text>
+          <Text variant="title" centred>
+            {aims}
+          </Text>
+          <Text tone="muted" centred>
+            {second < 0 ? 'The count starts at the high beep.' : 'Tap anywhere to stop.'}
+          </Text>
+        </Touchable>
+      </Pinned>
     </Page>
   );
 }

@@ -43,9 +43,7 @@ function Pill({ rest }: { rest: Rest }): ReactNode {
           }
         >
           <Icon shape={Timer} tone="accentInk" size={18} />
-          <Text variant="title" maxFontSizeMultiplier={1.3}>
-            {formatClock(left)}
-          </Text>
+          <Text variant="title">{formatClock(left)}</Text>
         </Touchable>
         <Adjust bySec={REST_ADJUSTMENT_SEC} />
       </View>
@@ -58,9 +56,7 @@ const Adjust = memo(function Adjust({ bySec }: { bySec: number }): ReactNode {
   const run = useRun();
   return (
     <Touchable style={styles.part} onPress={() => run(adjustRest, bySec)}>
-      <Text variant="label" maxFontSizeMultiplier={1.3}>
-        {`${useFormat().signed(bySec)} s`}
-      </Text>
+      <Text variant="label">{`${useFormat().signed(bySec)} s`}</Text>
     </Touchable>
   );
 });
@@ -87,7 +83,7 @@ const useStyles = themedStyles((colours) => ({
     height: 52,
     flexDirection: 'row',
     alignItems: 'center',
-    paddingHorizontal: space.lg,
+    paddingHorizontal: 14,
     borderRadius: radius.round,
   },
   count: { gap: space.sm },

@@ -7,6 +7,7 @@ import { REST_ADJUSTMENT_SEC } from '../../domain/timers/rest';
 import { Button } from '../../ui/button';
 import { Row } from '../../ui/layout';
 import { Page } from '../../ui/page';
+import { Pinned } from '../../ui/text';
 import { ToastOutlet } from '../../ui/toasts';
 import { space } from '../../ui/tokens';
 import { useFormat } from '../app-state/hooks';
@@ -26,14 +27,16 @@ export function RestView({ session, rest, onMinimise }: RestViewProps): ReactNod
   const run = useRun();
   return (
     <Page>
-      <Button
-        label="Minimise"
-        icon={ChevronDown}
-        kind="quiet"
-        tone="text"
-        style={styles.minimise}
-        onPress={onMinimise}
-      />
+      <Pinned>
+        <Button
+          label="Minimise"
+          icon={ChevronDown}
+          kind="quiet"
+          tone="text"
+          style={styles.minimise}
+          onPress={onMinimise}
+        />
+      </Pinned>
       <ScrollView contentContainerStyle={styles.content}>
         <RestRing rest={rest} />
         <Row>
@@ -50,8 +53,10 @@ export function RestView({ session, rest, onMinimise }: RestViewProps): ReactNod
         <AlertHint />
       </ScrollView>
       <View style={styles.footer}>
-        <ToastOutlet />
-        <Button label="Skip rest" kind="primary" onPress={() => run(skipRest)} />
+        <Pinned>
+          <ToastOutlet />
+          <Button label="Skip rest" kind="primary" onPress={() => run(skipRest)} />
+        </Pinned>
       </View>
     </Page>
   );

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import type { Contents } from '../../domain/backup/contents';
 import type { Format } from '../../domain/format/format';
 import { Card } from '../../ui/card';
-import { Row } from '../../ui/layout';
+import { Row, useIsCramped } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { useFormat } from '../app-state/hooks';
 
@@ -29,13 +29,14 @@ export function ContentsTable({
   replaces,
 }: Record<'holds' | 'replaces', Contents>): ReactNode {
   const format = useFormat();
+  const cramped = useIsCramped();
   const facts = (Object.keys(LABELS) as (keyof Contents)[]).filter(
     (fact) => fact === 'workouts' || holds[fact] || replaces[fact],
   );
   return (
     <Card>
       <Row aria-hidden>
-        <Text style={styles.label} />
+        {!cramped && <Text style={styles.label} />}
         <Text variant="caption" tone="muted" style={styles.value}>
           On this phone
         </Text>
@@ -48,11 +49,12 @@ export function ContentsTable({
         return (
           <Row
             key={fact}
+            wrap={cramped}
             accessible
             role="group"
             aria-label={`${LABELS[fact]}: ${now} on this phone, ${then} in the backup`}
           >
-            <Text variant="detail" style={styles.label}>
+            <Text variant="detail" style={cramped ? styles.ownLine : styles.label}>
               {LABELS[fact]}
             </Text>
             <Text variant="detail" tone="muted" style={styles.value}>
@@ -68,4 +70,8 @@ export function ContentsTable({
   );
 }
 
-const styles = StyleSheet.create({ label: { flex: 1.1 }, value: { flex: 1, textAlign: 'right' } });
+const styles = StyleSheet.create({
+  label: { flex: 1.1 },
+  ownLine: { width: '100%' },
+  value: { flex: 1, textAlign: 'right' },
+});

@@ -5,14 +5,13 @@ import type { ImportPlan } from '../../domain/import/plan';
 import { describeAnswers } from '../../domain/import/questions';
 import type { SettledName } from '../../domain/import/settle';
 import type { ImportChoices } from '../../domain/import/types';
-import { countOf } from '../../domain/words';
 import { RowGroup } from '../../ui/card';
-import { Segmented } from '../../ui/choices';
 import { Stack } from '../../ui/layout';
 import { List } from '../../ui/list';
 import { ListRow } from '../../ui/list-row';
 import { Notice } from '../../ui/notice';
 import { Scroll } from '../../ui/scroll';
+import { Segmented } from '../../ui/segmented';
 import { EmptyState } from '../../ui/states';
 import { Text } from '../../ui/text';
 import { space } from '../../ui/tokens';
@@ -74,7 +73,9 @@ export function ImportPreview({ plan, choices, onChoose }: ImportPreviewProps): 
         <Notice error message="No new set can be imported. The skipped rows say why." />
       )}
       {alreadyThere > 0 && (
-        <Notice message={`Left out: ${countOf(alreadyThere, 'workout')} already in your log.`} />
+        <Notice
+          message={`Left out: ${format.count(alreadyThere, 'workout')} already in your log.`}
+        />
       )}
       {!!answers && (
         <RowGroup>

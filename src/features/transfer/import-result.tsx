@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Imported } from '../../actions/transfer/import-csv';
 import { groupBy } from '../../domain/collections';
-import { countOf, factLine } from '../../domain/words';
+import { factLine } from '../../domain/words';
 import { useAnnouncement } from '../../ui/announce';
 import { Button } from '../../ui/button';
 import { Row, Stack } from '../../ui/layout';
@@ -11,6 +11,7 @@ import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
 import { space } from '../../ui/tokens';
+import { useFormat } from '../app-state/hooks';
 import { useAppNavigation } from '../navigation/routes';
 import { EarnedRecords, EarnedSteps } from './earned-rows';
 import { useUndoImport } from './use-undo-import';
@@ -25,13 +26,14 @@ interface ImportResultProps {
 export function ImportResult({ imported, progress }: ImportResultProps): ReactNode {
   const { workouts, sets, records, steps } = imported;
   const navigation = useAppNavigation();
+  const format = useFormat();
   const undo = useUndoImport(progress);
-  const headline = `${countOf(workouts, 'workout')} imported`;
+  const headline = `${format.count(workouts, 'workout')} imported`;
   useAnnouncement(headline);
 
   const skills = [...groupBy(steps, ({ skill }) => skill).values()];
   const items = [
-    ...(skills.length > 0 ? ['Skill steps mastered', ...skills] : []),
+    ...(skills.length > 0 ? ['Steps mastered', ...skills] : []),
     ...(records.length > 0 ? ['Records', ...records] : []),
   ];
   return (
@@ -39,7 +41,7 @@ export function ImportResult({ imported, progress }: ImportResultProps): ReactNo
       title="Import"
       footer={
         <WorkProgress progress={progress}>
-          <Row>
+          <Row wrap>
             <Button
               label="Undo import"
               grow
@@ -58,8 +60,8 @@ export function ImportResult({ imported, progress }: ImportResultProps): ReactNo
             <Text variant="display">{headline}</Text>
             <Text tone="muted">
               {factLine(
-                countOf(sets, 'set'),
-                steps.length > 0 && countOf(steps.length, 'skill step'),
+                format.count(sets, 'set'),
+                steps.length > 0 && format.count(steps.length, 'skill step'),
                 items.length === 0 && 'your records stand as they were',
               )}
             </Text>

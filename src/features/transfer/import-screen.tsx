@@ -1,10 +1,10 @@
 import { useState, type ReactNode } from 'react';
 import { commitImport, previewImport, type Imported } from '../../actions/transfer/import-csv';
 import type { ImportChoices } from '../../domain/import/types';
-import { countOf } from '../../domain/words';
 import { Button } from '../../ui/button';
 import { Screen } from '../../ui/screen';
 import { Scroll } from '../../ui/scroll';
+import { useFormat } from '../app-state/hooks';
 import { useAppNavigation } from '../navigation/routes';
 import { useUnsavedGuard } from '../navigation/use-unsaved-guard';
 import { openedCsv } from './handover';
@@ -80,9 +80,14 @@ interface ImportButtonProps {
 
 function ImportButton({ workouts, edited, onPress }: ImportButtonProps): ReactNode {
   const navigation = useAppNavigation();
+  const format = useFormat();
   useUnsavedGuard(edited);
   return workouts > 0 ? (
-    <Button label={`Import ${countOf(workouts, 'workout')}`} kind="primary" onPress={onPress} />
+    <Button
+      label={`Import ${format.count(workouts, 'workout')}`}
+      kind="primary"
+      onPress={onPress}
+    />
   ) : (
     <Button label="Done" kind="primary" onPress={() => navigation.goBack()} />
   );

@@ -6,10 +6,10 @@ import { movementName } from '../../domain/catalogue/movement-name';
 import type { SettledName } from '../../domain/import/settle';
 import type { Match, Traits, WeightMeaning } from '../../domain/import/types';
 import { Button } from '../../ui/button';
-import { ChipChoice } from '../../ui/choices';
+import { ChipChoice, optionsOf } from '../../ui/choices';
+import { Labelled } from '../../ui/labelled';
 import { Row, Stack } from '../../ui/layout';
 import { Text } from '../../ui/text';
-import { Labelled } from '../exercises/editor/labelled';
 import { MovementThumbnail } from '../exercises/movement-thumbnail';
 
 const WEIGHT_LABELS: Record<WeightMeaning, string> = {
@@ -96,13 +96,9 @@ interface ChoiceProps<Value extends string> {
 }
 
 function Choice<Value extends string>({ labels, ...props }: ChoiceProps<Value>): ReactNode {
-  const options = (Object.keys(labels) as Value[]).map((value) => ({
-    value,
-    label: labels[value],
-  }));
   return (
     <Labelled label={props.label}>
-      <ChipChoice {...props} options={options} />
+      <ChipChoice {...props} options={optionsOf(labels)} />
     </Labelled>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { observePastImports } from '../../data/imports';
 import { dayOf } from '../../domain/time/day';
-import { countOf, factLine } from '../../domain/words';
+import { factLine } from '../../domain/words';
 import { Button } from '../../ui/button';
 import { RowGroup } from '../../ui/card';
 import { ListRow } from '../../ui/list-row';
@@ -28,7 +28,7 @@ export function PastImports({ progress }: { progress: Progress }): ReactNode {
                   title={past.fileName}
                   detail={factLine(
                     format.recentDay(dayOf(past.importedAt), today),
-                    countOf(past.workouts, 'workout'),
+                    format.count(past.workouts, 'workout'),
                   )}
                   action={
                     <Button

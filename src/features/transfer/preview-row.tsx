@@ -5,7 +5,7 @@ import type { SettledName } from '../../domain/import/settle';
 import type { SkippedRow, WeightMeaning } from '../../domain/import/types';
 import { allSets } from '../../domain/sessions/sets';
 import type { FinishedSession } from '../../domain/sessions/types';
-import { countOf, factLine } from '../../domain/words';
+import { factLine } from '../../domain/words';
 import { Badge } from '../../ui/badge';
 import { RowGroup } from '../../ui/card';
 import { Row } from '../../ui/layout';
@@ -36,8 +36,8 @@ export function PreviewRow({ item, onChange }: PreviewRowProps): ReactNode {
           title={item.title}
           detail={factLine(
             format.day(item.day),
-            countOf(item.blocks.length, 'exercise'),
-            countOf(allSets(item).length, 'set'),
+            format.count(item.blocks.length, 'exercise'),
+            format.count(allSets(item).length, 'set'),
           )}
         />
       )}
@@ -56,6 +56,7 @@ function NameRow({
   onPress: () => unknown;
 }): ReactNode {
   const { name, sets, target, movement, weights } = matched;
+  const format = useFormat();
   const isNew = !('variationId' in target);
   const weightBadge = WEIGHT_BADGES[weights];
   return (
@@ -70,7 +71,7 @@ function NameRow({
       onPress={onPress}
     >
       <Row wrap gap="xs">
-        <Badge label={countOf(sets.length, 'set')} />
+        <Badge label={format.count(sets.length, 'set')} />
         {isNew && <Badge label="New exercise" tone="accentInk" />}
         {weightBadge && <Badge label={weightBadge} />}
       </Row>

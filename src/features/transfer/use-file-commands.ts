@@ -1,5 +1,5 @@
 import { stage } from '../../domain/pace';
-import { useToast } from '../../ui/toasts';
+import { useSavedMessage } from '../damage/use-saved-message';
 import { useAppNavigation } from '../navigation/routes';
 import { openedBackup, openedCsv } from './handover';
 import { useWork, type Progress } from './use-work';
@@ -9,7 +9,7 @@ type FileCommands = Record<'backUp' | 'restore' | 'importCsv' | 'exportCsv', () 
 /** Each command loads its own code, so the screen opens without the zip, CSV or schema libraries. */
 export function useFileCommands(progress: Progress): FileCommands {
   const navigation = useAppNavigation();
-  const toast = useToast();
+  const tellSaved = useSavedMessage();
   const backingUp = useWork(progress, { doing: 'Backing up', failed: 'No backup was made' });
   const exporting = useWork(progress, { doing: 'Exporting', failed: 'Nothing was exported' });
   const checking = useWork(progress, {
@@ -23,14 +23,14 @@ export function useFileCommands(progress: Progress): FileCommands {
       const outcome = await backingUp(async (app, pace) =>
         (await import('../../actions/transfer/back-up')).backUp(app, pace),
       );
-      if (outcome === 'saved') toast({ title: 'Backup saved' });
+      if (outcome === 'saved') await tellSaved('Backup saved');
     },
 
     async exportCsv() {
       const outcome = await exporting(async (app, pace) =>
         (await import('../../actions/transfer/export-csv')).exportCsv(app, pace),
       );
-      if (outcome === 'saved') toast({ title: 'Workouts exported' });
+      if (outcome === 'saved') await tellSaved('Workouts exported');
     },
 
     async restore() {

@@ -1,12 +1,13 @@
 import { undoImport } from '../../actions/transfer/undo-import';
 import type { PastImport } from '../../domain/import/types';
-import { countOf } from '../../domain/words';
 import { useSheets } from '../../ui/sheets/sheets';
 import { useToast } from '../../ui/toasts';
+import { useFormat } from '../app-state/hooks';
 import { useWork, type Progress } from './use-work';
 
 /** Asks first, and resolves to whether the import was undone. */
 export function useUndoImport(progress: Progress): (past: PastImport) => Promise<boolean> {
+  const format = useFormat();
   const sheets = useSheets();
   const toast = useToast();
   const work = useWork(progress, { doing: 'Undoing', failed: 'The import was not undone' });
@@ -15,7 +16,7 @@ export function useUndoImport(progress: Progress): (past: PastImport) => Promise
       title: 'Undo this import?',
       detail: fileName,
       message:
-        `This removes its ${countOf(workouts, 'workout')}, with any changes you have made since, ` +
+        `This removes its ${format.count(workouts, 'workout')}, with any changes you have made since, ` +
         'and the exercises it added that nothing else uses. Your other workouts stay.',
       confirmLabel: 'Remove workouts',
     });

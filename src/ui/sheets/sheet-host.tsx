@@ -8,7 +8,7 @@ import { IconButton } from '../button';
 import { Entrance } from '../entrance';
 import { FULL_WINDOW } from '../full-window';
 import { Row, Stack } from '../layout';
-import { Text } from '../text';
+import { Pinned, Text } from '../text';
 import { themedStyles } from '../theme';
 import { CONTENT_WIDTH, radius, space, TOUCH_TARGET } from '../tokens';
 import { useSheets, type OpenSheet } from './sheets';
@@ -50,15 +50,17 @@ function SheetCard({ sheet, covered }: { sheet: OpenSheet; covered: boolean }): 
   return (
     <Entrance style={[styles.sheet, covered && styles.covered]}>
       <Row style={styles.heading}>
-        <Stack grow>
-          <Text role="heading" aria-level={2} variant="title">
-            {sheet.title}
-          </Text>
-          {!!sheet.detail && (
-            <Text variant="detail" tone="muted">
-              {sheet.detail}
+        <Stack grow style={styles.words}>
+          <Pinned>
+            <Text role="heading" aria-level={2} variant="title">
+              {sheet.title}
             </Text>
-          )}
+            {!!sheet.detail && (
+              <Text variant="detail" tone="muted">
+                {sheet.detail}
+              </Text>
+            )}
+          </Pinned>
         </Stack>
         {!sheet.bare && <IconButton label="Close" icon={X} onPress={sheet.dismiss} />}
       </Row>
@@ -90,6 +92,7 @@ const useStyles = themedStyles((colours) => ({
     borderTopRightRadius: radius.sheet,
     backgroundColor: colours.card,
   },
+  words: { paddingRight: space.sm },
   covered: { display: 'none' },
   heading: {
     minHeight: TOUCH_TARGET,

@@ -1,10 +1,11 @@
 import Archive from 'lucide-react-native/icons/archive';
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import type { ReactElement, ReactNode } from 'react';
 import { bringBack } from '../../../actions/exercises/remove-entry';
 import { archivedMovements } from '../../../domain/catalogue/browse';
 import type { Movement } from '../../../domain/catalogue/catalogue';
 import { movementName } from '../../../domain/catalogue/movement-name';
-import { Button } from '../../../ui/button';
+import { Button, IconButton } from '../../../ui/button';
 import { RowGroup } from '../../../ui/card';
 import { useIsCramped } from '../../../ui/layout';
 import { List } from '../../../ui/list';
@@ -39,7 +40,16 @@ export function ArchivedScreen(): ReactNode {
           leading={!cramped && <MovementThumbnail movement={movement} />}
           onPress={() => navigation.navigate('ExerciseDetail', ids)}
           action={
-            <Button label="Bring back" aria-label={`Bring back ${name}`} small onPress={restore} />
+            cramped ? (
+              <IconButton label={`Bring back ${name}`} icon={ArchiveRestore} onPress={restore} />
+            ) : (
+              <Button
+                label="Bring back"
+                aria-label={`Bring back ${name}`}
+                small
+                onPress={restore}
+              />
+            )
           }
         />
       </RowGroup>

@@ -1,14 +1,16 @@
-import Plus from 'lucide-react-native/icons/plus';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { browseExercises, NO_FILTER, type ExerciseMatch } from '../../../domain/catalogue/browse';
-import { Button } from '../../../ui/button';
+import type { Category } from '../../../domain/catalogue/types';
+import { CreateButton } from '../../../ui/header-buttons';
 import { Screen } from '../../../ui/screen';
 import { SearchField } from '../../../ui/search-field';
 import { useCatalogue } from '../../app-state/hooks';
+import { useStableCallback } from '../../app-state/use-stable-callback';
 import { useAppNavigation } from '../../navigation/routes';
+import { CategoryFilter } from '../category-filter';
 import { SearchResults } from '../search-results';
 import { ExerciseRow } from './exercise-row';
-import { FilterStrips } from './filter-strips';
+import { FurtherFilters } from './further-filters';
 
 const keyOf = ({ movement }: ExerciseMatch): string => movement.exercise.id;
 
@@ -24,17 +26,20 @@ export function ExercisesScreen(): ReactNode {
     [catalogue, search, filter],
   );
   const filtered = Object.values(filter).some(Boolean);
+  const setCategory = useStableCallback((category: Category | null) =>
+    setFilter({ ...filter, category }),
+  );
   const create = (): void =>
     navigation.navigate('NewExercise', { name: search, category: filter.category });
 
   return (
     <Screen
       title="Exercises"
-      actions={<Button label="Create" icon={Plus} small onPress={create} />}
+      actions={<CreateButton onPress={create} />}
       toolbar={
         <>
           <SearchField label="Search exercises" value={search} onChange={setSearch} />
-          <FilterStrips filter={filter} onChange={setFilter} />
+          <CategoryFilter value={filter.category} onChange={setCategory} />
         </>
       }
     >
@@ -42,6 +47,7 @@ export function ExercisesScreen(): ReactNode {
         data={matches}
         search={search}
         filterKey={JSON.stringify(filter)}
+        ListHeaderComponent={<FurtherFilters filter={filter} onChange={setFilter} />}
         keyExtractor={keyOf}
         renderItem={renderRow}
         onCreate={create}

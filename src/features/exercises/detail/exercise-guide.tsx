@@ -39,7 +39,7 @@ export function ExerciseGuide({ movement }: { movement: Movement }): ReactNode {
           ))}
         <Points title="Cues" points={cues} icon={Check} tone="accentInk" />
         <Points title="Common faults" points={faults} icon={X} tone="danger" />
-        <Points title="Safety" points={safety ? [safety] : []} icon={ShieldAlert} tone="record" />
+        <Points title="Safety" points={safety ? [safety] : []} icon={ShieldAlert} tone="text" />
         {muscles.length > 0 && (
           <Part title="Main muscles">
             <Row wrap>

@@ -40,7 +40,7 @@ export function PinnedNote({ movement, children }: PinnedNoteProps): ReactNode {
             maxLength={MAX_NOTES_LENGTH}
             onChangeText={(text) => void run(saveVariationNote, id, text.trim())}
           />
-          <Button label="Done" onPress={close} />
+          <Button label="Done" kind="primary" onPress={close} />
         </>
       ),
     });

@@ -10,12 +10,13 @@ import { Icon } from '../../../ui/icon';
 import { ListRow } from '../../../ui/list-row';
 import { Notice } from '../../../ui/notice';
 import { Section } from '../../../ui/section';
-import { useAppState, useFormat, useToday } from '../../app-state/hooks';
+import { useFormat, useToday } from '../../app-state/hooks';
 import { Loaded } from '../../app-state/loaded';
 import { useQuery } from '../../app-state/use-query';
 import { useAppNavigation } from '../../navigation/routes';
+import { useOpenWorkout } from '../../session/use-open-workout';
+import { BodyWeightNotice } from '../../stats/body-weight-notice';
 import { describeBest } from './describe-best';
-import { NoEstimate } from './no-estimate';
 import { RecentSets } from './recent-sets';
 
 /** A variation's standing bests and latest sets, the workout in progress included. */
@@ -28,12 +29,7 @@ function Results({ movement, bests, noEstimate, recent }: VariationReport): Reac
   const navigation = useAppNavigation();
   const format = useFormat();
   const today = useToday();
-  const activeId = useAppState((state) => state.activeSession?.id);
-
-  function open(sessionId: string): void {
-    if (sessionId === activeId) navigation.navigate('ActiveSession', undefined, { pop: true });
-    else navigation.navigate('SessionDetail', { sessionId });
-  }
+  const open = useOpenWorkout();
   const openStats = (): void =>
     navigation.navigate('Stats', { variationId: movement.variation.id });
 
@@ -68,7 +64,13 @@ function Results({ movement, bests, noEstimate, recent }: VariationReport): Reac
             ))}
           </RowGroup>
         )}
-        {noEstimate && <NoEstimate reason={noEstimate} />}
+        {noEstimate === 'no-body-weight' ? (
+          <BodyWeightNotice affects="e1rm" />
+        ) : (
+          noEstimate && (
+            <Notice message="An estimated one-rep max needs a set of 1 to 12 reps under load." />
+          )
+        )}
       </Section>
       {recent.length > 0 && (
         <RecentSets exercise={movement.exercise} entries={recent} onOpen={open} />

@@ -7,10 +7,11 @@ import { describeEquipment, toggleEquipment } from '../../../domain/catalogue/eq
 import { EQUIPMENT_LABELS } from '../../../domain/catalogue/labels';
 import { variationNameClash } from '../../../domain/catalogue/names';
 import { newVariation } from '../../../domain/catalogue/new-entries';
-import { EQUIPMENT } from '../../../domain/catalogue/types';
 import { MAX_NOTES_LENGTH } from '../../../domain/limits';
 import { Button } from '../../../ui/button';
 import { RowGroup } from '../../../ui/card';
+import { ManyOf, optionsOf } from '../../../ui/choices';
+import { Labelled } from '../../../ui/labelled';
 import { SwitchRow } from '../../../ui/switch-row';
 import { useCatalogue } from '../../app-state/hooks';
 import { useRun } from '../../app-state/use-run';
@@ -21,7 +22,6 @@ import { useUnsavedGuard } from '../../navigation/use-unsaved-guard';
 import type { ExerciseRoutes } from '../routes';
 import { useRemoval } from '../use-removal';
 import { EditorScreen } from './editor-screen';
-import { ManyOf } from './labelled';
 
 const SWITCHES = [
   {
@@ -84,14 +84,17 @@ export function EditVariationScreen(ids: ExerciseRoutes['EditVariation']): React
         control={control}
         name="equipment"
         render={({ field: { value, onChange } }) => (
-          <ManyOf
+          <Labelled
             label="Equipment"
             hint={`Needs: ${describeEquipment(value).join(' + ').toLowerCase()}.`}
-            options={EQUIPMENT}
-            labels={EQUIPMENT_LABELS}
-            chosen={value.flat()}
-            onToggle={(item) => onChange(toggleEquipment(value, item))}
-          />
+          >
+            <ManyOf
+              label="Equipment"
+              options={optionsOf(EQUIPMENT_LABELS)}
+              chosen={value.flat()}
+              onChange={(_, item) => onChange(toggleEquipment(value, item))}
+            />
+          </Labelled>
         )}
       />
       <RowGroup>
@@ -106,7 +109,9 @@ export function EditVariationScreen(ids: ExerciseRoutes['EditVariation']): React
           />
         ))}
       </RowGroup>
-      {saved && <Button label="Delete" icon={Trash} kind="danger" onPress={remove} />}
+      {saved && (
+        <Button label="Delete" icon={Trash} kind="quiet" tone="danger" small onPress={remove} />
+      )}
     </EditorScreen>
   );
 }

@@ -1,9 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { Button } from '../../../ui/button';
+import { SaveButton } from '../../../ui/header-buttons';
 import { Screen } from '../../../ui/screen';
 import { Scroll } from '../../../ui/scroll';
-import { space } from '../../../ui/tokens';
 import { useOnceAtATime } from '../../app-state/use-once-at-a-time';
 
 interface EditorScreenProps {
@@ -16,10 +14,8 @@ interface EditorScreenProps {
 export function EditorScreen({ onSave, children, ...header }: EditorScreenProps): ReactNode {
   const save = useOnceAtATime(onSave);
   return (
-    <Screen {...header} actions={<Button label="Save" kind="primary" small onPress={save} />}>
-      <Scroll style={styles.fields}>{children}</Scroll>
+    <Screen {...header} actions={<SaveButton onPress={save} />}>
+      <Scroll>{children}</Scroll>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ fields: { gap: space.lg } });

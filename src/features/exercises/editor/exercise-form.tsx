@@ -1,24 +1,20 @@
 import type { ReactNode } from 'react';
-import { useController, useForm } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
+import { useForm } from 'react-hook-form';
 import type { AppContext } from '../../../actions/context';
 import type { ExerciseDraft } from '../../../domain/catalogue/drafts';
 import { exerciseNameClash } from '../../../domain/catalogue/names';
 import type { Exercise } from '../../../domain/catalogue/types';
-import { MAX_NOTES_LENGTH } from '../../../domain/limits';
-import { ChipChoice } from '../../../ui/choices';
 import { useCatalogue } from '../../app-state/hooks';
 import { useRun } from '../../app-state/use-run';
+import { CategoryField, ExplanationField } from '../../fields/entry-fields';
 import { FormField } from '../../fields/form-fields';
 import { nameRule } from '../../fields/rules';
 import { useUnsavedGuard } from '../../navigation/use-unsaved-guard';
 import { PhotoField } from '../../photos/photo-field';
-import { CATEGORY_OPTIONS } from '../category-filter';
 import { EditorScreen } from './editor-screen';
 import { toDraft, toValues } from './exercise-values';
 import { GuideFields } from './guide-fields';
 import { KindFields } from './kind-fields';
-import { Labelled } from './labelled';
 
 interface ExerciseFormProps<Result> {
   subtitle?: string;
@@ -40,14 +36,6 @@ export function ExerciseForm<Result>({
   const catalogue = useCatalogue();
   const run = useRun('The exercise was not saved');
   const { control, handleSubmit, formState } = useForm({ defaultValues: toValues(start) });
-  const { value: category, onChange: setCategory } = useController({
-    control,
-    name: 'category',
-  }).field;
-  const { value: imageUri, onChange: setImageUri } = useController({
-    control,
-    name: 'imageUri',
-  }).field;
   const allowLeaving = useUnsavedGuard(formState.isDirty);
 
   const save = handleSubmit(async (values) => {
@@ -70,28 +58,15 @@ export function ExerciseForm<Result>({
         autoFocus={start.name === ''}
         rule={(name) => nameRule(name) ?? exerciseNameClash(catalogue, name, saved)}
       />
-      <Labelled label="Category">
-        <ChipChoice
-          label="Category"
-          options={CATEGORY_OPTIONS}
-          value={category}
-          onChange={setCategory}
-        />
-      </Labelled>
+      <CategoryField control={control} name="category" />
       <KindFields control={control} saved={saved} />
-      <FormField
+      <ExplanationField
         control={control}
         name="explanation"
-        label="Explanation"
         placeholder="How to set up, and how to move"
-        multiline
-        maxLength={MAX_NOTES_LENGTH}
-        style={styles.explanation}
       />
-      <PhotoField value={imageUri} onChange={setImageUri} />
+      <PhotoField control={control} name="imageUri" />
       <GuideFields control={control} />
     </EditorScreen>
   );
 }
-
-const styles = StyleSheet.create({ explanation: { minHeight: 132 } });

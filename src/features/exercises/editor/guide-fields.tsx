@@ -2,12 +2,12 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactNode } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { MUSCLE_LABELS } from '../../../domain/catalogue/labels';
-import { MUSCLES } from '../../../domain/catalogue/types';
 import { MAX_NOTES_LENGTH } from '../../../domain/limits';
 import { Button } from '../../../ui/button';
+import { ManyOf, optionsOf } from '../../../ui/choices';
+import { Labelled } from '../../../ui/labelled';
 import { FormField } from '../../fields/form-fields';
 import type { ExerciseValues } from './exercise-values';
-import { ManyOf } from './labelled';
 
 /** What bundled exercises say besides their explanation. Few need it, so it starts folded. */
 export function GuideFields({ control }: { control: Control<ExerciseValues> }): ReactNode {
@@ -30,19 +30,14 @@ export function GuideFields({ control }: { control: Control<ExerciseValues> }): 
       <FormField {...text} name="cues" label="Cues" hint="One on each line." />
       <FormField {...text} name="faults" label="Common faults" hint="One on each line." />
       <FormField {...text} name="safety" label="Safety" />
-      <ManyOf
-        label="Main muscles"
-        options={MUSCLES}
-        labels={MUSCLE_LABELS}
-        chosen={muscles}
-        onToggle={(muscle) =>
-          onChange(
-            muscles.includes(muscle)
-              ? muscles.filter((other) => other !== muscle)
-              : [...muscles, muscle],
-          )
-        }
-      />
+      <Labelled label="Main muscles">
+        <ManyOf
+          label="Main muscles"
+          options={optionsOf(MUSCLE_LABELS)}
+          chosen={muscles}
+          onChange={(chosen) => onChange(chosen)}
+        />
+      </Labelled>
     </>
   );
 }

@@ -1,22 +1,20 @@
 import { useState, type ReactNode } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { observeLiveHistories } from '../../../data/variation-records';
+import { EXERCISE_TYPE_LABELS } from '../../../domain/catalogue/labels';
 import { MEASURE_IS_FIXED, switchesMeasure } from '../../../domain/catalogue/refit';
 import type { Exercise, ExerciseType } from '../../../domain/catalogue/types';
 import { RowGroup } from '../../../ui/card';
-import { Segmented } from '../../../ui/choices';
+import { optionsOf } from '../../../ui/choices';
+import { Labelled } from '../../../ui/labelled';
 import { Notice } from '../../../ui/notice';
+import { Segmented } from '../../../ui/segmented';
 import { SwitchRow } from '../../../ui/switch-row';
 import { useCatalogue } from '../../app-state/hooks';
 import { useQuery } from '../../app-state/use-query';
 import type { ExerciseValues } from './exercise-values';
-import { Labelled } from './labelled';
 
-const TYPES: { value: ExerciseType; label: string }[] = [
-  { value: 'reps', label: 'Reps' },
-  { value: 'weighted', label: 'Weighted reps' },
-  { value: 'hold', label: 'Hold' },
-];
+const TYPES = optionsOf(EXERCISE_TYPE_LABELS);
 
 interface KindFieldsProps {
   control: Control<ExerciseValues>;

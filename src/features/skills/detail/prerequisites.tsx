@@ -15,7 +15,7 @@ import { useCatalogue } from '../../app-state/hooks';
 import { useOpenSkill } from '../use-open-skill';
 
 const MET = <Badge label="met" icon={Check} tone="accentInk" />;
-const UNMET = <Badge label="unmet" icon={X} tone="record" />;
+const UNMET = <Badge label="unmet" icon={X} />;
 
 export function Prerequisites({ required }: { required: readonly Prerequisite[] }): ReactNode {
   const catalogue = useCatalogue();

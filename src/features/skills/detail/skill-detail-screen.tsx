@@ -15,6 +15,7 @@ import { Notice } from '../../../ui/notice';
 import { Screen } from '../../../ui/screen';
 import { Scroll } from '../../../ui/scroll';
 import { Section } from '../../../ui/section';
+import { DeletedState } from '../../../ui/states';
 import { Text } from '../../../ui/text';
 import { useCatalogue } from '../../app-state/hooks';
 import { Loaded } from '../../app-state/loaded';
@@ -23,7 +24,6 @@ import { useRun } from '../../app-state/use-run';
 import { useAppNavigation } from '../../navigation/routes';
 import { useImportIntoRoutine } from '../../routines/use-import-into-routine';
 import type { SkillRoutes } from '../routes';
-import { SkillGone } from '../skill-gone';
 import { HeaderActions } from './header-actions';
 import { Prerequisites } from './prerequisites';
 import { SkillPicture } from './skill-picture';
@@ -48,7 +48,11 @@ export function SkillDetailScreen({ skillId }: SkillRoutes['SkillDetail']): Reac
       <Scroll>
         <Loaded query={query}>
           {(standings) =>
-            standing ? <Content standing={standing} standings={standings} /> : <SkillGone />
+            standing ? (
+              <Content standing={standing} standings={standings} />
+            ) : (
+              <DeletedState noun="skill" />
+            )
           }
         </Loaded>
       </Scroll>

@@ -15,7 +15,7 @@ import type { Evidence } from '../../../domain/skills/types';
 import { factLine } from '../../../domain/words';
 import { Checkbox } from '../../../ui/checkbox';
 import { Icon } from '../../../ui/icon';
-import { Stack } from '../../../ui/layout';
+import { Stack, useHasRoomForPicture } from '../../../ui/layout';
 import { ListRow } from '../../../ui/list-row';
 import { ProgressBar } from '../../../ui/progress-bar';
 import { Text } from '../../../ui/text';
@@ -39,6 +39,7 @@ export function StepCard({ placed, standing, onToggle }: StepCardProps): ReactNo
   const catalogue = useCatalogue();
   const format = useFormat();
   const today = useToday();
+  const pictured = useHasRoomForPicture();
   const movement = catalogue.movement(step.variationId);
   const { id: variationId, exerciseId, perSide } = movement.variation;
   const mastery = standing.masteries[number - 1];
@@ -56,7 +57,7 @@ export function StepCard({ placed, standing, onToggle }: StepCardProps): ReactNo
           mastery && describeMastery(mastery, format, today),
           isCurrent && 'current step',
         )}
-        leading={<MovementThumbnail movement={movement} />}
+        leading={pictured && <MovementThumbnail movement={movement} />}
         accessibilityHint="Opens the exercise"
         onPress={() => navigation.navigate('ExerciseDetail', { exerciseId, variationId })}
         action={

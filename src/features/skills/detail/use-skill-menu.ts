@@ -28,7 +28,7 @@ export function useSkillMenu(): (standing: SkillStanding) => void {
     const confirmed = await sheets.confirm({
       title: `Delete ${skill.name}?`,
       message: `${loss} Your workouts and records stay.`,
-      confirmLabel: 'Delete skill',
+      confirmLabel: 'Delete',
     });
     if (confirmed && (await run(deleteSkill, skill.id)).ok) navigation.goBack();
   }

@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { saveSkill } from '../../../actions/skills/edit-skills';
 import { duplicateSkill, newSkill, type SkillDraft } from '../../../domain/skills/edit-skill';
-import { Button } from '../../../ui/button';
+import { SaveButton } from '../../../ui/header-buttons';
 import { Notice } from '../../../ui/notice';
 import { Screen } from '../../../ui/screen';
 import { useCatalogue, useServices } from '../../app-state/hooks';
@@ -43,14 +43,7 @@ export function SkillEditorScreen({ skillId, duplicate }: SkillRoutes['SkillEdit
   return (
     <Screen
       title={isNew ? 'New skill' : 'Edit skill'}
-      actions={
-        <Button
-          label="Save"
-          kind="primary"
-          small
-          onPress={() => navigation.isFocused() && save()}
-        />
-      }
+      actions={<SaveButton onPress={() => navigation.isFocused() && save()} />}
       footer={stepsError && <Notice error message={stepsError} />}
     >
       <StepsField

@@ -16,6 +16,7 @@ import { listOf } from '../../../domain/words';
 import { Button, IconButton } from '../../../ui/button';
 import { RowGroup } from '../../../ui/card';
 import { DraggableList } from '../../../ui/draggable-list';
+import { useHasRoomForPicture } from '../../../ui/layout';
 import { ListRow } from '../../../ui/list-row';
 import { Section } from '../../../ui/section';
 import { useSheets } from '../../../ui/sheets/sheets';
@@ -35,6 +36,7 @@ interface StepsFieldProps {
 export function StepsField({ control, header, footer }: StepsFieldProps): ReactNode {
   const { movement, skills } = useCatalogue();
   const { newId } = useServices();
+  const pictured = useHasRoomForPicture();
   const sheets = useSheets();
   const pickExercises = useExercisePicker();
   const rules = { validate: describeStepsProblem };
@@ -99,7 +101,7 @@ export function StepsField({ control, header, footer }: StepsFieldProps): ReactN
           <ListRow
             title={`${index + 1}. ${nameOf(step)}`}
             detail={describeCriterion(step)}
-            leading={<MovementThumbnail movement={movement(step.variationId)} />}
+            leading={pictured && <MovementThumbnail movement={movement(step.variationId)} />}
             onPress={() => edit(step)}
             action={
               <>

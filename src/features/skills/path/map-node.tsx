@@ -9,7 +9,7 @@ import { Icon } from '../../../ui/icon';
 import { Row } from '../../../ui/layout';
 import { Text } from '../../../ui/text';
 import { themedStyles } from '../../../ui/theme';
-import { radius, typeScale } from '../../../ui/tokens';
+import { radius, TEXT_SCALE_LIMIT, typeScale } from '../../../ui/tokens';
 import { Touchable } from '../../../ui/touchable';
 import { useCatalogue } from '../../app-state/hooks';
 import { MovementThumbnail } from '../../exercises/movement-thumbnail';
@@ -25,11 +25,9 @@ export const STATE_LOOKS = {
 const PICTURE = 56;
 const PADDING = 7;
 const TEXT_LINES = 3;
-/** Beyond this, not even one node would fit across a phone. */
-const MAX_FONT_SCALE = 2;
 
 export function nodeSizeAt(fontScale: number): Omit<MapFrame, 'width'> {
-  const scale = Math.min(Math.max(fontScale, 1), MAX_FONT_SCALE);
+  const scale = Math.min(Math.max(fontScale, 1), TEXT_SCALE_LIMIT.content);
   return {
     nodeWidth: { min: 74 * scale, max: 104 * scale },
     nodeHeight:
@@ -63,13 +61,13 @@ export function MapNode({ node, frame }: MapNodeProps): ReactNode {
         <SkillThumbnail skill={skill} size={PICTURE} />
       )}
       <View style={styles.name}>
-        <Text variant="caption" centred numberOfLines={2} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        <Text variant="caption" centred numberOfLines={2}>
           {skill.name}
         </Text>
       </View>
       <Row gap="xs">
         <Icon shape={icon} tone={tone} size={12} />
-        <Text variant="caption" tone={tone} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        <Text variant="caption" tone={tone}>
           {progress}
         </Text>
       </Row>

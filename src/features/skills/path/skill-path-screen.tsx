@@ -9,12 +9,12 @@ import { Notice } from '../../../ui/notice';
 import { Screen } from '../../../ui/screen';
 import { Scroll } from '../../../ui/scroll';
 import { Section } from '../../../ui/section';
+import { DeletedState } from '../../../ui/states';
 import { useCatalogue, useFormat } from '../../app-state/hooks';
 import { Loaded } from '../../app-state/loaded';
 import { useQuery } from '../../app-state/use-query';
 import type { SkillRoutes } from '../routes';
 import { SkillCard } from '../skill-card';
-import { SkillGone } from '../skill-gone';
 import { STATE_LOOKS } from './map-node';
 import { PathMap } from './path-map';
 
@@ -26,7 +26,9 @@ export function SkillPathScreen({ skillId }: SkillRoutes['SkillPath']): ReactNod
     <Screen title="Path map" subtitle={skill?.name}>
       <Scroll>
         <Loaded query={query}>
-          {(standings) => (goal ? <Content goal={goal} standings={standings} /> : <SkillGone />)}
+          {(standings) =>
+            goal ? <Content goal={goal} standings={standings} /> : <DeletedState noun="skill" />
+          }
         </Loaded>
       </Scroll>
     </Screen>

@@ -1,20 +1,22 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
 import type { Datum, Reading } from '../../../domain/stats/series';
 import { factLine } from '../../../domain/words';
 import { Button } from '../../../ui/button';
-import { Row, Stack } from '../../../ui/layout';
+import { Row, Stack, useTextScale } from '../../../ui/layout';
 import { Text } from '../../../ui/text';
 import { useOpenWorkouts } from '../use-open-workouts';
+
+const NARROWEST = 100;
 
 /** Two lines for any point, so that the plot stays still under a finger. Enlarged text may wrap. */
 export function Readout({ datum, reading }: { datum: Datum; reading: Reading }): ReactNode {
   const openWorkouts = useOpenWorkouts();
-  const lines = useWindowDimensions().fontScale > 1 ? undefined : 1;
+  const scale = useTextScale();
+  const lines = scale > 1 ? undefined : 1;
   const { length = 0 } = datum.workouts ?? {};
   return (
-    <Row>
-      <Stack grow accessible role="status">
+    <Row wrap>
+      <Stack grow accessible role="status" style={{ minWidth: NARROWEST * scale }}>
         <Text variant="title" tone={datum.record ? 'record' : 'text'} numberOfLines={lines}>
           {reading.value}
         </Text>
