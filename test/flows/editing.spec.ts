@@ -40,6 +40,8 @@ test('numbers are stored as typed, and one out of range is taken back', async ({
   await tap(page, '± Assisted');
   await logSet(dips, 'Set 1', { reps: '' });
   await expect(dips.getByRole('alert')).toContainText('at least 1 rep');
+  // A field that was left shows what is stored, so the writes are through.
+  await expect(field(dips, 'Set 1 weight')).toHaveValue('−20');
 
   await page.reload();
   await expect(field(squats, 'Set 1 weight')).toHaveValue('100');

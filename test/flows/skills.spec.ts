@@ -179,6 +179,6 @@ test('the editor refuses an empty skill, and names a cycle', async ({ page, prev
 
   await tap(page, 'OK', 'Close', 'Back', 'Skill options', 'Delete');
   await expect(sheet(page)).toContainText('kept as a prerequisite of Egg');
-  await tap(page, 'Delete skill');
+  await tap(page, 'Delete');
   await expect(button(page, 'Dip 3 × 8 unmet')).toBeVisible();
 });

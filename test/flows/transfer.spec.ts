@@ -1,23 +1,11 @@
-import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import sharp from 'sharp';
 import { expect, test } from './support/fixtures';
-import { button, checkbox, control, field, heading } from './support/steps';
+import { button, checkbox, chooseFile, control, field, heading, saveFile } from './support/steps';
 import { pickExercise, sheet, tap, text } from './support/steps';
 
 const fixture = (name) => join('test/fixtures/imports', name);
 const openTransfer = (page) => tap(page, 'Settings', /^Backup, import and export/);
-
-async function choose(page, name, file) {
-  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), tap(page, name)]);
-  await chooser.setFiles(file);
-}
-
-async function save(page, name) {
-  const [download] = await Promise.all([page.waitForEvent('download'), tap(page, name)]);
-  const buffer = await readFile(await download.path());
-  return { name: download.suggestedFilename(), mimeType: 'application/octet-stream', buffer };
-}
 
 test('a backup brings everything back after Delete all data, a photo included', async ({
   page,
@@ -31,7 +19,7 @@ test('a backup brings everything back after Delete all data, a photo included', 
     .toBuffer();
   await tap(page, 'Exercises', 'Create');
   await field(page, 'Name').fill('Towel hang');
-  await choose(page, 'Choose photo', { name: 'towel.png', mimeType: 'image/png', buffer });
+  await chooseFile(page, 'Choose photo', { name: 'towel.png', mimeType: 'image/png', buffer });
   await expect(button(page, 'Remove photo')).toBeVisible();
   await tap(page, 'Save');
   await expect(heading(page, 'Towel hang')).toBeVisible();
@@ -45,7 +33,7 @@ test('a backup brings everything back after Delete all data, a photo included', 
   await tap(page, 'Back', 'Settings');
   await control(page, 'radio', 'lb').click();
   await tap(page, /^Backup, import and export/);
-  const backup = await save(page, 'Back up now');
+  const backup = await saveFile(page, 'Back up now');
   await expect(text(page, /^Backed up on/)).toBeVisible();
   await tap(page, 'Back', 'Back');
   const lists = () =>
@@ -62,10 +50,13 @@ test('a backup brings everything back after Delete all data, a photo included', 
   await expect(text(page, 'No workouts yet')).toBeVisible();
 
   await openTransfer(page);
-  await choose(page, /^Restore a backup/, { ...backup, buffer: backup.buffer.subarray(0, -50) });
+  await chooseFile(page, /^Restore a backup/, {
+    ...backup,
+    buffer: backup.buffer.subarray(0, -50),
+  });
   await expect(sheet(page).getByRole('alert')).toContainText('damaged');
   await tap(page, 'OK');
-  await choose(page, /^Restore a backup/, backup);
+  await chooseFile(page, /^Restore a backup/, backup);
   await expect(control(page, 'group', 'Photos: 0 on this phone, 1 in the backup')).toBeVisible();
   await tap(page, 'Restore this backup');
 
@@ -87,13 +78,13 @@ test('an import asks, previews, earns steps, adds nothing twice and can be undon
 }) => {
   await preview.open();
   await openTransfer(page);
-  await choose(page, /^Import workouts/, fixture('strong-ios.csv'));
+  await chooseFile(page, /^Import workouts/, fixture('strong-ios.csv'));
   await tap(page, 'Pounds');
   await control(page, 'radio', '3 skipped').click();
   await expect(text(page, 'Line 8 · Cycling')).toBeVisible();
   await tap(page, 'Back');
 
-  await choose(page, /^Import workouts/, fixture('hevy.csv'));
+  await chooseFile(page, /^Import workouts/, fixture('hevy.csv'));
   await tap(page, /^Plancha.*New exercise/, 'Match an existing exercise');
   await pickExercise(page, 'Plank');
   await expect(button(page, /^Plancha/)).toContainText('As Plank');
@@ -105,7 +96,7 @@ test('an import asks, previews, earns steps, adds nothing twice and can be undon
 
   await preview.open();
   await openTransfer(page);
-  await choose(page, /^Import workouts/, await save(page, /^Export as CSV/));
+  await chooseFile(page, /^Import workouts/, await saveFile(page, /^Export as CSV/));
   await expect(heading(page, 'Nothing new')).toBeVisible();
   await tap(page, 'Done', 'Undo hevy.csv', 'Remove workouts');
   await expect(heading(page, 'Earlier imports')).toBeHidden();

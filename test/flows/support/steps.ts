@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import { readFile } from 'node:fs/promises';
 
 // Each takes a page, or a part of one. A name given as text has to match whole.
 
@@ -46,4 +47,17 @@ export async function logSet(block, setName, values = {}) {
 export async function chooseFromMenu(block, owner, ...entries) {
   await tap(block, startingWith(`${owner} options`));
   for (const entry of entries) await sheet(block.page()).getByText(entry, { exact: true }).click();
+}
+
+/** Taps the button, and answers the file chooser that it opens. */
+export async function chooseFile(page, name, file) {
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), tap(page, name)]);
+  await chooser.setFiles(file);
+}
+
+/** Taps the button, and gives the file that it saves in the form that `chooseFile` takes. */
+export async function saveFile(page, name) {
+  const [download] = await Promise.all([page.waitForEvent('download'), tap(page, name)]);
+  const buffer = await readFile(await download.path());
+  return { name: download.suggestedFilename(), mimeType: 'application/octet-stream', buffer };
 }
