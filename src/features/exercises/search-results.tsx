@@ -46,11 +46,10 @@ export function SearchResults<Item>({
   const catalogue = useCatalogue();
   // The first search and name check cost several times the later ones, so no keystroke pays them.
   useEffect(() => {
-    const request = requestIdleCallback(() => {
+    requestIdleCallback(() => {
       searchMovements(catalogue, 'p');
       exerciseNameClash(catalogue, 'p');
     });
-    return () => cancelIdleCallback(request);
   }, [catalogue]);
 
   return (
