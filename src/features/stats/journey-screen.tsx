@@ -11,6 +11,7 @@ import type { SkillStanding } from '../../domain/skills/standing';
 import { journeySeries, type JourneySources } from '../../domain/stats/journey';
 import { factLine } from '../../domain/words';
 import { RowGroup } from '../../ui/card';
+import { useHasRoomForPicture } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
@@ -74,6 +75,7 @@ function Journey({ sources }: { sources: JourneySources }): ReactNode {
 
 /** Each opens the chart of its own variation. */
 function Steps({ standing: { skill, masteries } }: { standing: SkillStanding }): ReactNode {
+  const pictured = useHasRoomForPicture();
   const navigation = useAppNavigation();
   const catalogue = useCatalogue();
   const format = useFormat();
@@ -92,7 +94,11 @@ function Steps({ standing: { skill, masteries } }: { standing: SkillStanding }):
                 describeCriterion(step),
                 mastery && describeMastery(mastery, format, today),
               )}
-              leading={<MovementThumbnail movement={catalogue.movement(variationId)} size={44} />}
+              leading={
+                pictured && (
+                  <MovementThumbnail movement={catalogue.movement(variationId)} size={44} />
+                )
+              }
               onPress={() => navigation.push('Stats', { variationId })}
             />
           );
