@@ -13,11 +13,25 @@ const untranspiled = [
 
 module.exports = {
   testTimeout: 30_000,
+  maxWorkers: '100%',
   projects: [
     {
       // Rules, data and actions need no React Native, whose preset is slow to start.
       displayName: 'node',
       testEnvironment: 'node',
+      // Jest's sandbox makes each look-up of a global slow.
+      sandboxInjectedGlobals: [
+        'Array',
+        'Date',
+        'JSON',
+        'Map',
+        'Math',
+        'Number',
+        'Object',
+        'Promise',
+        'Set',
+        'String',
+      ],
       testMatch: ['<rootDir>/**/*.test.ts'],
       transform: { '\\.ts$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
       setupFilesAfterEnv: ['<rootDir>/test/support/fail-on-console-error.ts'],

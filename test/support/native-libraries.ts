@@ -14,3 +14,4 @@ jest.mock('react-native-keyboard-controller', () =>
 
 // React Native has this, but its Jest preset does not.
 global.requestIdleCallback = (callback) => setImmediate(callback);
+global.cancelIdleCallback = (handle) => clearImmediate(handle);
