@@ -84,18 +84,6 @@ export function indexMovements(catalogue: Catalogue): SearchIndex<Movement> {
   return toIndex(entries, ({ exercise }) => prominence(catalogue, exercise));
 }
 
-export function indexExercises(catalogue: Catalogue): SearchIndex<Exercise> {
-  const entries = listedByName(catalogue.exercises).map((exercise) => {
-    const movements = movementEntries(catalogue, exercise);
-    return toEntry(
-      exercise,
-      [...phrasesOf(exercise), ...movements.flatMap(({ phrases }) => phrases)],
-      movements.flatMap(({ keywords }) => keywords),
-    );
-  });
-  return toIndex(entries, (exercise) => prominence(catalogue, exercise));
-}
-
 /** A user's own skills have no level, and come before the beginners' ones. */
 function ease({ level }: Skill): number {
   return level ? -LEVELS.indexOf(level) : 1;

@@ -16,6 +16,7 @@ export interface SearchEntry<Item> {
 
 /** What counts against a match. The cheapest comes first, and an exact name costs nothing. */
 const COST = {
+  anyVariationOfName: 0.5,
   halfTypedWord: 1,
   missingQualifierWord: 1,
   noQualifier: 2,
@@ -72,6 +73,10 @@ function qualifierCost({ name, qualifier }: Phrase, terms: readonly Term[]): num
 function phraseCost(phrase: Phrase, terms: readonly Term[]): number {
   const { name, qualifier } = phrase;
   if (!terms.every(({ matches }) => name.some(matches) || qualifier.some(matches))) return Infinity;
+
+  const typed = terms.map(({ text }) => text).join(' ');
+  if (!phrase.isAlias && qualifier.length > 0 && typed === name.join(' '))
+    return COST.anyVariationOfName;
 
   const halfTyped = terms.filter(({ text }) => !name.includes(text) && !qualifier.includes(text));
   return (

@@ -1,10 +1,10 @@
 import { unique } from '../collections';
 import type { Catalogue, Movement } from './catalogue';
-import { indexExercises, indexMovements, indexSkills, type SearchIndex } from './search-index';
+import { indexMovements, indexSkills, type SearchIndex } from './search-index';
 import { matchKeywords, matchNames } from './search-ranking';
 import { respace } from './search-spacing';
 import { searchWords } from './search-words';
-import type { Exercise, Skill } from './types';
+import type { Skill } from './types';
 
 /** Best match first, with archived entries left out. An empty query gives everything. */
 type Search<Item> = (catalogue: Catalogue, query: string) => Item[];
@@ -34,9 +34,6 @@ function searchOver<Item>(buildIndex: (catalogue: Catalogue) => SearchIndex<Item
 
 /** With no query: by exercise name, then in the order of each exercise's variations. */
 export const searchMovements: Search<Movement> = searchOver(indexMovements);
-
-/** Finds an exercise by its variations too. With no query: by name. */
-export const searchExercises: Search<Exercise> = searchOver(indexExercises);
 
 /** With no query: by level, easiest first, then by name. */
 export const searchSkills: Search<Skill> = searchOver(indexSkills);
