@@ -39,6 +39,14 @@ test('each side is timed, with time to switch, and the weaker one counts', async
   });
 });
 
+test('a hold that is broken off on the right side goes on from there', async () => {
+  const app = await launchTiming('side-plank.standard');
+  await stopAfter(app, 5 + 32);
+  expect((await stopAfter(app, 5 + 1)).kind).toBe('too-short');
+  await beginHold(app, (await activeSession(app)).blocks[0].id);
+  expect((await stopAfter(app, 5 + 22)).set.sides).toEqual({ left: 30, right: 20 });
+});
+
 test.each([
   [5 + 2, 'too-short'],
   [2 * 3600, 'too-long'],

@@ -24,12 +24,15 @@ export function startHold(
   const block = session.blocks.find(({ id }) => id === blockId);
   const set = block && nextSet({ ...session, blocks: [block] })?.set;
   if (!block || !set) return session;
+  // A left side without a right is a hold that was interrupted between the two.
+  const leftSec = set.sides?.right === null ? set.sides.left : null;
+  const firstSide = leftSec === null ? 'left' : 'right';
   const hold: HoldRun = {
     setId: set.id,
     startsAt: now + holdLeadInSec * 1000,
-    targetSec: Math.max(set.holdSec ?? 0, block.targets?.targetHoldSec ?? 0) || null,
-    side: catalogue.movement(block.variationId).variation.perSide ? 'left' : null,
-    leftSec: null,
+    targetSec: set.holdSec || leftSec || block.targets?.targetHoldSec || null,
+    side: catalogue.movement(block.variationId).variation.perSide ? firstSide : null,
+    leftSec,
   };
   return withTimers(session, { hold, rest: null });
 }
