@@ -115,6 +115,7 @@ function toRoutine(workout: Workout, createdAt: Instant): Routine {
       groupId: null,
       note: '',
       targetsEditedAt: null,
+      weightEditedAt: null,
       setPlan: [],
     })),
   };

@@ -120,10 +120,11 @@ describe('a routine', () => {
   });
 
   test.each([
-    ['after', daysAgo(1), reps(8, 60)],
-    ['before', daysAgo(9), reps(5, 100)],
-  ])('with targets edited %s the last workout', async (_, targetsEditedAt, row) => {
-    const session = await startRoutine(routine([{ ...item, targetsEditedAt }]), [
+    ['all targets edited after', daysAgo(1), daysAgo(1), reps(8, 60)],
+    ['only the reps edited after', daysAgo(1), daysAgo(9), reps(8, 100)],
+    ['targets edited before', daysAgo(9), daysAgo(9), reps(5, 100)],
+  ])('with %s the last workout', async (_, targetsEditedAt, weightEditedAt, row) => {
+    const session = await startRoutine(routine([{ ...item, targetsEditedAt, weightEditedAt }]), [
       workout([block(SQUAT, [reps(5, 100)])], { startedAt: daysAgo(5) }),
     ]);
     expect(rowsOf(session)).toEqual([[row, row]]);

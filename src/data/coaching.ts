@@ -1,10 +1,8 @@
 import { combineLatest, map, type Observable } from 'rxjs';
 import { offersAfter, type Offers } from '../domain/coaching/offers';
 import type { Trainee } from '../domain/coaching/starting-targets';
-import { unique } from '../domain/collections';
 import type { FinishedSession } from '../domain/sessions/types';
 import type { Region } from '../domain/settings/types';
-import type { Standings } from '../domain/skills/standing';
 import { dayOf } from '../domain/time/day';
 import type { Instant } from '../domain/time/types';
 import type { Services } from '../ports/services';
@@ -13,7 +11,7 @@ import { getCatalogue, observeCatalogue } from './catalogue';
 import type { Database } from './database';
 import { getPreferences, observePreferences } from './preferences';
 import { getRoutines } from './routines';
-import { getStandings, observeChosen, observeStandings } from './skills';
+import { getStandings, observeStandings } from './skills';
 
 export function observeTrainee(db: Database, region: Region, now: Instant): Observable<Trainee> {
   return combineLatest({
@@ -32,16 +30,6 @@ export async function getTrainee(db: Database, region: Region, now: Instant): Pr
     unit: (await getPreferences(db, region)).settings.unit,
     now,
   };
-}
-
-/** Of the skills that have a step on one of these variations. */
-export function observeStandingsOn(
-  db: Database,
-  variationIds: readonly string[],
-): Observable<Standings> {
-  return observeChosen(db, ({ stepsUsing }) =>
-    unique(variationIds.flatMap(stepsUsing).map(({ skill }) => skill)),
-  ).pipe(map((standings) => new Map(standings.map((standing) => [standing.skill.id, standing]))));
 }
 
 export async function getOffers(

@@ -3,11 +3,11 @@ import type { LogPosition } from '../domain/history/log-entries';
 import type { Histories } from '../domain/history/types';
 import type { Routine } from '../domain/routines/types';
 import type { Standings } from '../domain/skills/standing';
-import { observeStandingsOn } from './coaching';
 import type { Database } from './database';
 import { observeHistoriesBefore } from './history/queries';
 import { observeRoutine } from './routines';
 import { observeActiveSession } from './sessions';
+import { observeStandingsOn } from './skills';
 
 export interface Guidance {
   before: Histories;

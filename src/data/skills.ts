@@ -1,9 +1,9 @@
 import { combineLatest, map, of, switchMap, type Observable } from 'rxjs';
-import type { Catalogue, PlacedStep } from '../domain/catalogue/catalogue';
+import type { Catalogue } from '../domain/catalogue/catalogue';
 import type { Skill } from '../domain/catalogue/types';
 import { unique } from '../domain/collections';
 import { variationsIn } from '../domain/sessions/sets';
-import { currentStepsByVariation, earningsOf, type Earnings } from '../domain/skills/choose-steps';
+import { earningsOf, type Earnings } from '../domain/skills/choose-steps';
 import { standingOf, variationsBehind } from '../domain/skills/standing';
 import type { SkillStanding, Standings } from '../domain/skills/standing';
 import type { SkillProgress } from '../domain/skills/types';
@@ -66,12 +66,12 @@ function observeSkillsUsing(
   );
 }
 
-/** By variation id. Nothing that it reads changes during a workout, so a tick costs it nothing. */
-export function observeCurrentSteps(
+/** Of the skills that have a step on one of these variations. */
+export function observeStandingsOn(
   db: Database,
   variationIds: readonly string[],
-): Observable<Map<string, PlacedStep>> {
-  return observeSkillsUsing(db, variationIds).pipe(map(currentStepsByVariation));
+): Observable<Standings> {
+  return observeSkillsUsing(db, variationIds).pipe(map(bySkillId));
 }
 
 /** The steps that a finished workout mastered, and the goals that this achieved. */

@@ -66,6 +66,7 @@ export function routine(items, more = {}) {
       groupId: null,
       note: '',
       targetsEditedAt: null,
+      weightEditedAt: null,
       setPlan: [],
       ...item,
     })),

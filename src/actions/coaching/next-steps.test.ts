@@ -2,8 +2,9 @@ import { activeSession, launch, logSets } from '../../../test/support/app';
 import { copy } from '../../../test/support/trainee';
 import { catalogue, HOUR, newId, reps, routine } from '../../../test/support/workouts';
 import { getOffers } from '../../data/coaching';
+import { putAll } from '../../data/documents';
 import { editBlocks, removeBlock } from '../../domain/sessions/edit-blocks';
-import { addWarmUp } from '../../domain/sessions/edit-sets';
+import { addWarmUp, editSet } from '../../domain/sessions/edit-sets';
 import { groupWithNext } from '../../domain/sessions/groups';
 import { valuesOf } from '../../domain/sessions/sets';
 import { swapVariation } from '../../domain/sessions/swap-variation';
@@ -64,6 +65,40 @@ describe('moving up', () => {
     ]);
     await take((await train()).moveUps[0]);
     expect(await items()).toMatchObject([fives('push-up.incline')]);
+  });
+
+  test('replaces the easier of two neighbouring steps that were both passed', async () => {
+    const { train, take, items } = await withRoutine([
+      eights('push-up.wall'),
+      eights('push-up.incline'),
+    ]);
+    await take((await train()).moveUps[0]);
+    expect((await items()).map((item) => item.variationId)).toEqual([
+      'push-up.low-incline',
+      'push-up.incline',
+    ]);
+  });
+
+  test('leaves alone a lift that gave way to the step for a day', async () => {
+    const { train, swap } = await withRoutine([eights('back-squat.barbell')]);
+    expect((await train(([squats]) => swap(squats, 'push-up.wall'))).moveUps).toEqual([]);
+  });
+
+  test('is offered once for a skill and its copy', async () => {
+    const { app, train } = await withRoutine([eights('push-up.wall')]);
+    const original = catalogue.findSkill('push-up');
+    const steps = original.steps.map((step) => ({ ...step, id: `my-${step.id}` }));
+    await app.store.write((db) =>
+      putAll(db.skills, [{ ...original, id: 'mine', builtIn: false, steps }]),
+    );
+    expect((await train()).moveUps.map(stepIds)).toEqual([['my-push-up:incline']]);
+  });
+
+  test('is not undone by an update after a day back on the step just mastered', async () => {
+    const { app, train, take, swap } = await withRoutine([eights('push-up.wall')]);
+    await take((await train()).moveUps[0]);
+    app.services.clock.advance(HOUR);
+    expect((await train(([block]) => swap(block, 'push-up.wall'))).update).toBeNull();
   });
 
   test('after a first pull-up, builds on the reps that were done', async () => {
@@ -137,7 +172,11 @@ describe('updating the routine', () => {
       );
       await completeSet(app, pushUp.sets[0].id);
       await swap(pushUp, 'push-up.incline');
-      await editActiveSession(app, addWarmUp(squat.id, newId()));
+      await editActiveSession(app, addWarmUp(squat.id, 'warm-up'));
+      await editActiveSession(
+        app,
+        editSet('warm-up', (set) => ({ ...set, reps: 10 })),
+      );
       await logSets(app, 'lunge.standard', [reps(10)]);
     });
     expect(update.differences).toEqual([

@@ -1,7 +1,7 @@
 import { launch, logSets, look, settle } from '../../../test/support/app';
 import { standingIn, train } from '../../../test/support/skills';
 import { block, DAY, hold, HOUR, MONDAY_NOON, reps } from '../../../test/support/workouts';
-import { observeActiveGoals, observeCurrentSteps, observeEarnings } from '../../data/skills';
+import { observeActiveGoals, observeStandingsOn, observeEarnings } from '../../data/skills';
 import { finishSession } from '../active-session';
 import { deleteSession, savePastSession } from '../past-sessions';
 import { markSteps, putDecisions, removeGoal, setGoal } from './progress';
@@ -154,8 +154,8 @@ it('answers once for a workout’s current steps, however many sets are ticked',
   await markSteps(app, ['pull-up:first-rep'], true);
   const answers = [];
   const subscription = app.store
-    .observe((db) => observeCurrentSteps(db, [PULL_UP]))
-    .subscribe(({ data }) => answers.push(data.get(PULL_UP).step.id));
+    .observe((db) => observeStandingsOn(db, [PULL_UP]))
+    .subscribe(({ data }) => answers.push(data.get('pull-up').current.step.id));
   await logSets(app, PULL_UP, EIGHTS);
   await settle(app);
   subscription.unsubscribe();

@@ -2,26 +2,20 @@ import type { RxDocumentData } from 'rxdb';
 import type { SqlRow } from '../../ports/sql';
 
 // Hermes has this, but React Native's types do not.
-declare const TextEncoder: new () => {
-  encodeInto(text: string, bytes: Uint8Array): { read: number; written: number };
-};
+declare const TextEncoder: new () => { encode(text: string): Uint8Array };
 
 const encoder = new TextEncoder();
-let bytes = new Uint8Array(2 ** 14);
 
 /**
  * SQLite does not notice a changed byte, and most such changes leave JSON that still parses. This
  * takes four bytes a step, since a CRC's step for each byte would slow every read on Hermes.
  */
 function checksumOf(json: string): number {
-  const { read, written } = encoder.encodeInto(json, bytes);
-  if (read < json.length) {
-    bytes = new Uint8Array(bytes.length * 2);
-    return checksumOf(json);
-  }
-  const words = new Int32Array(bytes.fill(0, written, written + 3).buffer);
-  let sum = written;
-  for (let at = (written + 3) >> 2; at-- > 0;) sum = (sum * 65599 + (words[at] as number)) | 0;
+  // The padding fills up the last word.
+  const bytes = encoder.encode(`${json}\0\0\0`);
+  const words = new Int32Array(bytes.buffer, bytes.byteOffset, bytes.length >> 2);
+  let sum = bytes.length;
+  for (let at = words.length; at-- > 0;) sum = (sum * 65599 + (words[at] as number)) | 0;
   return sum;
 }
 

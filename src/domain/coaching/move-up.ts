@@ -1,5 +1,6 @@
 import type { PlacedStep } from '../catalogue/catalogue';
 import { LEVELS, type SkillStep } from '../catalogue/types';
+import { groupBy, maxBy } from '../collections';
 import { logEntriesOf } from '../history/log-entries';
 import type { LogEntry } from '../history/types';
 import { loadNote } from '../routines/import-steps';
@@ -42,11 +43,17 @@ function openedBy(steps: readonly SkillStep[], trainee: Trainee): PlacedStep[] {
 
 /** A weighted line and an unweighted one can share a variation, and each climbs its own steps. */
 function itemFor(
-  { step }: PlacedStep,
+  { skill, step }: PlacedStep,
   session: FinishedSession,
   routine: Routine | null,
+  { catalogue }: Trainee,
 ): RoutineItem | undefined {
-  const items = routine?.items ?? [];
+  const exerciseOf = ({ variationId }: RoutineItem | SkillStep) =>
+    catalogue.movement(variationId).exercise;
+  // A squat that gave way to pull-ups for a day is no line of that skill.
+  const items = (routine?.items ?? []).filter((item) =>
+    skill.steps.map(exerciseOf).includes(exerciseOf(item)),
+  );
   return session.blocks
     .filter(({ variationId }) => variationId === step.variationId)
     .filter(
@@ -82,7 +89,10 @@ function moveUpIn(
   const mastery = masteries[number - 1];
   const isNew =
     number === reached && mastery?.source === 'auto' && mastery.evidence.sessionId === session.id;
-  const item = itemFor(mastered, session, routine);
+  // Import into Routine adds two steps. When both are passed, the easier one makes way.
+  const [item] = passedToday
+    .filter((passed) => passed.number >= number - 1)
+    .flatMap((passed) => itemFor(passed, session, routine, trainee) ?? []);
   const isLacking = (next: PlacedStep): boolean =>
     !routine || !hasOtherItemFor(next, routine, item?.id);
   const staysBehind =
@@ -104,8 +114,18 @@ export function moveUpsAfter(
   trainee: Trainee,
 ): MoveUp[] {
   const entries = logEntriesOf(session);
-  return [...trainee.standings.values()].flatMap(
+  const offers = [...trainee.standings.values()].flatMap(
     (standing) => moveUpIn(standing, session, entries, routine, trainee) ?? [],
+  );
+  // A skill and the trainee's copy of it would make the same offer.
+  const alike = groupBy(offers, ({ item, choices, alsoOpened }) =>
+    [
+      item?.id,
+      ...[...choices.slice(0, 1), ...alsoOpened].map(({ step }) => step.variationId),
+    ].join(),
+  );
+  return [...alike.values()].flatMap(
+    (same) => maxBy(same, ({ mastered }) => Number(!mastered.skill.builtIn)) ?? [],
   );
 }
 

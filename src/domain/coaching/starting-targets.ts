@@ -78,12 +78,17 @@ export function startingTargets(placed: PlacedStep, trainee: Trainee): Targets {
   return { ...held, targetSets, targetHoldSec: holdSec };
 }
 
-type Start = Targets & Pick<RoutineItem, 'variationId' | 'targetsEditedAt'>;
+type Start = Targets & Pick<RoutineItem, 'variationId' | 'targetsEditedAt' | 'weightEditedAt'>;
 
 /** The part of a routine item that a step decides. */
 export function startOfStep(placed: PlacedStep, trainee: Trainee): Start {
   const targets = startingTargets(placed, trainee);
   // A load has to win over the variation's unweighted history.
   const targetsEditedAt = targets.targetWeightKg === null ? null : trainee.now;
-  return { ...targets, variationId: placed.step.variationId, targetsEditedAt };
+  return {
+    ...targets,
+    variationId: placed.step.variationId,
+    targetsEditedAt,
+    weightEditedAt: trainee.now,
+  };
 }

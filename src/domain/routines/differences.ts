@@ -2,7 +2,7 @@ import type { Catalogue } from '../catalogue/catalogue';
 import { movementName } from '../catalogue/movement-name';
 import { startOfStep, type Trainee } from '../coaching/starting-targets';
 import { runsOf, tidyGroups } from '../sessions/groups';
-import { isWarmUp, valuesOf } from '../sessions/sets';
+import { canBeDone, isWarmUp, valuesOf } from '../sessions/sets';
 import type { Block, Session } from '../sessions/types';
 import { itemFromBlock, type ItemSources } from './from-session';
 import { sameTargets } from './items';
@@ -15,7 +15,9 @@ function isStepBack(block: Block, item: RoutineItem, { catalogue, standings }: T
   return catalogue.stepsUsing(item.variationId).some(({ skill, number }) => {
     const swappedTo =
       skill.steps.map((step) => step.variationId).lastIndexOf(block.variationId) + 1;
-    return swappedTo > 0 && swappedTo < Math.min(number, standings.get(skill.id)?.reached ?? 0);
+    return (
+      swappedTo > 0 && swappedTo < number && swappedTo <= (standings.get(skill.id)?.reached ?? 0)
+    );
   });
 }
 
@@ -23,7 +25,7 @@ function asDone(block: Block, item: RoutineItem | undefined, sources: Sources): 
   if (!item) return itemFromBlock(block, sources);
   const { groupId, variationId } = block;
   if (variationId === item.variationId) {
-    const warmUps = block.sets.filter(isWarmUp).map(valuesOf);
+    const warmUps = block.sets.filter(isWarmUp).filter(canBeDone).map(valuesOf);
     return {
       ...item,
       groupId,

@@ -32,6 +32,7 @@ export function itemFromCriterion(
     targetWeightKg,
     // Otherwise the variation's unweighted history would fill the rows.
     targetsEditedAt: targetWeightKg === null ? null : now,
+    weightEditedAt: now,
     note: loadNote(step),
   });
 }

@@ -27,6 +27,7 @@ export function newItem(
     groupId: null,
     note: '',
     targetsEditedAt: null,
+    weightEditedAt: null,
     setPlan: [],
     ...fields,
   };
@@ -71,6 +72,7 @@ export function replaceVariation(
     variationId,
     targetWeightKg: null,
     targetsEditedAt: null,
+    weightEditedAt: null,
     setPlan: [],
   };
 }

@@ -61,6 +61,7 @@ export function readItem(
     targetSets: read.targetSets ?? item.targetSets,
     restSec: read.restSec ?? item.restSec,
     note: item.note.trim(),
+    weightEditedAt: read.targetWeightKg === item.targetWeightKg ? item.weightEditedAt : now,
   };
   return sameTargets(edited, item) ? edited : { ...edited, targetsEditedAt: now };
 }

@@ -10,6 +10,8 @@ export interface RoutineItem extends Targets {
   note: string;
   /** Targets edited after the routine's last workout win over that workout's values. */
   targetsEditedAt: Instant | null;
+  /** The same for the weight alone, so that a change of sets or reps keeps the load reached. */
+  weightEditedAt: Instant | null;
   /**
    * The rows of the workout that it was saved from, which carry what targets cannot: warm-ups,
    * set kinds, bands and sides. Empty for an item made any other way.

@@ -3,6 +3,7 @@ import type { Exercise } from '../catalogue/types';
 import type { Histories, LogEntry } from '../history/types';
 import type { NewId } from '../new-id';
 import type { Routine, RoutineItem } from '../routines/types';
+import type { Instant } from '../time/types';
 import { newBlock } from './add-exercise';
 import { matchPrevious, previousEntry, previousSets, setsOfKind } from './previous';
 import { isWarmUp, occurrenceOf } from './sets';
@@ -34,8 +35,11 @@ function plannedRows(item: RoutineItem): SetValues[] {
   return [...item.setPlan.filter(isWarmUp), ...workRows];
 }
 
+const isNewer = (editedAt: Instant | null, previous: LogEntry | undefined): boolean =>
+  (editedAt ?? -Infinity) > (previous?.startedAt ?? -Infinity);
+
 export function hasNewerTargets(item: RoutineItem, previous: LogEntry | undefined): boolean {
-  return (item.targetsEditedAt ?? -Infinity) > (previous?.startedAt ?? -Infinity);
+  return isNewer(item.targetsEditedAt, previous);
 }
 
 export function startingRows(
@@ -53,11 +57,13 @@ export function startingRows(
     if (!hasNewerTargets(item, entry) || isWarmUp(row)) return { ...last, kind: row.kind };
     // What the targets leave open comes from last time. For the body, no weight is a target too.
     const open = row.reps === null && row.holdSec === null;
-    return {
+    const { band, ...targeted } = {
       ...row,
       ...(open && { reps: last.reps, holdSec: last.holdSec }),
-      weightKg: row.weightKg ?? (exercise.usesBodyWeight && !open ? null : last.weightKg),
     };
+    const hasWeight = row.weightKg !== null || (exercise.usesBodyWeight && !open);
+    const load = hasWeight && isNewer(item.weightEditedAt, entry) ? row : last;
+    return { ...targeted, weightKg: load.weightKg, ...(load.band && { band: load.band }) };
   });
 }
 

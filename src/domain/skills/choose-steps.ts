@@ -44,9 +44,13 @@ export function stepsNeededFor(
 /** For each variation, the current step that training it works towards. Goals come first. */
 export function currentStepsByVariation(
   standings: readonly SkillStanding[],
+  loadedVariationIds: readonly string[] = [],
 ): Map<string, PlacedStep> {
-  const interest = ({ goalStatus, reached }: SkillStanding): number =>
-    goalStatus === 'active' ? 2 : Math.sign(reached);
+  const interest = ({ goalStatus, reached, current }: SkillStanding): number => {
+    if (current?.step.bodyWeightShare && loadedVariationIds.includes(current.step.variationId))
+      return 3;
+    return goalStatus === 'active' ? 2 : Math.sign(reached);
+  };
   const steps = new Map<string, PlacedStep>();
   for (const standing of [...standings].sort((a, b) => interest(b) - interest(a))) {
     const { current, skill } = standing;

@@ -94,8 +94,8 @@ function journeyOf(sources: JourneySources, catalogue: Catalogue, format: Format
     let attempt: Attempt | undefined;
     let milestone = false;
     for (const next of together) {
-      if (!isInReach(next, level, sources.standing.skill.steps)) continue;
-      // A step that is mastered after a later one was begun has no place on the line.
+      // Work on a step below the one reached, or its late mastery, has no place on the line.
+      if (next.index + 1 < level || !isInReach(next, level, sources.standing.skill.steps)) continue;
       milestone ||= next.masters && level < next.index + 1;
       level = Math.max(level, next.index + next.share);
       attempt = next;

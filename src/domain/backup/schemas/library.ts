@@ -27,6 +27,7 @@ const routineItem = shapeOf<RoutineItem>({
   groupId: z.string().nullable(),
   note: text,
   targetsEditedAt: instant.nullable(),
+  weightEditedAt: instant.nullable(),
   setPlan: z.array(shapeOf<SetValues>(setValueFields)),
 });
 

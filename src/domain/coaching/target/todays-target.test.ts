@@ -133,7 +133,8 @@ test.each([
   [3, 'load: 3 × 5 at 102.5 kg'],
 ])('with targets edited %i days ago, and 100 kg lifted 2 days ago: %s', (days, line) => {
   const item = { id: 'item', variationId: SQUAT, ...FIVES, targetWeightKg: 80 };
-  const edited = routine([{ ...item, targetsEditedAt: MONDAY_NOON - days * DAY }]);
+  const at = MONDAY_NOON - days * DAY;
+  const edited = routine([{ ...item, targetsEditedAt: at, weightEditedAt: at }]);
   expect(
     targetAfter(SQUAT, [counted([5, 5, 5], 100)], { targets: FIVES, routine: edited }).line,
   ).toBe(line);
