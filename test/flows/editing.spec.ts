@@ -29,6 +29,18 @@ test.beforeEach(async ({ preview }) => {
   });
 });
 
+/** Keeps statements from the database, as a slow disk would, until the result is called. */
+async function holdWrites(page) {
+  await page.evaluate(() => {
+    const { postMessage } = Worker.prototype;
+    const released = new Promise((release) => (window.releaseWrites = release));
+    Worker.prototype.postMessage = function (...message) {
+      void released.then(() => postMessage.apply(this, message));
+    };
+  });
+  return () => page.evaluate(() => window.releaseWrites());
+}
+
 test('numbers are stored as typed, and one out of range is taken back', async ({ page }) => {
   await tap(page, 'Repeat Legs');
   const [squats, dips] = [exercise(page, SQUAT), exercise(page, 'Dip')];
@@ -36,8 +48,10 @@ test('numbers are stored as typed, and one out of range is taken back', async ({
   await expect(page.getByRole('alert')).toHaveText('Enter a number from 0 to 500 kg.');
   await field(squats, 'Set 2 weight').fill('12,5');
   await tap(page, '+2.5 kg', 'One rep more, set 2');
+  const release = await holdWrites(page);
   await field(dips, 'Set 1 weight').fill('20');
   await tap(page, '± Assisted');
+  await release();
   await logSet(dips, 'Set 1', { reps: '' });
   await expect(dips.getByRole('alert')).toContainText('at least 1 rep');
   // A field that was left shows what is stored, so the writes are through.

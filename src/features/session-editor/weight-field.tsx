@@ -1,7 +1,12 @@
-import { memo, useRef, type ReactNode } from 'react';
+import { memo, useEffect, useRef, type ReactNode } from 'react';
 import { editSet, withWeight } from '../../domain/sessions/edit-sets';
 import type { SetEntry } from '../../domain/sessions/types';
-import { flipSign, setWeightQuantity, stepQuantity } from '../../domain/units/quantities';
+import {
+  flipSign,
+  setWeightQuantity,
+  stepQuantity,
+  writeQuantity,
+} from '../../domain/units/quantities';
 import { useReveal } from '../../ui/scroll';
 import { Input, type InputHandle } from '../../ui/text-field';
 import { useFormat } from '../app-state/hooks';
@@ -29,12 +34,20 @@ export const WeightField = memo(function WeightField({
   const reveal = useReveal();
   const input = useRef<InputHandle>(null);
   const atFocus = useRef(set);
-  const quantity = setWeightQuantity(useFormat().unit, usesBodyWeight);
+  const format = useFormat();
+  const quantity = setWeightQuantity(format.unit, usesBodyWeight);
+
+  // Once the field is left it shows the stored weight, which a slow write has not yet changed.
+  const unwrittenKg = useRef<number | null | undefined>(undefined);
+  useEffect(() => {
+    if (unwrittenKg.current === set.weightKg) unwrittenKg.current = undefined;
+  }, [set.weightKg]);
   const draft = useNumberDraft({
     quantity,
     onError,
     value: set.weightKg,
     onChange(weightKg) {
+      unwrittenKg.current = weightKg === set.weightKg ? undefined : weightKg;
       // Going back to the weight from before the edit, as after a refused one, brings its band back.
       const { band } =
         weightKg === atFocus.current.weightKg ? atFocus.current : { band: undefined };
@@ -46,6 +59,7 @@ export const WeightField = memo(function WeightField({
 
   const step = useStableCallback((steps: number) => {
     draft.drop();
+    unwrittenKg.current = undefined;
     void edit(
       editSet(set.id, (stored) =>
         withWeight(stored, stepQuantity(stored.weightKg, quantity, steps)),
@@ -53,7 +67,10 @@ export const WeightField = memo(function WeightField({
     );
   });
   const flip = useStableCallback(() => {
-    const flipped = flipSign(draft.text);
+    const typedKg = unwrittenKg.current;
+    const flipped = flipSign(
+      typedKg === undefined ? draft.text : writeQuantity(typedKg, quantity, format),
+    );
     draft.type(flipped);
     // A lone minus is waiting for its digits.
     if (flipped === '−') requestAnimationFrame(() => input.current?.focus());
