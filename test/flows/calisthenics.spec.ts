@@ -144,6 +144,7 @@ test('weighted pull-ups and squats in pounds, with warm-ups, plates, effort and 
   await tap(squats, 'Add set');
   await expect(squats.getByRole('checkbox')).toHaveCount(2);
   await logSet(squats, 'Set 1', { weight: 225, reps: 5 });
+  await expect(checkbox(squats, 'Set 1 done')).toBeChecked();
   await chooseFromMenu(squats, 'Set 1', 'Plates');
   await expect(sheet(page)).toContainText('Each side: 45 + 45 lb');
   await tap(page, 'Close');

@@ -1,6 +1,6 @@
 import { block, DAY, reps, workout } from '../support/workouts';
 import { expect, test } from './support/fixtures';
-import { button, checkbox, heading, logSet, tap, text } from './support/steps';
+import { button, checkbox, heading, logSet, saveFile, sheet, tap, text } from './support/steps';
 
 test.beforeEach(async ({ preview }) => {
   const earlier = workout([block('dip.standard', [reps(8)])], {
@@ -66,4 +66,15 @@ test('a rest that ends in the background notifies, and Settings explains a refus
   expect(await preview.events('vibration')).toHaveLength(1);
   await tap(page, 'Back', 'Settings', /^Notifications Off.*To allow notifications/);
   expect(await preview.events('settings-opened')).toHaveLength(1);
+});
+
+test('a backup that leaves out a damaged workout says so', async ({ page, preview }) => {
+  const session = workout([block('dip.standard', [reps(8)])]);
+  await preview.open();
+  await preview.loadSample({ sessions: [session] });
+  await preview.open({ faults: { damagedId: session.id } });
+  await expect(page.getByRole('alert')).toContainText('1 workout on this phone is damaged');
+  await tap(page, 'Settings', /^Backup, import/);
+  await saveFile(page, 'Back up now');
+  await expect(sheet(page)).toContainText('The file leaves out 1 workout');
 });

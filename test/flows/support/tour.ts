@@ -10,19 +10,20 @@ import {
   saveFile,
   sheet,
   tap,
+  text,
 } from './steps';
 
 const first = (page, name) => button(page, name).first().click();
 
 /**
  * Ways from Home, with twelve weeks of history, that together pass every screen. Each calls
- * `look` with the route's name, or a description, and with something that shows it has loaded.
+ * `look` with the route's name, or a description, and with something that only it shows, once loaded.
  */
 export const TOURS = {
   async 'a workout'(page, look) {
     await look('Home', heading(page, 'Recent workouts'));
     await tap(page, 'Start Workout');
-    await look('StartWorkout', button(page, /\d sets/));
+    await look('StartWorkout', button(page, /\d sets Front lever/));
     await first(page, /^Pull day/);
     await look('ActiveSession', button(page, 'Add exercise'));
     await first(page, / options$/);
@@ -40,7 +41,7 @@ export const TOURS = {
     await tap(page, 'Cancel', 'Finish');
     await look('a question', button(page, 'Keep training'));
     await tap(page, 'Tick them and finish');
-    await look('SessionSummary', page.getByRole('group'));
+    await look('SessionSummary', text(page, 'Not done'));
   },
 
   async 'history and stats'(page, look) {
