@@ -45,9 +45,11 @@ test('numbers are stored as typed, and one out of range is taken back', async ({
   await tap(page, 'Repeat Legs');
   const [squats, dips] = [exercise(page, SQUAT), exercise(page, 'Dip')];
   for (const typed of ['6', '60', '600']) await field(squats, 'Set 1 weight').fill(typed);
+  await logSet(squats, 'Set 1');
   await expect(page.getByRole('alert')).toHaveText('Enter a number from 0 to 500 kg.');
+  await tap(squats, 'Add set');
   await field(squats, 'Set 2 weight').fill('12,5');
-  await tap(page, '+2.5 kg', 'One rep more, set 2');
+  await tap(page, '+2.5 kg', 'Fill down', 'One rep more, set 2');
   const release = await holdWrites(page);
   await field(dips, 'Set 1 weight').fill('20');
   await tap(page, '± Assisted');
@@ -60,6 +62,8 @@ test('numbers are stored as typed, and one out of range is taken back', async ({
   await page.reload();
   await expect(field(squats, 'Set 1 weight')).toHaveValue('100');
   await expect(field(squats, 'Set 2 weight')).toHaveValue('15');
+  await expect(field(squats, 'Set 3 weight')).toHaveValue('15');
+  await expect(checkbox(squats, 'Set 1 done')).not.toBeChecked();
   await expect(field(squats, 'Set 2 reps')).toHaveValue('5');
   await expect(field(dips, 'Set 1 weight')).toHaveValue('−20');
 });

@@ -81,22 +81,39 @@ export function editOpenSets(blockId: string, change: (set: SetEntry) => SetEntr
   }));
 }
 
+function editRowsBelow(
+  setId: string,
+  change: (row: SetEntry, above: PlacedSet) => SetEntry,
+): SessionEdit {
+  return (session) => {
+    const above = findSet(session, setId);
+    if (!above) return session;
+    const { block, set, index } = above;
+    return editOpenSets(block.id, (row) =>
+      row.kind === set.kind && block.sets.indexOf(row) > index ? change(row, above) : row,
+    )(session);
+  };
+}
+
 /** Spares typing the same numbers again: a done set fills what the later rows of its kind lack. */
 export function fillBlanksAfter(setId: string, catalogue: Catalogue): SessionEdit {
-  return (session) => {
-    const placed = findSet(session, setId);
-    if (!placed) return session;
-    const { block, set: done, index } = placed;
+  return editRowsBelow(setId, (row, { block, set }) => {
+    if (row.weightKg !== null) return row;
+    if (row.reps === null && row.holdSec === null && !row.sides)
+      return { ...row, ...valuesOf(set) };
     // On the body, a blank weight beside a number of reps is a value: no added weight.
-    const needsWeight = !catalogue.movement(block.variationId).exercise.usesBodyWeight;
-    return editOpenSets(block.id, (set) => {
-      if (set.kind !== done.kind || block.sets.indexOf(set) < index || set.weightKg !== null)
-        return set;
-      if (set.reps === null && set.holdSec === null && !set.sides)
-        return { ...set, ...valuesOf(done) };
-      return needsWeight ? withWeight(set, done.weightKg) : set;
-    })(session);
-  };
+    return catalogue.movement(block.variationId).exercise.usesBodyWeight
+      ? row
+      : withWeight(row, set.weightKg);
+  });
+}
+
+/** Gives the set's weight and band to the open rows of its kind below it. */
+export function copyWeightDown(setId: string): SessionEdit {
+  return editRowsBelow(setId, (row, { set: { weightKg, band } }) => ({
+    ...withWeight(row, weightKg),
+    ...(band && { band }),
+  }));
 }
 
 export function removeSet({ block, set }: PlacedSet): SessionEdit {

@@ -31,7 +31,7 @@ export interface Nearness {
 
 /** The least weight to ask for that still counts once it is typed in the trainee's unit. */
 function weightToAskFor(share: number, bodyWeightKg: number, { unit }: Format): number {
-  let shown = toShown(share * bodyWeightKg, unit);
+  let shown = Math.floor(toShown(share * bodyWeightKg, unit));
   while (!isHeavyEnough(toStoredKg(shown, unit), share, bodyWeightKg)) shown += 0.25;
   return toStoredKg(shown, unit);
 }

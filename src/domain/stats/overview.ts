@@ -5,7 +5,7 @@ import type { Format } from '../format/format';
 import type { Day } from '../time/types';
 import type { Unit } from '../units/types';
 import { roundTo } from '../units/weight';
-import { countOf, factLine, unbroken } from '../words';
+import { factLine, unbroken } from '../words';
 import { weeksWithin, type TimeRange } from './ranges';
 import { describeAverage, describeVolume, describeWeek, type Datum, type Series } from './series';
 import type { SessionPoint } from './session-point';
@@ -131,7 +131,7 @@ export function describeBalance({ push, pull }: SetsByCategory, format: Format):
   if (push + pull === 0) return 'No push or pull sets.';
   const [more, fewer] = push > pull ? ['push', 'pull'] : ['pull', 'push'];
   if (push === 0 || pull === 0)
-    return `${countOf(push + pull, `${more} set`)} and no ${fewer} sets.`;
+    return `${format.count(push + pull, `${more} set`)} and no ${fewer} sets.`;
   const ratio = roundTo(Math.max(push, pull) / Math.min(push, pull), 10);
   if (ratio <= EVEN_RATIO) return 'Push and pull are about even.';
   return `${format.plain(ratio)} ${more} sets for each ${fewer} set.`;

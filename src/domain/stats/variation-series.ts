@@ -105,7 +105,7 @@ function volumeSeries(
     describe: ({ day, value, workouts }) => ({
       when: describeWeek(day, today, format),
       value: describeVolume(value, format),
-      detail: countOf(workouts.length, 'session'),
+      detail: countOf(workouts.length, 'workout'),
     }),
   };
 }

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { from } from 'rxjs';
 import { getOffers } from '../../data/coaching';
 import type { FinishedSession } from '../../domain/sessions/types';
@@ -12,8 +12,10 @@ import { RoutineUpdateCard } from './routine-update-card';
 /** Summary's offers: moving up, the skills opened, and updating the routine. */
 export function NextSteps({ session }: { session: FinishedSession }): ReactNode {
   const services = useServices();
-  // They are read once, so that taking one leaves the others where they are.
-  const query = useQuery((db) => from(getOffers(db, session, services)));
+  const latest = useQuery((db) => from(getOffers(db, session, services)));
+  // The first answer stays, so that taking one offer leaves the others where they are.
+  const [query, setQuery] = useState(latest);
+  if (query.status !== 'ready' && query.status !== latest.status) setQuery(latest);
   if (query.status === 'loading') return null;
   return (
     <Loaded query={query}>

@@ -8,6 +8,7 @@ import { Screen } from '../../ui/screen';
 import { useServices, useToday } from '../app-state/hooks';
 import { Loaded } from '../app-state/loaded';
 import { useQuery, type Query } from '../app-state/use-query';
+import { MissingWorkout } from '../damage/missing-workout';
 import { DraftEditor } from './draft-editor';
 import type { PastSessionRoutes } from './routes';
 
@@ -23,7 +24,13 @@ export function EditSessionScreen({ sessionId, day }: PastSessionRoutes['EditSes
 function StoredWorkout({ sessionId }: { sessionId: string }): ReactNode {
   const query = useQuery(observeFinishedSession, sessionId);
   const session = query.data;
-  return session ? <DraftEditor begin={() => session} /> : <Waiting query={query} />;
+  return session ? (
+    <DraftEditor begin={() => session} />
+  ) : (
+    <Waiting query={query}>
+      <MissingWorkout sessionId={sessionId} />
+    </Waiting>
+  );
 }
 
 function NewWorkout({ day }: { day: Day }): ReactNode {
@@ -37,10 +44,10 @@ function NewWorkout({ day }: { day: Day }): ReactNode {
   );
 }
 
-function Waiting({ query }: { query: Query<unknown> }): ReactNode {
+function Waiting({ query, children }: { query: Query<unknown>; children?: ReactNode }): ReactNode {
   return (
     <Screen title="Workout">
-      <Loaded query={query}>{() => null}</Loaded>
+      <Loaded query={query}>{() => children}</Loaded>
     </Screen>
   );
 }

@@ -25,6 +25,7 @@ export interface SessionCommands {
 /** The weight field that the tools above the keyboard work on. */
 export interface WeightFocus {
   step: (steps: number) => void;
+  copyToLaterSets: () => void;
   /** Only an exercise that moves the body can be assisted. */
   flipSign: (() => void) | null;
 }

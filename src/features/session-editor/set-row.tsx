@@ -1,4 +1,4 @@
-import { memo, useEffect, useRef, useState, type ReactNode } from 'react';
+import { memo, useCallback, useEffect, useRef, useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import type { Exercise } from '../../domain/catalogue/types';
 import { mainMeasure, otherMeasure } from '../../domain/sessions/sets';
@@ -37,6 +37,11 @@ export const SetRow = memo(function SetRow({
 }: SetRowProps): ReactNode {
   const { toggleSet, openSetMenu, focusWeight } = useEditor();
   const [error, setError] = useState<string>();
+  const refused = useRef(false);
+  const onError = useCallback((message: string | undefined) => {
+    refused.current = message !== undefined;
+    setError(message);
+  }, []);
   const row = useRef<ViewHandle>(null);
   const reveal = useReveal();
   useEffect(() => {
@@ -46,12 +51,15 @@ export const SetRow = memo(function SetRow({
   async function toggle(): Promise<void> {
     Keyboard.dismiss();
     focusWeight(null);
-    setError(await toggleSet(set));
+    // A refused number has given way to the one before it, which must be seen before it is logged.
+    const waits = refused.current && !set.done;
+    refused.current = false;
+    if (!waits) setError(await toggleSet(set));
   }
 
   const main = mainMeasure(exercise);
   const other = otherMeasure(exercise);
-  const field = { set, name: labels.name, onError: setError };
+  const field = { set, name: labels.name, onError };
   const lead = <SetLead {...labels} cramped={cramped} onPress={() => openSetMenu(set.id)} />;
   return (
     <View ref={row} collapsable={false} style={styles.row}>

@@ -20,9 +20,13 @@ export function useAdvice(session: Session, { standings, routine }: Guidance): A
   const bands = useAppState((state) => state.preferences.bands);
   return useMemo(() => {
     if (status !== 'active') return null;
+    const loaded = (routine?.items ?? []).filter((item) => (item.targetWeightKg ?? 0) > 0);
     return {
       occasion: { day, bodyWeightKg, sourceRoutineId, catalogue, unit, bands, standings, routine },
-      currentSteps: currentStepsByVariation([...standings.values()]),
+      currentSteps: currentStepsByVariation(
+        [...standings.values()],
+        loaded.map((item) => item.variationId),
+      ),
     };
   }, [status, day, bodyWeightKg, sourceRoutineId, catalogue, unit, bands, standings, routine]);
 }

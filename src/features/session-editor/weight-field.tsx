@@ -1,5 +1,5 @@
 import { memo, useEffect, useRef, type ReactNode } from 'react';
-import { editSet, withWeight } from '../../domain/sessions/edit-sets';
+import { copyWeightDown, editSet, withWeight } from '../../domain/sessions/edit-sets';
 import type { SetEntry } from '../../domain/sessions/types';
 import {
   flipSign,
@@ -86,7 +86,11 @@ export const WeightField = memo(function WeightField({
       maxFontSizeMultiplier={wide ? LARGEST_NUMBER_SCALE : 1}
       onFocus={() => {
         atFocus.current = set;
-        focusWeight({ step, flipSign: usesBodyWeight ? flip : null });
+        focusWeight({
+          step,
+          copyToLaterSets: () => void edit(copyWeightDown(set.id)),
+          flipSign: usesBodyWeight ? flip : null,
+        });
         reveal(input.current);
       }}
       style={[

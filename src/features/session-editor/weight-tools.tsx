@@ -32,6 +32,13 @@ export function WeightTools({ focus, focusWeight }: WeightToolsProps): ReactNode
       {focus.flipSign && (
         <Button small style={styles.tool} label="± Assisted" onPress={focus.flipSign} />
       )}
+      <Button
+        small
+        style={styles.tool}
+        label="Fill down"
+        accessibilityHint="Copies this weight to the later sets"
+        onPress={focus.copyToLaterSets}
+      />
       <IconButton
         label="Close weight tools"
         icon={X}

@@ -22,7 +22,13 @@ export function SessionSummaryScreen({ sessionId }: SessionRoutes['SessionSummar
   return (
     <Screen
       title="Session Summary"
-      footer={<Button label="Done" kind="primary" onPress={() => navigation.popTo('Home')} />}
+      footer={
+        <Button
+          label="Done"
+          kind="primary"
+          onPress={() => navigation.isFocused() && navigation.goBack()}
+        />
+      }
     >
       <Scroll>
         <Loaded query={query}>
@@ -35,7 +41,8 @@ export function SessionSummaryScreen({ sessionId }: SessionRoutes['SessionSummar
                 </Stack>
                 <SessionResults {...judged}>
                   <EarnedSteps sessionId={sessionId} />
-                  <NextSteps session={judged.session} />
+                  {/* A body weight that is given here can master a weighted step. */}
+                  <NextSteps key={judged.session.bodyWeightKg} session={judged.session} />
                 </SessionResults>
               </>
             )

@@ -5,7 +5,7 @@ import { countOf } from '../../domain/words';
 import { useSheets } from '../../ui/sheets/sheets';
 import { useOnceAtATime } from '../app-state/use-once-at-a-time';
 import { useRun } from '../app-state/use-run';
-import { openAboveHome } from '../navigation/open-above-home';
+import { openAboveHome, type Destination } from '../navigation/open-above-home';
 import { useAppNavigation } from '../navigation/routes';
 import { useEndWorkout } from './use-end-workout';
 
@@ -16,7 +16,7 @@ export function useStartWorkout(): (source: SessionSource) => Promise<void> {
   const sheets = useSheets();
   const { finish, discard } = useEndWorkout();
 
-  async function makeWay(active: ActiveSession): Promise<boolean> {
+  async function makeWay(active: ActiveSession): ReturnType<typeof finish> {
     const answer = await sheets.ask({
       title: 'A workout is in progress',
       message: `${active.title} has ${countOf(setProgress(active).done, 'done set')}. Only one workout can run at a time.`,
@@ -27,14 +27,18 @@ export function useStartWorkout(): (source: SessionSource) => Promise<void> {
       ],
     });
     if (answer === 'resume') openAboveHome(navigation, { name: 'ActiveSession' });
-    if (answer === 'finish') return (await finish()) !== null;
-    return answer === 'discard' && discard(active);
+    if (answer === 'finish') return finish();
+    return answer === 'discard' && (await discard(active)) ? 'discarded' : null;
   }
 
-  async function start(source: SessionSource): Promise<void> {
+  /** The summary of a workout that was finished to make way opens on top of the new one. */
+  async function start(source: SessionSource, ...onTop: Destination[]): Promise<void> {
     const { value } = await run(startSession, source);
-    if (value?.started) openAboveHome(navigation, { name: 'ActiveSession' });
-    else if (value && (await makeWay(value.session))) await start(source);
+    if (value?.started) return openAboveHome(navigation, { name: 'ActiveSession' }, ...onTop);
+    const ended = value && (await makeWay(value.session));
+    if (ended === 'discarded') await start(source);
+    else if (ended)
+      await start(source, { name: 'SessionSummary', params: { sessionId: ended.id } });
   }
 
   // The second half of a double tap can also land while this screen is sliding away.

@@ -5,6 +5,7 @@ import { adjustRest, skipRest } from '../../actions/active-session';
 import type { ActiveSession, Rest } from '../../domain/sessions/types';
 import { REST_ADJUSTMENT_SEC } from '../../domain/timers/rest';
 import { Button } from '../../ui/button';
+import { DoubleTapGuard } from '../../ui/double-tap-guard';
 import { Row } from '../../ui/layout';
 import { Page } from '../../ui/page';
 import { Pinned } from '../../ui/text';
@@ -48,6 +49,7 @@ export function RestView({ session, rest, onMinimise }: RestViewProps): ReactNod
               onPress={() => run(adjustRest, bySec)}
             />
           ))}
+          <DoubleTapGuard />
         </Row>
         <UpNext session={session} />
         <AlertHint />

@@ -44,7 +44,7 @@ export function ImportPreview({ plan, choices, onChoose }: ImportPreviewProps): 
     await onChoose({ ...choices, matches: new Map(choices.matches).set(name.name.key, match) });
   }
 
-  if (names.length === 0) {
+  if (names.length === 0 && plan.skipped.length === 0) {
     return (
       <Scroll>
         <EmptyState

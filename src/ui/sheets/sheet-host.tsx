@@ -5,6 +5,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { IconButton } from '../button';
+import { DoubleTapGuard } from '../double-tap-guard';
 import { Entrance } from '../entrance';
 import { FULL_WINDOW } from '../full-window';
 import { Row, Stack } from '../layout';
@@ -38,6 +39,7 @@ export function SheetHost(): ReactNode {
           onPress={top.dismiss}
           style={StyleSheet.absoluteFill}
         />
+        {top.bare && <DoubleTapGuard key={top.key} />}
       </View>
     </Modal>
   );

@@ -10,6 +10,7 @@ import { describeReached } from '../../../domain/skills/describe-step';
 import { isGoal, type SkillStanding, type Standings } from '../../../domain/skills/standing';
 import { factLine } from '../../../domain/words';
 import { Button } from '../../../ui/button';
+import { DoubleTapGuard } from '../../../ui/double-tap-guard';
 import { Row } from '../../../ui/layout';
 import { Notice } from '../../../ui/notice';
 import { Screen } from '../../../ui/screen';
@@ -120,6 +121,7 @@ function MainButtons({ standing }: { standing: SkillStanding }): ReactNode {
         style={styles.button}
         onPress={() => importIntoRoutine(skill, stepsToImport(standing))}
       />
+      {!offersGoal && <DoubleTapGuard />}
     </Row>
   );
 }
