@@ -6,7 +6,7 @@ import { getCatalogue } from '../../src/data/catalogue';
 import type { Database } from '../../src/data/database';
 import { observeTrainedHistories } from '../../src/data/history/queries';
 import { sumBy } from '../../src/domain/collections';
-import { earningsOf } from '../../src/domain/import/earnings';
+import { earningsOfImport } from '../../src/domain/import/earnings';
 import type { ImportPlan } from '../../src/domain/import/plan';
 import { describeQuestion } from '../../src/domain/import/questions';
 import type { ImportChoices } from '../../src/domain/import/types';
@@ -36,7 +36,7 @@ async function readBack(db: Database, plan: ImportPlan): Promise<Report> {
   const sets = sessions.flatMap(allSets).filter(({ done }) => done);
   const blocks = sessions.flatMap((session) => session.blocks);
   const days = sessions.map(({ day }) => day).sort();
-  const { records, steps } = earningsOf(
+  const { records, steps } = earningsOfImport(
     new Set(sessions.map(({ id }) => id)),
     await firstValueFrom(observeTrainedHistories(db)),
     await getCatalogue(db),

@@ -1,6 +1,6 @@
 import type { Figure, FigureSource } from '../domain/figures/format';
 import { completeFigure } from '../domain/figures/inherit';
-import { remember } from '../domain/figures/remember';
+import { remember } from '../domain/remember';
 import { figuresByFile } from './figures-by-file';
 
 /** The figure of a bundled variation. The same id always gives the same object. */

@@ -1,6 +1,6 @@
 import type { Drawing } from '../domain/figures/drawing';
-import { remember } from '../domain/figures/remember';
 import { unpackStill } from '../domain/figures/unpack-still';
+import { remember } from '../domain/remember';
 import generated from './stills.generated.json';
 
 const packedStills = new Map<string, string>(Object.entries(generated));

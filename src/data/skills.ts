@@ -3,7 +3,7 @@ import type { Catalogue } from '../domain/catalogue/catalogue';
 import type { Skill } from '../domain/catalogue/types';
 import { unique } from '../domain/collections';
 import { variationsIn } from '../domain/sessions/sets';
-import { earningsOf, type Earnings } from '../domain/skills/choose-steps';
+import { earningsOf, type Earnings } from '../domain/skills/earnings';
 import { standingOf, variationsBehind } from '../domain/skills/standing';
 import type { SkillStanding, Standings } from '../domain/skills/standing';
 import type { SkillProgress } from '../domain/skills/types';

@@ -6,7 +6,7 @@ import { FEWEST_SESSIONS, usefulVariation } from '../domain/stats/metrics';
 import type { Training } from '../domain/stats/overview';
 import { rangeStart, type TimeRange } from '../domain/stats/ranges';
 import type { SessionPoint } from '../domain/stats/session-point';
-import { byDay } from '../domain/stats/weeks';
+import { byDay } from '../domain/time/day';
 import type { Day } from '../domain/time/types';
 import type { Database } from './database';
 import { getByIds, observeAll } from './documents';

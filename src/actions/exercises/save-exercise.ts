@@ -14,7 +14,7 @@ import type { AppContext } from '../context';
 import { sweepPhotos } from '../photos';
 import { own, variationIdsOf } from './own-entries';
 
-function freeName(catalogue: Catalogue, name: string, before?: Exercise): string {
+function checkedName(catalogue: Catalogue, name: string, before?: Exercise): string {
   const clash = exerciseNameClash(catalogue, name, before);
   if (clash) throw new Refusal(clash);
   return name.trim();
@@ -28,7 +28,7 @@ export function createExercise(
 ): Promise<Movement> {
   return store.write(async (db) => {
     const catalogue = await getCatalogue(db);
-    const name = freeName(catalogue, draft.name);
+    const name = checkedName(catalogue, draft.name);
     const exercise = { ...newExercise(newId(), name, clock.now()), ...draft, name };
     const variations = firstVariations(exercise.id, originalId, catalogue, newId);
     await putAll(db.exercises, [exercise]);
@@ -54,7 +54,11 @@ export async function editExercise(
   await app.store.write(async (db) => {
     const catalogue = await getCatalogue(db);
     const from = own(catalogue.findExercise(exerciseId));
-    const to = { ...from, ...changes, name: freeName(catalogue, changes.name ?? from.name, from) };
+    const to = {
+      ...from,
+      ...changes,
+      name: checkedName(catalogue, changes.name ?? from.name, from),
+    };
     const variationIds = variationIdsOf(catalogue, exerciseId);
     if (needsRefit({ from, to })) await refitPlans(db, variationIds, { from, to });
     await putAll(db.exercises, [to]);

@@ -5,7 +5,7 @@ import { getHistories } from '../../data/history/queries';
 import { getKnownKeys, getPastImports } from '../../data/imports';
 import { getPreferences, putStoredValues } from '../../data/preferences';
 import { dateWorkouts, findDateOrder } from '../../domain/import/date-workouts';
-import { earningsOf, type Earnings } from '../../domain/import/earnings';
+import { earningsOfImport, type ImportEarnings } from '../../domain/import/earnings';
 import { MAX_CSV_MEGABYTES } from '../../domain/import/limits';
 import { planImport, type ImportContext, type ImportPlan } from '../../domain/import/plan';
 import type { Question } from '../../domain/import/questions';
@@ -22,7 +22,7 @@ export interface OpenedCsv extends SourceLog {
   fileName: string;
 }
 
-export type Imported = PastImport & Earnings;
+export type Imported = PastImport & ImportEarnings;
 
 /** Has the trainee choose a file, and reads it. Null on cancelling. */
 export async function openCsv(
@@ -95,6 +95,6 @@ export function commitImport(
 
     const histories = await getHistories(db, plan.variationIds);
     const sessionIds = new Set(sessions.map(({ id }) => id));
-    return { ...done, ...earningsOf(sessionIds, histories, await getCatalogue(db)) };
+    return { ...done, ...earningsOfImport(sessionIds, histories, await getCatalogue(db)) };
   });
 }

@@ -1,6 +1,7 @@
 import type { MangoQuerySelector } from 'rxdb';
 import type { LogEntry, VariationHistory } from '../../domain/history/types';
-import { monthOf, type SessionDigest } from '../../domain/stats/session-digest';
+import type { SessionDigest } from '../../domain/stats/session-digest';
+import { monthOf } from '../../domain/time/day';
 import type { Day, Instant } from '../../domain/time/types';
 import type { Database } from '../database';
 import { getByIds } from '../documents';

@@ -2,7 +2,7 @@ import { map, type Observable } from 'rxjs';
 import { groupBy, unique } from '../../domain/collections';
 import type { FinishedSession } from '../../domain/sessions/types';
 import { digestOf, type SessionDigest } from '../../domain/stats/session-digest';
-import { byDay } from '../../domain/stats/weeks';
+import { byDay } from '../../domain/time/day';
 import type { Day } from '../../domain/time/types';
 import type { Database } from '../database';
 import { getByIds, observeAll, observeByIds } from '../documents';

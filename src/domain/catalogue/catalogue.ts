@@ -8,11 +8,19 @@ export interface Movement {
   variation: Variation;
 }
 
+export function isArchived({ exercise, variation }: Movement): boolean {
+  return exercise.archived || variation.archived;
+}
+
 export interface PlacedStep {
   skill: Skill;
   step: SkillStep;
   /** Counted from 1, as in "step 3 of 6". */
   number: number;
+}
+
+export function placedSteps(skill: Skill): PlacedStep[] {
+  return skill.steps.map((step, index) => ({ skill, step, number: index + 1 }));
 }
 
 /** Bundled and user-made entries, archived ones included, indexed for look-up. */
@@ -39,11 +47,9 @@ export function createCatalogue(content: CatalogueContent): Catalogue {
   const ordered = [...content.variations].sort((a, b) => a.sortOrder - b.sortOrder);
   const variationsByExercise = groupBy(ordered, (variation) => variation.exerciseId);
 
-  const placedSteps = content.skills.flatMap((skill) =>
-    skill.steps.map((step, index) => ({ skill, step, number: index + 1 })),
-  );
-  const steps = new Map(placedSteps.map((placed) => [placed.step.id, placed]));
-  const stepsByVariation = groupBy(placedSteps, (placed) => placed.step.variationId);
+  const everyStep = content.skills.flatMap(placedSteps);
+  const steps = new Map(everyStep.map((placed) => [placed.step.id, placed]));
+  const stepsByVariation = groupBy(everyStep, (placed) => placed.step.variationId);
 
   return {
     exercises: content.exercises,

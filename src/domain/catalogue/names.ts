@@ -1,5 +1,5 @@
 import { MAX_NAME_LENGTH } from '../limits';
-import type { Catalogue } from './catalogue';
+import { isArchived, type Catalogue } from './catalogue';
 import { movementName, variationLabel } from './movement-name';
 import { searchWords } from './search-words';
 import type { Exercise, Variation } from './types';
@@ -30,13 +30,13 @@ function namesIn(catalogue: Catalogue): TakenName[] {
       .map((variation) => ({
         name: movementName({ exercise, variation }),
         exerciseId: exercise.id,
-        archived: exercise.archived || variation.archived,
+        archived: isArchived({ exercise, variation }),
       })),
     { name: exercise.name, exerciseId: exercise.id, archived: exercise.archived },
   ]);
 }
 
-function describeClash(name: string, archived: boolean): string {
+export function describeClash(name: string, archived: boolean): string {
   return archived
     ? `“${name}” already exists, under Archived in Exercises. Bring it back, or choose another name.`
     : `“${name}” already exists. Choose another name.`;

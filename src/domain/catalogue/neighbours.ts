@@ -1,4 +1,4 @@
-import type { Catalogue, Movement } from './catalogue';
+import { isArchived, type Catalogue, type Movement } from './catalogue';
 
 /** The next easier (−1) or harder (1) variation: by a skill's steps, or else by its exercise's order. */
 export function neighbourOf(
@@ -22,5 +22,5 @@ export function neighbourOf(
       return index < 0 ? [] : (ladder[index + towards] ?? []);
     })
     .map(catalogue.movement)
-    .find((movement) => !movement.variation.archived && !movement.exercise.archived);
+    .find((movement) => !isArchived(movement));
 }

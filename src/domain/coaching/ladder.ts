@@ -1,6 +1,5 @@
-import type { PlacedStep } from '../catalogue/catalogue';
+import { isArchived, placedSteps, type PlacedStep } from '../catalogue/catalogue';
 import type { Equipment } from '../catalogue/types';
-import { placedSteps } from '../skills/choose-steps';
 import { missingEquipment } from './equipment';
 import type { Trainee } from './starting-targets';
 
@@ -37,8 +36,8 @@ export function stepToTrain(
   );
   return [current, ...detours, steps[highest]].find((placed) => {
     if (!placed) return false;
-    const { exercise, variation } = trainee.catalogue.movement(placed.step.variationId);
+    const movement = trainee.catalogue.movement(placed.step.variationId);
     const missing = missingEquipment(placed.step, atHand, trainee.catalogue);
-    return missing.length === 0 && !exercise.archived && !variation.archived;
+    return missing.length === 0 && !isArchived(movement);
   });
 }

@@ -1,4 +1,4 @@
-import type { PlacedStep } from '../catalogue/catalogue';
+import { placedSteps, type PlacedStep } from '../catalogue/catalogue';
 import { LEVELS, type SkillStep } from '../catalogue/types';
 import { groupBy, maxBy } from '../collections';
 import { logEntriesOf } from '../history/log-entries';
@@ -8,7 +8,6 @@ import type { Routine, RoutineItem } from '../routines/types';
 import { tidyGroups } from '../sessions/groups';
 import { isWarmUp } from '../sessions/sets';
 import type { FinishedSession } from '../sessions/types';
-import { placedSteps } from '../skills/choose-steps';
 import { findEvidence } from '../skills/criterion';
 import type { SkillStanding } from '../skills/standing';
 import { isPassed } from './ladder';

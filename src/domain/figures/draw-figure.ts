@@ -1,3 +1,4 @@
+import { remember } from '../remember';
 import { apparatusSolids } from './apparatus';
 import { type Camera, cameraFor, nearness, ZOOM } from './camera';
 import { drawApparatus } from './draw-apparatus';
@@ -7,7 +8,6 @@ import { type Drawing, stack } from './drawing';
 import type { Figure } from './format';
 import { positionsThrough, solveMotion } from './motion';
 import type { Side } from './parts';
-import { remember } from './remember';
 import type { Skeleton } from './skeleton';
 import { type Scene, stageFor } from './stage';
 

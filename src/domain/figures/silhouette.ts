@@ -1,4 +1,5 @@
 // Every outline here runs clockwise, so that shapes joined into one path add up and leave no holes.
+import { clamp } from '../limits';
 import { type Camera, type Dot, project, ZOOM } from './camera';
 import { type Axes, length, minus, type Vector, WORLD } from './space';
 
@@ -69,7 +70,7 @@ function facing({ xx, xy, yy }: Ellipse, direction: number) {
 function flank(from: Ellipse, to: Ellipse): number {
   const square = Math.atan2(to.y - from.y, to.x - from.x) - TURN / 4;
   const taper = (facing(from, square).reach - facing(to, square).reach) / gap(from, to);
-  return square + Math.asin(Math.max(-0.9, Math.min(0.9, taper)));
+  return square + Math.asin(clamp(taper, { min: -0.9, max: 0.9 }));
 }
 
 const curve = (a: Dot, b: Dot, to: Dot) =>

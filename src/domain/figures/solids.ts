@@ -1,3 +1,4 @@
+import { clamp } from '../limits';
 import { type Camera, project } from './camera';
 import type { Paint } from './drawing';
 import type { Apparatus } from './format';
@@ -92,6 +93,7 @@ export function distanceTo(solid: Solid, point: Vector): number {
     );
   }
   const run = minus(solid.to, solid.from);
-  const share = Math.max(0, Math.min(1, dot(minus(point, solid.from), run) / (dot(run, run) || 1)));
+  const along = dot(minus(point, solid.from), run) / (dot(run, run) || 1);
+  const share = clamp(along, { min: 0, max: 1 });
   return length(minus(point, between(solid.from, solid.to, share))) - solid.radius;
 }

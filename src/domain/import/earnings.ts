@@ -3,7 +3,7 @@ import type { Histories } from '../history/types';
 import { headlineBests, type HeadlineBest } from '../records/headline';
 import type { Day } from '../time/types';
 
-export interface Earnings {
+export interface ImportEarnings {
   /** The standing bests, the most trained variation first. */
   records: { movement: Movement; bests: HeadlineBest[] }[];
   /** By skill name and step. */
@@ -11,11 +11,11 @@ export interface Earnings {
 }
 
 /** The bests and skill steps that these sessions hold. */
-export function earningsOf(
+export function earningsOfImport(
   sessionIds: ReadonlySet<string>,
   histories: Histories,
   catalogue: Catalogue,
-): Earnings {
+): ImportEarnings {
   const trained = [...histories.values()].sort((a, b) => b.sessionCount - a.sessionCount);
   const records = trained.map(({ variationId, bests }) => ({
     movement: catalogue.movement(variationId),

@@ -1,7 +1,8 @@
 import type { Movement } from '../catalogue/catalogue';
 import type { Format } from '../format/format';
 import { describeAmount } from '../sessions/describe-set';
-import { compareWeights, isAssistance, isUnloaded } from '../units/weight';
+import { isAssistance, isUnloaded } from '../units/weight';
+import { isHeavier } from './replay';
 import type { Performance, PersonalRecord, RecordMetric } from './types';
 
 export const METRIC_NAMES: Record<RecordMetric, string> = {
@@ -48,8 +49,7 @@ export interface RecordWords extends PerformanceWords {
 
 function recordName(record: PersonalRecord, { variation }: Movement): string {
   const { metric, weightKg, beaten } = record;
-  const heavier = metric !== 'e1rm' && compareWeights(weightKg, beaten.weightKg) > 0;
-  if (!heavier) return METRIC_NAMES[metric];
+  if (!isHeavier(record)) return METRIC_NAMES[metric];
   if (!isAssistance(beaten.weightKg)) {
     return metric === 'maxHold' ? 'Heaviest hold' : METRIC_NAMES[metric];
   }
@@ -70,9 +70,10 @@ export function describeRecord(
 }
 
 /** Fits under a set's previous values. */
-export function abbreviateRecord({ metric, weightKg, beaten }: PersonalRecord): string {
+export function abbreviateRecord(record: PersonalRecord): string {
+  const { metric, beaten } = record;
   if (metric === 'e1rm') return 'Best 1RM';
-  if (compareWeights(weightKg, beaten.weightKg) <= 0) {
+  if (!isHeavier(record)) {
     return metric === 'maxReps' ? 'Most reps' : 'Longest';
   }
   return isAssistance(beaten.weightKg) ? 'Less help' : 'Heaviest';

@@ -77,3 +77,8 @@ export function replay(
   }
   return { bests, records };
 }
+
+/** Whether it was set with more weight, or less assistance, than the best that it beat. */
+export function isHeavier({ metric, weightKg, beaten }: PersonalRecord): boolean {
+  return metric !== 'e1rm' && compareWeights(weightKg, beaten.weightKg) > 0;
+}

@@ -2,9 +2,8 @@ import type { Catalogue } from '../catalogue/catalogue';
 import type { Exercise } from '../catalogue/types';
 import { unique } from '../collections';
 import type { Format } from '../format/format';
-import { describeTargets } from '../sessions/describe-set';
+import { atLoad, describeTargets } from '../sessions/describe-set';
 import type { SetKind, SetValues, Targets } from '../sessions/types';
-import { isUnloaded } from '../units/weight';
 import { countOf, factLine } from '../words';
 import { estimateMinutes } from './duration';
 import type { RoutineItem } from './types';
@@ -16,11 +15,6 @@ export function describeLength(items: readonly RoutineItem[], catalogue: Catalog
     countOf(items.length, 'exercise'),
     `about ${estimateMinutes(items, catalogue)}\u00A0min`,
   );
-}
-
-/** " at +20 kg", or nothing without a load. */
-export function atLoad(weightKg: number | null, exercise: Exercise, format: Format): string {
-  return isUnloaded(weightKg) ? '' : ` at ${format.load(weightKg ?? 0, exercise.usesBodyWeight)}`;
 }
 
 /** "3 × 5–8 at +20 kg". */

@@ -34,6 +34,11 @@ export function describeAmount(value: number, measure: Measure): string {
   return measure === 'reps' ? countOf(value, 'rep') : `${value} s`;
 }
 
+/** " at +20 kg", or nothing without a load. */
+export function atLoad(weightKg: number | null, exercise: Exercise, format: Format): string {
+  return isUnloaded(weightKg) ? '' : ` at ${format.load(weightKg ?? 0, exercise.usesBodyWeight)}`;
+}
+
 /** "5 reps", "+17.5 kg × 5 reps", "−25 kg × 12 s" or "L 6 / R 5 reps". */
 export function describeSet(set: SetValues, exercise: Exercise, format: Format): string {
   const amounts = (['reps', 'holdSec'] as const).flatMap((measure) => {

@@ -24,6 +24,11 @@ export function volumeOf(
   return exercise.type === 'hold' ? 0 : (set.reps ?? 0) * loadOf(set, exercise, bodyWeightKg, unit);
 }
 
+/** Whether `volumeOf` leaves out a body that it would count if its weight were known. */
+export function lacksBodyWeight(exercise: Mover, bodyWeightKg: number | null): boolean {
+  return bodyWeightKg === null && exercise.usesBodyWeight && exercise.type !== 'hold';
+}
+
 /** Epley's estimated one-rep max, or null where it would mean nothing. */
 export function estimateMaxKg(
   set: Lifted,

@@ -1,6 +1,6 @@
 import type { Catalogue } from '../catalogue/catalogue';
 import type { Unit } from '../units/types';
-import { volumeOf } from './load';
+import { lacksBodyWeight, volumeOf } from './load';
 import { allSets, counts, isWarmUp } from './sets';
 import type { FinishedSession, Session } from './types';
 
@@ -23,8 +23,7 @@ export function totalsOf(session: Session, catalogue: Catalogue, unit: Unit): To
       totals.reps += set.reps ?? 0;
       totals.holdSec += set.holdSec ?? 0;
       totals.volume += volumeOf(set, exercise, session.bodyWeightKg, unit);
-      totals.lacksBodyWeight ||=
-        session.bodyWeightKg === null && exercise.usesBodyWeight && exercise.type !== 'hold';
+      totals.lacksBodyWeight ||= lacksBodyWeight(exercise, session.bodyWeightKg);
     }
   }
   return totals;

@@ -1,11 +1,6 @@
-import type { PlacedStep } from '../catalogue/catalogue';
-import type { Skill, SkillStep } from '../catalogue/types';
+import { placedSteps, type PlacedStep } from '../catalogue/catalogue';
+import type { SkillStep } from '../catalogue/types';
 import type { SkillStanding, Standings } from './standing';
-import type { Evidence } from './types';
-
-export function placedSteps(skill: Skill): PlacedStep[] {
-  return skill.steps.map((step, index) => ({ skill, step, number: index + 1 }));
-}
 
 /** The current step and the next, or the final step once all are mastered. */
 export function stepsToImport({ skill, reached, current }: SkillStanding): SkillStep[] {
@@ -60,24 +55,4 @@ export function currentStepsByVariation(
     steps.set(current.step.variationId, current);
   }
   return steps;
-}
-
-export interface Earnings {
-  steps: (PlacedStep & { evidence: Evidence })[];
-  achievedGoals: Skill[];
-}
-
-export function earningsOf(sessionId: string, standings: readonly SkillStanding[]): Earnings {
-  const earnings: Earnings = { steps: [], achievedGoals: [] };
-  for (const { skill, masteries, goalStatus } of standings) {
-    for (const placed of skill.archived ? [] : placedSteps(skill)) {
-      const mastery = masteries[placed.number - 1];
-      if (mastery?.source !== 'auto' || mastery.evidence.sessionId !== sessionId) continue;
-      earnings.steps.push({ ...placed, evidence: mastery.evidence });
-      if (goalStatus === 'achieved' && placed.number === skill.steps.length) {
-        earnings.achievedGoals.push(skill);
-      }
-    }
-  }
-  return earnings;
 }

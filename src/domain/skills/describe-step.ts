@@ -3,8 +3,9 @@ import { movementName, variationLabel } from '../catalogue/movement-name';
 import { STANDARD_VARIATION, type Exercise, type SkillStep } from '../catalogue/types';
 import { unique } from '../collections';
 import type { Format } from '../format/format';
+import { atLoad } from '../sessions/describe-set';
 import type { Day } from '../time/types';
-import { isUnloaded, roundTo } from '../units/weight';
+import { roundTo } from '../units/weight';
 import { unbroken } from '../words';
 import type { SkillStanding } from './standing';
 import type { Evidence, StepMastery } from './types';
@@ -52,9 +53,7 @@ export function describeEvidence(
   exercise: Exercise,
   format: Format,
 ): string {
-  const loads = sets.map(({ weightKg }) =>
-    isUnloaded(weightKg) ? '' : ` at ${format.load(weightKg ?? 0, exercise.usesBodyWeight)}`,
-  );
+  const loads = sets.map(({ weightKg }) => atLoad(weightKg, exercise, format));
   return unique(loads)
     .map((load) => {
       const values = sets.filter((_, index) => loads[index] === load).map(({ value }) => value);

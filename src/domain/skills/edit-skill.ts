@@ -1,4 +1,4 @@
-import { nameKey } from '../catalogue/names';
+import { describeClash, nameKey } from '../catalogue/names';
 import type { Skill, SkillStep } from '../catalogue/types';
 import type { NewId } from '../new-id';
 import { findPrerequisiteCycle } from './prerequisite-cycle';
@@ -62,7 +62,7 @@ export function describeNameClash(
   const named = skills.filter((skill) => !skill.archived && nameKey(skill.name) === nameKey(name));
   // A skill keeps its name even when an update brings a bundled one that has it too.
   if (named.some(({ id }) => id === skillId)) return undefined;
-  return named[0] && `“${named[0].name}” already exists. Choose another name.`;
+  return named[0] && describeClash(named[0].name, named[0].archived);
 }
 
 export function describeStepsProblem({ length }: readonly SkillStep[]): string | undefined {

@@ -6,10 +6,10 @@ import type { LogEntry } from '../history/types';
 import { stepName, toPercent } from '../skills/describe-step';
 import { nearnessOf } from '../skills/nearness';
 import type { SkillStanding } from '../skills/standing';
+import { byDay } from '../time/day';
 import type { Day, Instant } from '../time/types';
 import { factLine } from '../words';
 import type { Datum, Series } from './series';
-import { byDay } from './weeks';
 
 /** From this many workouts on, a step further up is being trained and not just tried. */
 const WORKOUTS_TO_SKIP_AHEAD = 3;

@@ -2,6 +2,7 @@ import type { Catalogue } from '../catalogue/catalogue';
 import type { Category } from '../catalogue/types';
 import { formatHoldTime } from '../format/durations';
 import type { Format } from '../format/format';
+import { byDay } from '../time/day';
 import type { Day } from '../time/types';
 import type { Unit } from '../units/types';
 import { roundTo } from '../units/weight';
@@ -9,7 +10,6 @@ import { factLine, unbroken } from '../words';
 import { weeksWithin, type TimeRange } from './ranges';
 import { describeAverage, describeVolume, describeWeek, type Datum, type Series } from './series';
 import type { SessionPoint } from './session-point';
-import { byDay } from './weeks';
 
 export const TOTALS = ['workouts', 'sets', 'reps', 'holdSec', 'volume'] as const;
 export type Total = (typeof TOTALS)[number];

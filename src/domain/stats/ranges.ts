@@ -1,7 +1,7 @@
 import { sub } from 'date-fns/sub';
 import { dateOf, dayOf, shiftDay } from '../time/day';
-import type { Day, Weekday } from '../time/types';
-import { groupByWeek, weekOf, type Dated, type Week } from './weeks';
+import type { Dated, Day, Weekday } from '../time/types';
+import { groupByWeek, weekOf, type Week } from './weeks';
 
 export const TIME_RANGES = ['4 weeks', '3 months', '1 year', 'All'] as const;
 export type TimeRange = (typeof TIME_RANGES)[number];

@@ -33,6 +33,3 @@ export function describeDigest(digest: SessionDigest): string {
   const seconds = digest.durationSec;
   return factLine(seconds > 0 && formatDuration(seconds), countOf(digest.sets, 'set'));
 }
-
-/** As `yyyy-MM`. */
-export const monthOf = (day: Day): string => day.slice(0, 7);

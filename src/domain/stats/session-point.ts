@@ -2,12 +2,12 @@ import type { Exercise } from '../catalogue/types';
 import { maxBy, sumBy } from '../collections';
 import type { LogEntry } from '../history/types';
 import { headlineOf } from '../records/headline';
+import { isHeavier } from '../records/replay';
 import type { Performance, PersonalRecord } from '../records/types';
-import { estimateMaxKg, volumeOf } from '../sessions/load';
+import { estimateMaxKg, lacksBodyWeight, volumeOf } from '../sessions/load';
 import { isWarmUp, mainMeasure } from '../sessions/sets';
 import type { Day } from '../time/types';
 import type { Unit } from '../units/types';
-import { compareWeights } from '../units/weight';
 
 /** A session's best set by one measure. */
 export interface Peak extends Performance {
@@ -31,9 +31,6 @@ export interface SessionPoint {
   /** The estimated one-rep max, in kilograms. */
   strongest: Peak | null;
 }
-
-const isHeavier = ({ metric, weightKg, beaten }: PersonalRecord): boolean =>
-  metric !== 'e1rm' && compareWeights(weightKg, beaten.weightKg) > 0;
 
 /** Null when it has nothing but warm-ups. */
 export function pointOf(entry: LogEntry, exercise: Exercise): SessionPoint | null {
@@ -72,7 +69,7 @@ export function pointOf(entry: LogEntry, exercise: Exercise): SessionPoint | nul
     reps: sumBy(sets, (set) => set.reps ?? 0),
     holdSec: sumBy(sets, (set) => set.holdSec ?? 0),
     volume: { kg: volumeIn('kg'), lb: volumeIn('lb') },
-    lacksBodyWeight: bodyWeightKg === null && exercise.usesBodyWeight && exercise.type !== 'hold',
+    lacksBodyWeight: lacksBodyWeight(exercise, bodyWeightKg),
     longest: peak(headlineOf(amounts), exercise.type === 'hold' ? 'maxHold' : 'maxReps'),
     heaviest: heaviest ? { ...heaviest, record: records.some(isHeavier) } : null,
     strongest: peak(headlineOf(estimates), 'e1rm'),

@@ -3,10 +3,9 @@ import { format as formatDate } from 'date-fns/format';
 import { startOfYear } from 'date-fns/startOfYear';
 import { chunk, maxBy } from '../collections';
 import type { Format } from '../format/format';
-import { dateOf, dayOf } from '../time/day';
+import { dateOf, dayNumber, dayOf } from '../time/day';
 import type { Day } from '../time/types';
 import type { Datum } from './series';
-import { dayNumber } from './weeks';
 
 /** About `most` of the data: the highest of each run of neighbours, both ends, and the pinned. */
 export function thin<Item extends Datum>(data: readonly Item[], most: number): readonly Item[] {

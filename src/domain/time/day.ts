@@ -1,8 +1,9 @@
 import { addDays } from 'date-fns/addDays';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
-import type { Day, Instant } from './types';
+import type { Dated, Day, Instant } from './types';
+
+const DAY_MS = 24 * 60 * 60 * 1000;
 
 /** The day on the phone's calendar at that moment, in its present time zone. */
 export function dayOf(moment: Instant | Date): Day {
@@ -18,6 +19,14 @@ export function shiftDay(day: Day, days: number): Day {
   return dayOf(addDays(dateOf(day), days));
 }
 
+/** Days since 1970. A bare date is read as UTC, so no time zone or clock change enters into it. */
+export const dayNumber = (day: Day): number => Date.parse(day) / DAY_MS;
+
 export function daysBetween(earlier: Day, later: Day): number {
-  return differenceInCalendarDays(dateOf(later), dateOf(earlier));
+  return dayNumber(later) - dayNumber(earlier);
 }
+
+/** As `yyyy-MM`. */
+export const monthOf = (day: Day): string => day.slice(0, 7);
+
+export const byDay = (a: Dated, b: Dated): number => Number(a.day > b.day) - Number(a.day < b.day);

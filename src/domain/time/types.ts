@@ -6,3 +6,7 @@ export type Day = string;
 
 /** 0 is Sunday, as in date-fns. */
 export type Weekday = 0 | 1 | 2 | 3 | 4 | 5 | 6;
+
+export interface Dated {
+  day: Day;
+}

@@ -1,5 +1,5 @@
 import { useMemo, type ReactElement, type ReactNode } from 'react';
-import { monthOf } from '../../domain/stats/session-digest';
+import { monthOf } from '../../domain/time/day';
 import type { Day } from '../../domain/time/types';
 import { Section } from '../../ui/section';
 import { TextList } from '../../ui/text-list';

@@ -1,7 +1,7 @@
 import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactNode } from 'react';
 import { movementName } from '../../domain/catalogue/movement-name';
-import type { Earnings } from '../../domain/import/earnings';
+import type { ImportEarnings } from '../../domain/import/earnings';
 import { describePerformance, METRIC_NAMES } from '../../domain/records/describe-record';
 import { describeCriterion } from '../../domain/skills/describe-step';
 import { isUnloaded } from '../../domain/units/weight';
@@ -16,7 +16,7 @@ import { MovementThumbnail } from '../exercises/movement-thumbnail';
 import { useAppNavigation } from '../navigation/routes';
 
 /** The steps of one skill, in order. */
-export function EarnedSteps({ steps }: Pick<Earnings, 'steps'>): ReactNode {
+export function EarnedSteps({ steps }: Pick<ImportEarnings, 'steps'>): ReactNode {
   const navigation = useAppNavigation();
   const catalogue = useCatalogue();
   const format = useFormat();
@@ -49,7 +49,7 @@ export function EarnedSteps({ steps }: Pick<Earnings, 'steps'>): ReactNode {
   );
 }
 
-export function EarnedRecords({ movement, bests }: Earnings['records'][number]): ReactNode {
+export function EarnedRecords({ movement, bests }: ImportEarnings['records'][number]): ReactNode {
   const navigation = useAppNavigation();
   const format = useFormat();
   const { id: variationId, exerciseId } = movement.variation;

@@ -1,7 +1,6 @@
-import type { PlacedStep } from '../../catalogue/catalogue';
+import { placedSteps, type PlacedStep } from '../../catalogue/catalogue';
 import { movementName } from '../../catalogue/movement-name';
 import type { Category, Equipment } from '../../catalogue/types';
-import { placedSteps } from '../../skills/choose-steps';
 import type { SkillStanding } from '../../skills/standing';
 import { describeMissing, missingEquipment } from '../equipment';
 import { isPassed, stepToTrain } from '../ladder';

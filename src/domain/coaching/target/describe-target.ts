@@ -1,7 +1,6 @@
 import type { Exercise } from '../../catalogue/types';
 import type { Format } from '../../format/format';
-import { atLoad } from '../../routines/describe-routine';
-import { describeAmount } from '../../sessions/describe-set';
+import { atLoad, describeAmount } from '../../sessions/describe-set';
 import { mainMeasure, type Measure } from '../../sessions/sets';
 import type { Target } from './types';
 import { topAmounts, topSets } from './work-sets';

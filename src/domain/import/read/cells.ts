@@ -1,3 +1,4 @@
+import { remember } from '../../remember';
 import type { WrittenDate, WrittenWeight } from '../types';
 import { readDate } from './dates';
 import { hasTimeColumn, type Header } from './header';
@@ -25,15 +26,9 @@ export interface Cells {
 }
 
 /** A log repeats the same few cells thousands of times, so each is read once. */
-function once<Value extends object | string | number | null>(
-  read: (cell: string) => Value,
-): Reader<Value> {
-  const known = new Map<string, Value>();
-  return (cell = '') => {
-    let value = known.get(cell);
-    if (value === undefined) known.set(cell, (value = read(cell)));
-    return value;
-  };
+function once<Value>(read: (cell: string) => Value): Reader<Value> {
+  const remembered = remember(read);
+  return (cell = '') => remembered(cell);
 }
 
 export function createCells({ layout, columns }: Header, rows: readonly Row[]): Cells {

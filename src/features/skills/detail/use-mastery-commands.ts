@@ -1,8 +1,8 @@
 import { useEffect, useRef } from 'react';
 import { markSteps, putDecisions } from '../../../actions/skills/progress';
-import type { PlacedStep } from '../../../domain/catalogue/catalogue';
+import { placedSteps, type PlacedStep } from '../../../domain/catalogue/catalogue';
 import { unique } from '../../../domain/collections';
-import { placedSteps, stepsImpliedBy, unmasteredUpTo } from '../../../domain/skills/choose-steps';
+import { stepsImpliedBy, unmasteredUpTo } from '../../../domain/skills/choose-steps';
 import type { SkillStanding, Standings } from '../../../domain/skills/standing';
 import { countOf, listOf } from '../../../domain/words';
 import { useSheets } from '../../../ui/sheets/sheets';

@@ -3,6 +3,7 @@ import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { clamp } from '../../../domain/limits';
 import type { MapFrame } from '../../../domain/skills/path/path-layout';
 import type { PathNode } from '../../../domain/skills/path/path-to';
 import { Icon } from '../../../ui/icon';
@@ -27,7 +28,7 @@ const PADDING = 7;
 const TEXT_LINES = 3;
 
 export function nodeSizeAt(fontScale: number): Omit<MapFrame, 'width'> {
-  const scale = Math.min(Math.max(fontScale, 1), TEXT_SCALE_LIMIT.content);
+  const scale = clamp(fontScale, { min: 1, max: TEXT_SCALE_LIMIT.content });
   return {
     nodeWidth: { min: 74 * scale, max: 104 * scale },
     nodeHeight:
