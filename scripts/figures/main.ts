@@ -4,10 +4,10 @@ import sharp from 'sharp';
 import { z } from 'zod';
 import { findFigure } from '../../src/catalogue/figures';
 import { figuresByFile } from '../../src/catalogue/figures-by-file';
-import { findFaults } from '../../src/domain/figures/faults';
 import { figureSchema } from '../../src/domain/figures/format';
 import { darkColours, lightColours } from '../../src/ui/colours';
 import { describePoses } from './describe-poses';
+import { findFaults } from './faults';
 import { packStills } from './pack-stills';
 import { contactSheets, type Entry } from './sheets';
 

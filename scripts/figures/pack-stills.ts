@@ -1,7 +1,7 @@
 import { findFigure } from '../../src/catalogue/figures';
 import { figuresByFile } from '../../src/catalogue/figures-by-file';
 import { drawStill } from '../../src/domain/figures/draw-figure';
-import { packStill } from '../../src/domain/figures/pack-still';
+import { packStill } from './pack-still';
 
 /** What `stills.generated.json` should hold. */
 export function packStills(): Record<string, string> {

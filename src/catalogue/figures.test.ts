@@ -1,5 +1,5 @@
+import { findFaults } from '../../scripts/figures/faults';
 import { drawStill, filmFigure } from '../domain/figures/draw-figure';
-import { findFaults } from '../domain/figures/faults';
 import { figureSchema } from '../domain/figures/format';
 import { positionsThrough } from '../domain/figures/motion';
 import { bundledCatalogue } from './bundled-catalogue';

@@ -1,5 +1,5 @@
+import { unpackStill } from '../../src/domain/figures/unpack-still';
 import { packStill } from './pack-still';
-import { unpackStill } from './unpack-still';
 
 const leaf = 'M100 100C150 100 200 150 200 200C150 200 100 150 100 100Z';
 const corner = 'M0 0Q50 0 50 50L51 49L0 50Z';

@@ -1,5 +1,5 @@
-import type { Drawing } from './drawing';
-import { STILL_ZOOM } from './unpack-still';
+import type { Drawing } from '../../src/domain/figures/drawing';
+import { STILL_ZOOM } from '../../src/domain/figures/unpack-still';
 
 /** How far a simplified curve may stray, in steps of the coarser grid. */
 const SLACK = 0.8;

@@ -1,5 +1,5 @@
+import { completeFigure } from '../../src/domain/figures/inherit';
 import { findFaults } from './faults';
-import { completeFigure } from './inherit';
 
 const standing = completeFigure({ base: { on: { feet: [0, 0] } }, poses: [{}, {}] });
 const faultsOf = (change) => findFaults(completeFigure(change, standing));

@@ -1,11 +1,11 @@
-import { apparatusSolids } from './apparatus';
-import type { Figure } from './format';
-import { measure } from './goals';
-import { type Moment, positionsThrough, solveMotion } from './motion';
-import { SIDES } from './parts';
-import type { Skeleton } from './skeleton';
-import { distanceTo, type Solid } from './solids';
-import { DEGREE, dot } from './space';
+import { apparatusSolids } from '../../src/domain/figures/apparatus';
+import type { Figure } from '../../src/domain/figures/format';
+import { measure } from '../../src/domain/figures/goals';
+import { type Moment, positionsThrough, solveMotion } from '../../src/domain/figures/motion';
+import { SIDES } from '../../src/domain/figures/parts';
+import type { Skeleton } from '../../src/domain/figures/skeleton';
+import { distanceTo, type Solid } from '../../src/domain/figures/solids';
+import { DEGREE, dot } from '../../src/domain/figures/space';
 
 /** What is wrong, and by how many units or degrees. */
 type Fault = [what: string, by: number];
