@@ -1,7 +1,7 @@
 import type { Files, PickedFile } from '../../src/ports/files';
 import { promised } from '../stand-ins/promised';
 
-export interface SavedFile {
+interface SavedFile {
   name: string;
   mimeType: string;
   bytes: Uint8Array;

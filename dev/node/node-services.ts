@@ -10,7 +10,7 @@ import { createNodeSql } from './node-sql';
 
 export type NodeServices = Services & PhoneStandIn & { photos: MemoryPhotos; files: MemoryFiles };
 
-export interface NodeServicesOptions {
+interface NodeServicesOptions {
   /** The database file, in a folder that exists, or `:memory:`. */
   path: string;
   now?: Instant;

@@ -6,7 +6,7 @@ import { createRandom, type Random } from './random';
 import type { SampleData } from './sample-data';
 import { writeUp, type Workout } from './write-up';
 
-export interface LongHistoryOptions {
+interface LongHistoryOptions {
   now: Instant;
   workouts: number;
   seed: number;

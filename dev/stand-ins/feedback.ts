@@ -1,15 +1,13 @@
 import type { AppPresence } from '../../src/ports/app-presence';
-import type { Beep, Beeper, HapticEvent, Haptics, KeepAwake } from '../../src/ports/feedback';
+import type { Beep, Beeper, Haptics, KeepAwake } from '../../src/ports/feedback';
 import type { DeviceLog } from './device-log';
 
 export interface HapticsStandIn extends Haptics {
-  readonly signals: HapticEvent[];
   readonly vibrations: number;
 }
 
 export interface BeeperStandIn extends Beeper {
   readonly played: Beep[];
-  readonly isPrepared: boolean;
 }
 
 export interface KeepAwakeStandIn extends KeepAwake {
@@ -24,9 +22,6 @@ export function createHaptics(presence: AppPresence, log: DeviceLog): HapticsSta
     },
     vibrate() {
       if (presence.isInForeground()) log.record({ type: 'vibration' });
-    },
-    get signals() {
-      return log.ofType('haptic').map(({ event }) => event);
     },
     get vibrations() {
       return log.ofType('vibration').length;
@@ -45,9 +40,6 @@ export function createBeeper(presence: AppPresence, log: DeviceLog): BeeperStand
     },
     get played() {
       return log.ofType('beep').map(({ beep }) => beep);
-    },
-    get isPrepared() {
-      return isPrepared;
     },
   };
 }

@@ -7,7 +7,7 @@ interface PackageJson {
   codegenConfig?: { name: string };
 }
 
-export interface NativeLibrary {
+interface NativeLibrary {
   name: string;
   /** What Codegen calls the library's specs. */
   specName?: string;

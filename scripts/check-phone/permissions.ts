@@ -21,7 +21,7 @@ const REMOVED = [
   'android.permission.WRITE_EXTERNAL_STORAGE',
 ];
 
-export interface Manifests {
+interface Manifests {
   /** The app's main manifest and each library's, by path. */
   merged: Record<string, string>;
   release: string;

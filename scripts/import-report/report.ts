@@ -18,7 +18,7 @@ import type { Day } from '../../src/domain/time/types';
 import { roundTo } from '../../src/domain/units/weight';
 import { ANSWERS } from './options';
 
-export interface Report {
+interface Report {
   workouts: number;
   sets: number;
   reps: number;

@@ -14,7 +14,7 @@ export interface LaunchedChromium {
   kill: () => Promise<void>;
 }
 
-export interface ChromiumSettings extends BrowserContextOptions {
+interface ChromiumSettings extends BrowserContextOptions {
   /** A folder that keeps the browser's data for a later launch. By default, a temporary one. */
   profile?: string;
 }

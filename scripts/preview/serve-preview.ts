@@ -6,7 +6,7 @@ import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { preview } from 'vite';
 
-export interface ServedPreview {
+interface ServedPreview {
   url: string;
   close: () => Promise<void>;
 }

@@ -9,7 +9,7 @@ import { watchClock } from './watch-clock';
 /** An end that is noticed later than this happened while the app was away, and had its alert. */
 const PROMPT_MS = 2000;
 
-export interface RestListener {
+interface RestListener {
   /** The rest that is running, or null once it is over or stopped. */
   onRest: (rest: Rest | null) => void;
   /** It reached zero while the app was open. */

@@ -4,7 +4,7 @@ import type { Exercise, Skill, SkillStep, Variation } from '../domain/catalogue/
 type Written<Type, Always extends keyof Type, Optional extends keyof Type> = Pick<Type, Always> &
   Partial<Pick<Type, Optional>>;
 
-export type VariationEntry = Written<
+type VariationEntry = Written<
   Variation,
   'id' | 'name' | 'description',
   'aliases' | 'equipment' | 'assisted' | 'perSide'

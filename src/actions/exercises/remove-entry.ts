@@ -11,7 +11,7 @@ import { sweepPhotos } from '../photos';
 import { deleteVariations } from './delete-variations';
 import { own, variationIdsOf, type EntryIds } from './own-entries';
 
-export type Removal = 'delete' | 'archive';
+type Removal = 'delete' | 'archive';
 
 /** The variations that would go. */
 function affectedIds(catalogue: Catalogue, { exerciseId, variationId }: EntryIds): string[] {

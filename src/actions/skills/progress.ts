@@ -10,7 +10,7 @@ import type { Instant } from '../../domain/time/types';
 import type { AppContext } from '../context';
 
 /** By step id. Null stands for no decision. */
-export type Decisions = Record<string, MasteryDecision | null>;
+type Decisions = Record<string, MasteryDecision | null>;
 
 async function getProgress(db: Database, skillId: string): Promise<SkillProgress> {
   // RxDB keeps this whole result current, whereas looking up an id that is not there costs a read.

@@ -2,7 +2,7 @@ import { unzipSync, type UnzipFileFilter, type Unzipped } from 'fflate';
 import { Refusal } from '../refusal';
 import { checkBackupSize, damaged, foreign } from './format';
 
-export interface Archive {
+interface Archive {
   names: string[];
   read: (name: string) => Uint8Array;
 }

@@ -16,7 +16,7 @@ export interface Contents {
   photos: number;
 }
 
-export type WorkoutContents = Pick<Contents, 'workouts' | 'lastWorkout' | 'workoutInProgress'>;
+type WorkoutContents = Pick<Contents, 'workouts' | 'lastWorkout' | 'workoutInProgress'>;
 
 export function photoNamesOf({ exercises, skills }: Library): string[] {
   return unique([...exercises, ...skills].flatMap(({ imageUri }) => imageUri ?? []));

@@ -9,7 +9,7 @@ export const workoutsEntry = (index: number): string => `workouts/${index + 1}.j
 
 /** The limit on the file, and again on all that it unpacks to. */
 export const MAX_BACKUP_MEGABYTES = 250;
-export const MAX_ENTRIES = 2000;
+const MAX_ENTRIES = 2000;
 
 export function checkBackupSize(entries: number, unpackedBytes: number): void {
   if (entries <= MAX_ENTRIES && unpackedBytes <= MAX_BACKUP_MEGABYTES * 1e6) return;

@@ -5,7 +5,7 @@ import type { Bests, RecordMetric } from '../records/types';
 import { isUnloaded } from '../units/weight';
 import type { Movement } from './catalogue';
 
-export interface StandingBest extends HeadlineBest {
+interface StandingBest extends HeadlineBest {
   /** It was the first of its kind, and nothing has beaten it yet. */
   isBaseline: boolean;
 }

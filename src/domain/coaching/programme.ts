@@ -10,7 +10,7 @@ import { lightestLoadKg } from './loads';
 import { startOfStep, type Trainee } from './starting-targets';
 
 /** A ladder of skills to climb, or one variation that stays. */
-export type ProgrammeLine = { ladder: string[] } | ({ variationId: string } & Partial<Targets>);
+type ProgrammeLine = { ladder: string[] } | ({ variationId: string } & Partial<Targets>);
 
 export interface Programme {
   id: string;

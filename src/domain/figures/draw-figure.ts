@@ -12,7 +12,7 @@ import type { Skeleton } from './skeleton';
 import { type Scene, stageFor } from './stage';
 
 /** Draws a figure at any position between its key poses. */
-export type Film = (position: number) => Drawing;
+type Film = (position: number) => Drawing;
 
 /** The side that is turned away from the viewer, if either is. */
 function shadedSide(camera: Camera, { parts }: Skeleton): Side | null {

@@ -3,10 +3,10 @@ import { type Part, PART_NAMES, type PartName, partsNamed } from './parts';
 import type { Skeleton } from './skeleton';
 
 type Axis = 0 | 1 | 2;
-export type Weights = [Part, number][];
+type Weights = [Part, number][];
 
 /** Asks that a weighted sum of the parts' positions along one axis equals `target`. */
-export interface Goal {
+interface Goal {
   name: string;
   weights: Weights;
   axis: Axis;

@@ -18,7 +18,7 @@ interface KeyMoment extends Moment {
 }
 
 /** Position 0 is the first key pose, 1 the second, and 0.5 halfway between them. */
-export type Motion = (position: number) => Moment;
+type Motion = (position: number) => Moment;
 
 const JOINTS: Joint[] = [
   { name: 'lean' },

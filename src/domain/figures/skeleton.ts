@@ -36,7 +36,7 @@ export interface Hinge {
   axis: Vector;
 }
 
-export interface LimbBones {
+interface LimbBones {
   upper: Bone;
   lower: Bone;
   end: Vector;

@@ -14,7 +14,7 @@ export interface Scene {
   solids: Solid[];
 }
 
-export interface Stage {
+interface Stage {
   viewBox: Drawing['viewBox'];
   floor: Layer[];
 }

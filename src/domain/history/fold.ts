@@ -14,7 +14,7 @@ export function newRecordsFrom(today: Day): Day {
   return shiftDay(today, -6);
 }
 
-export interface OpenStep {
+interface OpenStep {
   step: SkillStep;
   /** After a manual unmastering, only workouts finished later count. */
   countsAfter: Instant;

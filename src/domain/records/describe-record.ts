@@ -19,7 +19,7 @@ export function describeLoad(weightKg: number, movement: Movement, format: Forma
   return exercise.usesBodyWeight && !variation.assisted ? 'body weight' : 'no added weight';
 }
 
-export interface PerformanceWords {
+interface PerformanceWords {
   /** "6 reps", "+20 kg" or "12 s". */
   value: string;
   /** "at +20 kg", for reps and holds. */
@@ -38,7 +38,7 @@ export function describePerformance(
   return { value: amount, load: `at ${load}` };
 }
 
-export interface RecordWords extends PerformanceWords {
+interface RecordWords extends PerformanceWords {
   /** "Most reps", "Less assistance" or "First unassisted". */
   name: string;
   /** "was 5 reps". */

@@ -12,7 +12,7 @@ const SMALLEST_E1RM_GAIN_KG = 0.15;
 export const NO_BESTS: Bests = { repsByLoad: [], holdsByLoad: [], weight: null, e1rm: null };
 
 /** One workout's done sets of one variation, in the order they were ticked. */
-export interface Effort {
+interface Effort {
   sessionId: string;
   day: Day;
   bodyWeightKg: number | null;

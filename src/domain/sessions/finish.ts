@@ -10,7 +10,7 @@ import type { ActiveSession, FinishedSession, Session } from './types';
 
 const IDLE_MS = 3 * 60 * 60 * 1000;
 
-export interface FinishChoices {
+interface FinishChoices {
   endedAt: Instant;
   tickOpenSets: boolean;
 }

@@ -10,7 +10,7 @@ import { isWarmUp, occurrenceOf } from './sets';
 import type { SessionPlan } from './start';
 import type { SetValues, Targets } from './types';
 
-export function targetsOf(source: Targets): Targets {
+function targetsOf(source: Targets): Targets {
   const { targetSets, targetReps, targetRepsMax, targetHoldSec, targetWeightKg } = source;
   return { targetSets, targetReps, targetRepsMax, targetHoldSec, targetWeightKg };
 }

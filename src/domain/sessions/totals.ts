@@ -4,7 +4,7 @@ import { lacksBodyWeight, volumeOf } from './load';
 import { allSets, counts, isWarmUp } from './sets';
 import type { FinishedSession, Session } from './types';
 
-export interface Totals {
+interface Totals {
   sets: number;
   reps: number;
   holdSec: number;

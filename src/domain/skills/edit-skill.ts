@@ -7,7 +7,7 @@ import type { SkillProgress } from './types';
 const MAX_STEPS = 30;
 
 /** What a copy was made from. */
-export interface SkillOrigin {
+interface SkillOrigin {
   skillId: string;
   /** The original's step id for each of the copy's. */
   stepIds: Record<string, string>;

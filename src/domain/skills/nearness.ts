@@ -18,7 +18,7 @@ export interface Attempt {
   endedAt: Instant | null;
 }
 
-export interface Nearness {
+interface Nearness {
   /** "12, 11, 10 s of 3 × 15 s", or null when every set was left out. */
   summary: string | null;
   /** From 0 to 1, and 1 only when the criterion is met. */

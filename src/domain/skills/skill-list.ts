@@ -5,7 +5,7 @@ import type { Category } from '../catalogue/types';
 import { groupBy } from '../collections';
 import { prerequisitesMet, type SkillStanding, type Standings } from './standing';
 
-export interface SkillFilter {
+interface SkillFilter {
   search: string;
   category: Category | null;
   onlyMet: boolean;

@@ -5,7 +5,7 @@ import { dayOf } from '../time/day';
 import type { Day } from '../time/types';
 import type { SkillProgress, StepMastery } from './types';
 
-export type GoalStatus = 'active' | 'achieved' | 'archived';
+type GoalStatus = 'active' | 'achieved' | 'archived';
 
 export interface Prerequisite extends PlacedStep {
   met: boolean;
@@ -32,7 +32,7 @@ export interface SkillStanding {
 /** By skill id. */
 export type Standings = ReadonlyMap<string, SkillStanding>;
 
-export interface StandingSources {
+interface StandingSources {
   catalogue: Catalogue;
   progress: readonly SkillProgress[];
   /** Of at least the variations that `variationsBehind` names. */
@@ -51,7 +51,7 @@ function masteryOf(skill: Skill, step: SkillStep, sources: StandingSources): Ste
   return evidence ? { source: 'auto', masteredOn: evidence.day, evidence } : null;
 }
 
-export function requiredSteps(skill: Skill, catalogue: Catalogue): PlacedStep[] {
+function requiredSteps(skill: Skill, catalogue: Catalogue): PlacedStep[] {
   return skill.requiredStepIds.flatMap((id) => catalogue.findStep(id) ?? []);
 }
 

@@ -6,7 +6,7 @@ import { toShown } from '../units/weight';
 import { within, type TimeRange } from './ranges';
 import { describeChange, type Datum, type Series } from './series';
 
-export type WeightDatum = Datum & BodyWeightEntry & { index: number };
+type WeightDatum = Datum & BodyWeightEntry & { index: number };
 
 /** `entries` run oldest first. */
 export function bodyWeightSeries(

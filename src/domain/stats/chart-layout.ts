@@ -8,7 +8,7 @@ export interface PlacedDatum<Item extends Datum = Datum> extends PlacedDay {
   datum: Item;
 }
 
-export interface Frame {
+interface Frame {
   kind: ChartKind;
   width: number;
   height: number;

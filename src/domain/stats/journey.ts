@@ -36,7 +36,7 @@ interface Attempt {
   firm: boolean;
 }
 
-export type JourneyDatum = Datum & { attempt: Attempt };
+type JourneyDatum = Datum & { attempt: Attempt };
 
 function attemptsIn(
   { standing, logs }: JourneySources,

@@ -39,14 +39,14 @@ interface Tally {
   workouts: SessionPoint[];
 }
 
-export interface Overview {
+interface Overview {
   /** None when the range holds no workout. */
   weeks: (Tally & { day: Day })[];
   setsByCategory: SetsByCategory;
   workoutsWithoutBodyWeight: number;
 }
 
-export type WeekDatum = Datum & Tally;
+type WeekDatum = Datum & Tally;
 
 type Categorised = readonly { point: SessionPoint; category: Category }[];
 

@@ -29,7 +29,7 @@ export function usefulRange(items: readonly Dated[], today: Day): TimeRange {
   return candidates.find((range) => rangeStart(range, today) <= lineFrom) ?? 'All';
 }
 
-export interface WeeklyView {
+interface WeeklyView {
   range: TimeRange;
   today: Day;
   weekStartsOn: Weekday;

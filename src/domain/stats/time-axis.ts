@@ -42,7 +42,7 @@ export interface PlacedDay {
   x: number;
 }
 
-export interface DateTick {
+interface DateTick {
   x: number;
   label: string;
 }

@@ -26,7 +26,7 @@ export function searchTrained(
   );
 }
 
-export type VariationRow = Movement | 'With history' | 'Not logged yet';
+type VariationRow = Movement | 'With history' | 'Not logged yet';
 
 /** Every variation that matches, those with history first, each group under its heading. */
 export function trainedFirst(

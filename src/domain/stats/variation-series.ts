@@ -19,7 +19,7 @@ import { describeAverage, describeChange, describeVolume, describeWeek } from '.
 import type { Datum, Series } from './series';
 import type { Peak, SessionPoint } from './session-point';
 
-export interface VariationView {
+interface VariationView {
   movement: Movement;
   metric: Metric;
   range: TimeRange;

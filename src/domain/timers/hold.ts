@@ -48,7 +48,7 @@ export interface HoldMarks {
   everySec: number;
 }
 
-export type HoldCue = 'count' | 'start' | 'mark' | 'target' | 'best';
+type HoldCue = 'count' | 'start' | 'mark' | 'target' | 'best';
 
 export function cueAt(second: number, { targetSec, bestSec, everySec }: HoldMarks): HoldCue | null {
   if (second < 0) return second >= -COUNTED_IN_SEC ? 'count' : null;

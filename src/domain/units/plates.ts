@@ -13,7 +13,7 @@ export const BARS: Record<Unit, readonly [number, ...number[]]> = {
   lb: [45, 35, 25],
 };
 
-export interface Loading {
+interface Loading {
   /** For each side of a bar, or for the belt. */
   plates: number[];
   /** The part of the weight that plates cannot make. Negative when the bar alone is too heavy. */

@@ -43,7 +43,7 @@ export function bodyWeightQuantity(unit: Unit): Quantity {
   return weightQuantity(LIMITS.bodyWeightKg, unit);
 }
 
-export interface Reading {
+interface Reading {
   /** As it is stored. Null for an empty field, and with an error. */
   value: number | null;
   error?: string;

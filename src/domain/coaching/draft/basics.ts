@@ -56,7 +56,7 @@ function stepIn({ ladders, after }: Pattern, request: Request): PlacedStep | und
   return maxBy(options, (placed) => (isPassed(placed, request) ? -1 : Math.sign(reached(placed))));
 }
 
-export interface Basic extends Candidate {
+interface Basic extends Candidate {
   /** A routine that has one of these exercises has the pattern already. */
   exerciseIds: Set<string>;
 }

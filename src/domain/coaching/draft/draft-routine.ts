@@ -8,7 +8,7 @@ import { basicsFor } from './basics';
 import { choose, warmUpMinutes } from './choose';
 import { needsOf, type Candidate, type GoalNeeds, type Request } from './needs';
 
-export interface Draft {
+interface Draft {
   routine: Routine;
   /** What it could not do, each in a sentence. */
   shortfalls: string[];

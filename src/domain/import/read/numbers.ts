@@ -18,7 +18,7 @@ export const SECONDS_IN = new Map([
 ]);
 
 /** The decimal mark that the rest of the file uses. It is asked only when a cell leaves doubt. */
-export type DecimalMark = () => string | null;
+type DecimalMark = () => string | null;
 
 const LONGEST_NUMBER = 40;
 const NOTHING = /^(-*|—|n\/?a|none|null)$/;

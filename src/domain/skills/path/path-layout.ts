@@ -23,7 +23,7 @@ export interface Stretch {
   towards: string;
 }
 
-export interface PathLayout {
+interface PathLayout {
   height: number;
   nodeWidth: number;
   /** Each with its top left corner, in reading order. */

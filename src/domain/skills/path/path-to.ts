@@ -3,7 +3,7 @@ import { unique } from '../../collections';
 import { stepsNeededFor } from '../choose-steps';
 import type { SkillStanding, Standings } from '../standing';
 
-export type PathState = 'done' | 'now' | 'ahead';
+type PathState = 'done' | 'now' | 'ahead';
 
 export interface PathNode {
   /** The skill's. */
