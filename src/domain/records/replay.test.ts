@@ -22,7 +22,7 @@ function judge(variationId, sets, bodyWeightKg = null) {
 const PULL_UP = 'pull-up.standard';
 const SQUAT = 'back-squat.barbell';
 
-test('the first set is the standing best, and the 6 and 7 after it are records', () => {
+test('of 5, 6 and 7 reps in a first workout, only the 5 is no record', () => {
   expect(judge(PULL_UP, [reps(5)]).headline.maxReps).toBe(5);
   const { metrics, records } = judge(PULL_UP, [reps(5), reps(6), reps(7)]);
   expect(metrics).toEqual([[], ['maxReps'], ['maxReps']]);
@@ -56,7 +56,7 @@ test('a weight lifted for no reps, and a warm-up, set no record', () => {
   expect(judge(SQUAT, sets).records).toEqual([]);
 });
 
-test('a typed 225 lb does not beat an imported 102.06 kg', () => {
+test('225 lb ties with the same weight imported as 102.06 kg', () => {
   expect(judge(SQUAT, [reps(5, 102.06), reps(5, 102.1)]).records).toEqual([]);
 });
 

@@ -8,7 +8,7 @@ import { BLANK_SET, canBeDone, findSet, isWarmUp, newSet, valuesOf } from './set
 import type { Measure, PlacedSet } from './sets';
 import type { SetEntry, Sides } from './types';
 
-export const EMPTY_SET_MESSAGE = 'A done set needs at least 1 rep or 1 second.';
+export const EMPTY_SET_MESSAGE = 'To be done, a set must have at least 1 rep or 1 second.';
 
 export function editSet(setId: string, change: (set: SetEntry) => SetEntry): SessionEdit {
   return (session) => {

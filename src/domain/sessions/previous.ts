@@ -1,7 +1,7 @@
 import type { LogEntry, VariationHistory } from '../history/types';
 import type { SetKind, SetValues } from './types';
 
-/** A routine prefers its own last workout, so that a light day does not inherit the heavy one. */
+/** The routine's own workout comes first: another routine may train this at a different load. */
 export function previousEntry(
   history: VariationHistory | undefined,
   routineId: string | null,
