@@ -2,7 +2,6 @@ import { formatDuration } from '../format/durations';
 import { variationsIn } from '../sessions/sets';
 import { durationSec, setProgress } from '../sessions/totals';
 import type { FinishedSession } from '../sessions/types';
-import type { Day } from '../time/types';
 import { countOf, factLine } from '../words';
 
 /** All that History lists, searches and marks on its calendar of one finished session. */
