@@ -1,6 +1,6 @@
 import { block, DAY, reps, workout } from '../support/workouts';
 import { expect, test } from './support/fixtures';
-import { button, checkbox, heading, logSet, saveFile, sheet, tap, text } from './support/steps';
+import { button, checkbox, heading, logSet, tap, text } from './support/steps';
 
 test.beforeEach(async ({ preview }) => {
   const earlier = workout([block('dip.standard', [reps(8)])], {

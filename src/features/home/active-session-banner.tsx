@@ -6,14 +6,14 @@ import { Text } from '../../ui/text';
 import { themedStyles } from '../../ui/theme';
 import { radius, space } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
-import { useAppState } from '../app-state/hooks';
 import { useAppNavigation } from '../navigation/routes';
 import { SessionProgress } from '../session/session-progress';
+import { useActiveSession } from './use-active-session';
 
 export function ActiveSessionBanner(): ReactNode {
   const styles = useStyles();
   const navigation = useAppNavigation();
-  const session = useAppState((state) => state.activeSession);
+  const session = useActiveSession();
   return (
     session && (
       <Touchable

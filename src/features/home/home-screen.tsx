@@ -8,7 +8,7 @@ import { Screen, ScreenTitle } from '../../ui/screen';
 import { Scroll } from '../../ui/scroll';
 import { Text } from '../../ui/text';
 import { space } from '../../ui/tokens';
-import { useAppState, useFormat, useToday } from '../app-state/hooks';
+import { useFormat, useToday } from '../app-state/hooks';
 import { Loaded } from '../app-state/loaded';
 import { useQuery } from '../app-state/use-query';
 import { DamageNotice } from '../damage/damage-notice';
@@ -20,12 +20,12 @@ import { Goals } from './goals';
 import { NewRecords } from './new-records';
 import { RecentWorkouts } from './recent-workouts';
 import { StartButtons } from './start-buttons';
+import { useActiveSession } from './use-active-session';
 
 export function HomeScreen(): ReactNode {
   const navigation = useAppNavigation();
   const format = useFormat();
   const today = useToday();
-  const training = useAppState((state) => state.activeSession !== null);
   const home = useQuery(observeHome, today);
   return (
     <Screen>
@@ -36,7 +36,7 @@ export function HomeScreen(): ReactNode {
               {format.longDay(today, today)}
             </Text>
             <ScreenTitle variant="display">
-              {training ? 'Keep going' : 'Ready to train'}
+              <Greeting />
             </ScreenTitle>
           </Stack>
           <IconButton
@@ -68,5 +68,7 @@ export function HomeScreen(): ReactNode {
     </Screen>
   );
 }
+
+const Greeting = (): ReactNode => (useActiveSession() ? 'Keep going' : 'Ready to train');
 
 const styles = StyleSheet.create({ heading: { marginTop: space.xl, marginRight: -space.sm } });

@@ -4,9 +4,9 @@ import { StyleSheet } from 'react-native';
 import type { Routine } from '../../domain/routines/types';
 import { Button } from '../../ui/button';
 import { Row } from '../../ui/layout';
-import { useAppState } from '../app-state/hooks';
 import { useAppNavigation } from '../navigation/routes';
 import { useStartWorkout } from '../session/use-start-workout';
+import { useActiveSession } from './use-active-session';
 
 export const StartButtons = memo(function StartButtons({
   dueRoutine,
@@ -15,7 +15,7 @@ export const StartButtons = memo(function StartButtons({
 }): ReactNode {
   const navigation = useAppNavigation();
   const start = useStartWorkout();
-  const training = useAppState((state) => state.activeSession !== null);
+  const training = useActiveSession() !== null;
   return (
     <Row wrap style={styles.buttons}>
       {dueRoutine && !training && (
