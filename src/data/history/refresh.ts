@@ -37,7 +37,7 @@ function revisionsFor({ removed = [], added = [], rejudge = [] }: HistoryChange)
   return [...revisions.values()];
 }
 
-/** Every action that changes a finished session, an exercise or a step ends by calling this. */
+/** Call it in the same transaction as any change to what the cache is derived from. */
 export async function refreshHistory(db: Database, change: HistoryChange): Promise<void> {
   const revisions = revisionsFor(change);
   const variationIds = revisions.map(({ variationId }) => variationId);

@@ -1,6 +1,5 @@
 import { Refusal } from '../../domain/refusal';
 
-/** What went wrong and what to do, in a trainee's words. */
 export function explainFailure(error: unknown): string {
   if (error instanceof Refusal) return error.message;
   return /disk is full|no space|ENOSPC|quota/i.test(String(error))

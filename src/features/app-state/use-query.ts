@@ -7,10 +7,12 @@ import { useRuntime } from './hooks';
 export type Query<Data> =
   | { status: 'loading'; data?: undefined }
   | { status: 'failed'; data?: undefined; error: unknown }
-  /** `stale` data answers the arguments from before, and stays up while the new ones are read. */
-  | { status: 'ready'; data: Data; stale: boolean };
+  | { status: 'ready'; data: Data };
 
-/** Follows an `observeX` query. Its arguments are plain data, and are compared by value. */
+/**
+ * Follows an `observeX` query. Its arguments are plain data, compared by value. When they change,
+ * the old answer stays up until the new one is read.
+ */
 export function useQuery<Args extends unknown[], Data>(
   observe: (db: Database, ...args: Args) => Observable<Data>,
   ...args: Args
@@ -18,17 +20,10 @@ export function useQuery<Args extends unknown[], Data>(
   const { store } = useRuntime();
   const screen = use(NavigationContext);
   const key = JSON.stringify(args);
-  const [answer, setAnswer] = useState<{ key: string; query: Query<Data> } | null>(null);
+  const [answer, setAnswer] = useState<Query<Data>>({ status: 'loading' });
 
   const subscribe = useEffectEvent(() =>
-    store
-      .observe((db) => observe(db, ...args))
-      .subscribe((outcome) =>
-        setAnswer({
-          key,
-          query: outcome.status === 'ready' ? { ...outcome, stale: false } : outcome,
-        }),
-      ),
+    store.observe((db) => observe(db, ...args)).subscribe(setAnswer),
   );
   // A layout effect sends the read on its way before the screen is first painted.
   useLayoutEffect(() => {
@@ -47,7 +42,5 @@ export function useQuery<Args extends unknown[], Data>(
     };
   }, [key, screen]);
 
-  if (!answer) return { status: 'loading' };
-  const { query } = answer;
-  return query.status === 'ready' && answer.key !== key ? { ...query, stale: true } : query;
+  return answer;
 }
