@@ -24,7 +24,6 @@ export interface DeviceLog {
   store: StoreApi<LoggedEvent[]>;
   record(event: DeviceEvent): void;
   ofType<Type extends DeviceEvent['type']>(type: Type): LoggedEvent<Type>[];
-  clear(): void;
 }
 
 export function createDeviceLog(now: () => Instant): DeviceLog {
@@ -34,6 +33,5 @@ export function createDeviceLog(now: () => Instant): DeviceLog {
     record: (event) => store.setState((events) => [...events, { ...event, at: now() }], true),
     ofType: <Type>(type: Type) =>
       store.getState().filter((event) => event.type === type) as LoggedEvent<Type>[],
-    clear: () => store.setState([], true),
   };
 }

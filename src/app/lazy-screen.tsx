@@ -3,7 +3,7 @@ import { loadOnDemand } from '../ui/load-on-demand';
 import { Page } from '../ui/page';
 import { LoadingState } from '../ui/states';
 
-export interface LazyScreen {
+interface LazyScreen {
   Route: (props: { route: { params?: object } }) => ReactNode;
   preload: () => Promise<unknown>;
 }

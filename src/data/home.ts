@@ -10,7 +10,7 @@ import { observeDueRoutine } from './routines';
 import { observeRecentSessions } from './sessions';
 import { observeActiveGoals } from './skills';
 
-export interface Home {
+interface Home {
   recent: FinishedSession[];
   records: PersonalRecord[];
   goals: SkillStanding[];

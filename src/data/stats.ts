@@ -45,7 +45,7 @@ function observeUsefulVariation(db: Database): Observable<string | null> {
   );
 }
 
-export interface Charted {
+interface Charted {
   variationId: string;
   points: SessionPoint[];
 }

@@ -9,7 +9,7 @@ import { openConnection, type Connection } from './opening/connection';
 import { addToTally, talliedRowsIn } from './opening/tally';
 
 type Failure = { status: 'failed'; error: unknown };
-export type Outcome<Data> = { status: 'ready'; data: Data } | Failure;
+type Outcome<Data> = { status: 'ready'; data: Data } | Failure;
 
 type Work<Result> = (db: Database) => Promise<Result>;
 type Query<Data> = (db: Database) => Observable<Data>;

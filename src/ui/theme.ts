@@ -2,7 +2,7 @@ import { createContext, use } from 'react';
 import { StyleSheet, type ImageStyle, type TextStyle, type ViewStyle } from 'react-native';
 import { darkColours, lightColours, type Colours } from './colours';
 
-export interface Theme {
+interface Theme {
   dark: boolean;
   colours: Colours;
 }

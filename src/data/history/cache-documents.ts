@@ -22,7 +22,7 @@ export interface SummaryDocument {
 }
 
 /** One year of a variation's log. A change is replayed from its year's opening, not from the start. */
-export interface YearDocument {
+interface YearDocument {
   id: string;
   year: number;
   opening: VariationHistory;
@@ -30,7 +30,7 @@ export interface YearDocument {
 }
 
 /** The same year without its sets, which is all that a chart has to read. */
-export interface PointsDocument {
+interface PointsDocument {
   id: string;
   year: number;
   variationId: string;
@@ -38,7 +38,7 @@ export interface PointsDocument {
 }
 
 /** A calendar month's workouts without their sets, newest first. */
-export interface MonthDocument {
+interface MonthDocument {
   id: string;
   sessions: SessionDigest[];
 }

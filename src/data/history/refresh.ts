@@ -7,7 +7,7 @@ import { getSummaries, summaryId, yearOf } from './cache-documents';
 import { reviseMonths } from './months';
 import { reviseLog, type Revision } from './variation-logs';
 
-export interface HistoryChange {
+interface HistoryChange {
   /** An edited session is in both lists: as it was, and as it is. */
   removed?: readonly FinishedSession[];
   added?: readonly FinishedSession[];

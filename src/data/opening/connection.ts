@@ -18,7 +18,7 @@ export interface Connection {
   readOnly: boolean;
 }
 
-export interface Opening {
+interface Opening {
   migrations: readonly Migration[];
   /** Damage that an earlier connection found. */
   suspects?: readonly Unreadable[];

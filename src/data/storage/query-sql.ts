@@ -2,7 +2,7 @@ import type { FilledMangoQuery } from 'rxdb';
 import { isAmong, joinFragments, translateSelector, type Fragment } from './selector-sql';
 import type { Table } from './table';
 
-export interface QueryStatement extends Fragment {
+interface QueryStatement extends Fragment {
   /** False when SQL only narrows the rows down, and RxDB's matcher has to finish the job. */
   exact: boolean;
 }

@@ -6,7 +6,7 @@ import { documentIn } from './row-json';
 import { isAmong } from './selector-sql';
 import type { Table } from './table';
 
-export interface TableReader<Doc> {
+interface TableReader<Doc> {
   byIds(ids: string[], withDeleted: boolean): Promise<RxDocumentData<Doc>[]>;
   query(query: FilledMangoQuery<Doc>): Promise<RxDocumentData<Doc>[]>;
   count(query: FilledMangoQuery<Doc>): Promise<RxStorageCountResult>;

@@ -6,7 +6,7 @@ import { explainFailure } from './explain-failure';
 import { useRuntime } from './hooks';
 
 /** Never rejects: a failure has been shown, and the trainee chose not to retry. */
-export type Run = <Args extends unknown[], Value>(
+type Run = <Args extends unknown[], Value>(
   action: (app: AppContext, ...args: Args) => Promise<Value>,
   ...args: Args
 ) => Promise<{ ok: true; value: Value } | { ok: false; value?: undefined }>;

@@ -17,9 +17,9 @@ const COLOUR_OF = {
 
 const OPACITY: Partial<Record<Paint, number>> = { backdrop: 0.6, mat: 0.3 };
 
-export type FigureColours = Record<(typeof COLOUR_OF)[Paint], string>;
+type FigureColours = Record<(typeof COLOUR_OF)[Paint], string>;
 
-export interface Ink {
+interface Ink {
   fill: string;
   fillOpacity?: number;
   stroke?: string;

@@ -5,6 +5,7 @@ import { formatDuration, formatHoldTime } from '../../domain/format/durations';
 import { bestRecords } from '../../domain/records/headline';
 import { runsOf } from '../../domain/sessions/groups';
 import { durationSec, totalsOf } from '../../domain/sessions/totals';
+import { describeVolume } from '../../domain/stats/series';
 import { bodyWeightQuantity } from '../../domain/units/quantities';
 import { Notice } from '../../ui/notice';
 import { Section } from '../../ui/section';
@@ -53,7 +54,7 @@ export function SessionResults({
         totals={[
           { label: 'Duration', value: formatDuration(durationSec(session)) },
           { label: 'Total sets', value: format.number(sets) },
-          { label: 'Volume', value: `${format.number(Math.round(volume))} ${format.unit}` },
+          { label: 'Volume', value: describeVolume(volume, format) },
           { label: 'Reps', value: format.number(reps) },
           { label: 'Hold time', value: formatHoldTime(holdSec) },
         ]}

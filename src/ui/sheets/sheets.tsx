@@ -5,7 +5,7 @@ import { provided } from '../provided';
 import { MenuItems, type MenuEntries } from './menu-items';
 import { Question, type QuestionProps } from './question';
 
-export interface Sheet {
+interface Sheet {
   title: string;
   detail?: string;
   /** It is drawn above the navigator, so it gets the screen's data and callbacks as props. */
