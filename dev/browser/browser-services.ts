@@ -20,7 +20,10 @@ export function createBrowserServices({
   openSql,
   region,
 }: Pick<Services, 'openSql' | 'region'>): BrowserServices {
-  const phone = createPhone(openSql, createRealTime());
+  const conditions = takeConditions();
+  const stoppedAt = conditions.at(-1)?.stoppedAt;
+  const time = createRealTime(stoppedAt);
+  const phone = createPhone(openSql, time);
   const { clock, presence, restAlerts, sql } = phone;
   const photoPermission = createStore<Permissions['photos']>(() => 'granted');
 
@@ -29,15 +32,16 @@ export function createBrowserServices({
     restAlerts.setPermissions(alerts);
   }
 
-  for (const { permissions = {}, faults = {}, clockOffsetMs } of takeConditions()) {
+  for (const { permissions = {}, faults = {}, clockOffsetMs } of conditions) {
     setPermissions(permissions);
     sql.setFaults(faults);
-    if (clockOffsetMs) clock.set(Date.now() + clockOffsetMs);
+    if (clockOffsetMs) clock.set(time.now() + clockOffsetMs);
   }
   addEventListener('pagehide', () =>
     rememberConditions({
       permissions: { ...restAlerts.permissions.getState(), photos: photoPermission.getState() },
       clockOffsetMs: clock.offsetMs(),
+      stoppedAt,
     }),
   );
 
@@ -61,10 +65,10 @@ function followVisibility(presence: PhoneStandIn['presence']): void {
   follow();
 }
 
-function createRealTime(): TimeSource {
+function createRealTime(stoppedAt: number | undefined): TimeSource {
   let timeout: number | undefined;
   return {
-    now: () => Date.now(),
+    now: () => stoppedAt ?? Date.now(),
     wakeAfter(delayMs, wake) {
       window.clearTimeout(timeout);
       timeout = window.setTimeout(wake, delayMs);

@@ -12,6 +12,8 @@ export interface Conditions {
   faults?: Partial<SqlFaults>;
   /** How far the phone's clock is ahead of the computer's. */
   clockOffsetMs?: number;
+  /** Stops the computer's clock there, so that the phone's time passes only when it is told to. */
+  stoppedAt?: number;
 }
 
 /** The query parameter that gives one launch its conditions, as JSON. */

@@ -141,14 +141,12 @@ describe('words', () => {
       const whole = usualVariation(catalogue, exercise) ?? exercise;
       return [
         ...names.map((name) => ({ name, id: whole.id })),
-        ...catalogue
-          .variationsOf(exercise.id)
-          .flatMap(({ id, name: qualifier, aliases }) =>
-            [...aliases, ...names.map((name) => `${name} ${qualifier}`)].map((name) => ({
-              name,
-              id,
-            })),
-          ),
+        ...catalogue.variationsOf(exercise.id).flatMap(({ id, name: qualifier, aliases }) =>
+          [...aliases, ...names.map((name) => `${name} ${qualifier}`)].map((name) => ({
+            name,
+            id,
+          })),
+        ),
       ];
     });
     expect(ambiguous(meanings)).toEqual([]);

@@ -128,5 +128,4 @@ test.each(Object.entries(scenarios))(
     const course = scenario.isLaunch ? /^(new )+new$/ : /^(old )+(new )*new$/;
     expect([...found, onceAcknowledged].join(' ')).toMatch(course);
   },
-  120_000,
 );

@@ -75,7 +75,7 @@ test('three pairs and a triplet take 27 taps, one Minimise and no scrolling', as
 test('a front-lever workout with timed and banded holds', async ({ page, preview }) => {
   const TUCK = 'Front lever (tuck)';
   const HARDER = 'Front lever (advanced tuck)';
-  await preview.open();
+  await preview.open({ stoppedAt: Date.now() });
   await tap(page, 'Start Workout', 'Empty session');
   const tuck = await addExercise(page, TUCK);
   await chooseFromMenu(tuck, TUCK, 'Notes');
@@ -83,7 +83,7 @@ test('a front-lever workout with timed and banded holds', async ({ page, preview
   await tap(page, 'Done', 'Add set', 'Time');
   await expect(text(page, 'Get ready')).toBeVisible();
   expect(await preview.isKeptAwake()).toBe(true);
-  await preview.advanceClock(2000);
+  await preview.advanceClock(5000);
   await expect
     .poll(() => preview.events('beep'))
     .toContainEqual(expect.objectContaining({ beep: 'start' }));
@@ -91,7 +91,7 @@ test('a front-lever workout with timed and banded holds', async ({ page, preview
   await preview.advanceClock(22_000);
   await page.reload();
   await tap(page, 'Stop the hold');
-  await expect(page.getByRole('status')).toContainText(/2\d s logged\s*\d+ s timed, less 2 s/);
+  await expect(page.getByRole('status')).toContainText(/20 s logged\s*22 s timed, less 2 s/);
   await tap(page, 'Minimise');
   await expect(checkbox(tuck, 'Set 1 done')).toBeChecked();
 

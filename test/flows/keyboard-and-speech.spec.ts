@@ -89,7 +89,7 @@ test('a record and the end of a rest are spoken, and the countdown is not', asyn
 }) => {
   const sets = [block('pull-up.negative', [reps(5), reps(5)])];
   const spoken = () => page.evaluate(() => window.spoken);
-  await preview.open();
+  await preview.open({ stoppedAt: Date.now() });
   await preview.loadSample({
     sessions: [workout(sets, { title: 'Earlier', startedAt: Date.now() - DAY })],
   });
@@ -99,7 +99,7 @@ test('a record and the end of a rest are spoken, and the countdown is not', asyn
   await logSet(page, 'Set 1', { reps: 6 });
   await expect(page.getByRole('dialog').getByRole('status')).toContainText('New record');
   await preview.advanceClock(40_000);
-  await expect(page.getByRole('timer')).toHaveText(/^0:4/);
+  await expect(page.getByRole('timer')).toHaveText(/^0:50/);
   await preview.advanceClock(50_000);
   await expect(page.getByRole('dialog')).toBeHidden();
   await expect

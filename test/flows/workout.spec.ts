@@ -34,9 +34,9 @@ test('check 1: a fresh install shows the empty states', async ({ page, preview }
 });
 
 test('check 4: a ticked set is saved and starts a 90 s rest', async ({ page, preview }) => {
-  await preview.open();
+  await preview.open({ stoppedAt: Date.now() });
   await logSet(await startWithNegatives(page), 'Set 1', { reps: 5 });
-  await expect(page.getByRole('timer')).toHaveText(/^1:[23]\d\s*of 1:30 rest$/);
+  await expect(page.getByRole('timer')).toHaveText(/^1:30\s*of 1:30 rest$/);
 
   await page.reload();
   await tap(page, '+15 s');
@@ -48,7 +48,7 @@ test('check 4: a ticked set is saved and starts a 90 s rest', async ({ page, pre
 });
 
 test('check 5: the minimised timer counts down and vibrates at zero', async ({ page, preview }) => {
-  await preview.open();
+  await preview.open({ stoppedAt: Date.now() });
   const negatives = await startWithNegatives(page);
   await logSet(negatives, 'Set 1', { reps: 5 });
   await tap(page, 'Minimise', 'Add set');
@@ -57,7 +57,7 @@ test('check 5: the minimised timer counts down and vibrates at zero', async ({ p
 
   const pill = button(page, 'Expand rest timer');
   await preview.advanceClock(70_000);
-  await expect(pill).toHaveText(/^0:1\d$/);
+  await expect(pill).toHaveText('0:20');
   expect(await preview.events('vibration')).toEqual([]);
   await preview.advanceClock(20_000);
   await expect(pill).toBeHidden();
