@@ -1,5 +1,4 @@
 import { execFileSync } from 'node:child_process';
-import { readFileSync, writeFileSync } from 'node:fs';
 import { switchMap } from 'rxjs';
 import { createNodeServices } from '../../dev/node/node-services';
 import { finishSession } from '../../src/actions/active-session';
@@ -18,7 +17,7 @@ import { backedUp, restore, userData } from '../support/transfer';
 import { block, reps, workout } from '../support/workouts';
 import { derivedByApp, expectTrueToRules } from './support/derived';
 import { launchUsed } from './support/releases';
-import { onFile, spoil, tableFor } from './support/tamper';
+import { breakPages, onFile, pagesOf, spoil, tableFor } from './support/tamper';
 import { watch } from './support/watch';
 
 describe('on a full disk', () => {
@@ -26,10 +25,11 @@ describe('on a full disk', () => {
   afterEach(() => app?.store.close());
 
   /** SQLite itself then refuses to make the file any longer. */
-  async function launchFull(earlier, tamper?) {
+  async function launchFull(earlier, tamper?, tamperOnceCompact?) {
     await earlier.store.close();
     tamper?.();
     onFile('VACUUM');
+    tamperOnceCompact?.();
     hasRoom = false;
     const services = createNodeServices({ path: databasePath() });
     const store = createStore(async () => {
@@ -82,6 +82,12 @@ describe('on a full disk', () => {
     expect(await look(app, observeDamage)).not.toBeNull();
     await app.store.close();
     expect(onFile(`SELECT id FROM ${tableFor('cache')}`)).toEqual([]);
+    await expectSavedOnlyWithRoom();
+  });
+
+  test.each(['table', 'index'])('so is one whose %s pages are broken', async (type) => {
+    const earlier = await launchUsed();
+    await launchFull(earlier, undefined, () => breakPages(pagesOf('cache', type)));
     await expectSavedOnlyWithRoom();
   });
 
@@ -155,25 +161,6 @@ describe('a failed read', () => {
     await expect(backedUp(app)).rejects.toThrow('disk I/O error');
     await restore(app, await backedUp(app));
     expect((await userData(app)).sessions).toHaveLength(4);
-  });
-
-  test('of broken pages in the cache leaves a way out: back up, delete all data, restore', async () => {
-    const app = await launchUsed(() => {
-      const bytes = readFileSync(databasePath());
-      const [{ page_size: size }] = onFile('PRAGMA page_size');
-      const roots = onFile(
-        'SELECT rootpage FROM sqlite_schema WHERE tbl_name = ?',
-        tableFor('cache'),
-      );
-      for (const { rootpage } of roots) bytes.fill(255, (rootpage - 1) * size, rootpage * size);
-      writeFileSync(databasePath(), bytes);
-    });
-    await expect(derivedByApp(app)).rejects.toThrow('malformed');
-    const backup = await backedUp(app);
-    await deleteAllData(app);
-    await restore(app, backup);
-    expect((await userData(app)).sessions).toHaveLength(4);
-    await expectTrueToRules(app);
   });
 
   test('of the whole file leaves screens as they are, and tells new ones', async () => {

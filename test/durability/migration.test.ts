@@ -12,7 +12,7 @@ import { databasePath, launch, look } from '../support/app';
 import { stored } from '../support/own-exercises';
 import { userData } from '../support/transfer';
 import { contentsOf, fixtureOf, installDatabase, installPhotos } from './support/releases';
-import { onFile, tableFor } from './support/tamper';
+import { breakPages, onFile, pagesOf, tableFor } from './support/tamper';
 
 const FORMAT = formatVersion();
 
@@ -87,4 +87,10 @@ test('a long table is moved whole, apart from a damaged row, which is kept and r
   const { unreadable } = await look(app, observeDamage);
   expect(unreadable).toEqual([{ collection: 'weights', id: '2020-01-01' }]);
   expect(onFile(`SELECT _json FROM ${table}`)).toEqual([{ _json: '{' }]);
+});
+
+test('broken pages in the old cache do not stop a migration', async () => {
+  installDatabase(FORMAT);
+  breakPages(pagesOf('cache', 'table'));
+  expect((await look(laterRelease(), observeMonths, 1))[0][0].title).toBe('PULL DAY (old)');
 });

@@ -3,6 +3,8 @@ import { formatVersion, migrationFrom, type Migration } from '../../domain/migra
 import type { OpenSql, SqlDriver } from '../../ports/sql';
 import { getUnreadable } from '../damage';
 import { openDatabase, tableOf, type Database } from '../database';
+import { tableName } from '../storage/table';
+import { hasBrokenPages, indexSuccessor, isBrokenPage, setAside } from './broken-pages';
 import { createDamageWatch, type DamageWatch } from './damage-watch';
 import { copyToMemory, dropTables, prepareFile, takeNoDiskSpace } from './file';
 import { guardTransactions } from './guard-transactions';
@@ -33,7 +35,9 @@ async function keepUp(connection: Connection, upkeep: Upkeep | null): Promise<vo
   const why = damage.hasNews() ? 'damage' : upkeep;
   if (!why) return;
 
-  if (readOnly) for (const name of KEPT_UP) await copyToMemory(driver, tableOf(db, name));
+  if (readOnly) {
+    for (const name of KEPT_UP) await copyToMemory(driver, tableOf(db, name), name !== 'cache');
+  }
   await bringUpToDate(driver, db, why);
   if (why === 'damage' || damage.hasNews()) await recordDamage(db, damage.all);
   if (!readOnly) await resetTally(driver, db);
@@ -41,26 +45,39 @@ async function keepUp(connection: Connection, upkeep: Upkeep | null): Promise<vo
   damage.accept(await getUnreadable(db));
 }
 
-/** Creates, migrates, updates and repairs the file as it needs, all in one transaction. */
-export async function openConnection(
+const cacheOf = (format: number): string => tableName('cache', format - 1);
+
+async function open(
   openSql: OpenSql,
   { migrations, suspects = [], readOnly = false, replacement }: Opening,
+  checksCache: boolean,
 ): Promise<Connection> {
   const format = formatVersion(migrations);
   const damage = createDamageWatch();
   suspects.forEach(damage.report);
-  const driver = guardTransactions(await openSql());
+  const file = await openSql();
+  let isOpen = false;
+  const driver = guardTransactions(file, (sql, error) => {
+    if (isOpen && isBrokenPage(error) && sql.includes(cacheOf(format))) {
+      damage.report({ collection: 'cache', id: '' });
+    }
+  });
   let db: Database | undefined;
   try {
     if (readOnly) await takeNoDiskSpace(driver);
     const stored = await prepareFile(driver, format);
     if (readOnly && stored !== format) throw new Error('The file has to be written to first.');
+    const isCacheBroken =
+      checksCache && stored > 0 && (await hasBrokenPages(file, cacheOf(stored)));
     if (!readOnly) await driver.execute('BEGIN IMMEDIATE');
+    const setsCacheAside = isCacheBroken && !readOnly;
+    if (setsCacheAside) await setAside(driver, cacheOf(stored));
     if (stored !== format) await driver.execute(`PRAGMA user_version = ${format}`);
     if (replacement) await dropTables(driver);
     db = await openDatabase(driver, format, {
       onUnreadable: (collection, id) => damage.report({ collection, id }),
     });
+    if (setsCacheAside || replacement) await indexSuccessor(driver, tableOf(db, 'cache'));
 
     const held = replacement ? 0 : stored;
     if (held > 0 && held < format) {
@@ -68,14 +85,27 @@ export async function openConnection(
       left.forEach(damage.report);
     }
     const connection = { driver, db, damage, readOnly };
-    await keepUp(connection, held === format ? await findUpkeep(driver, db) : 'new-catalogue');
+    const upkeep = held === format ? await findUpkeep(driver, db, isCacheBroken) : 'new-catalogue';
+    await keepUp(connection, upkeep);
     await replacement?.(db);
     if (replacement) await resetTally(driver, db);
     if (!readOnly) await driver.execute('COMMIT');
+    isOpen = true;
     return connection;
   } catch (error) {
     await db?.close();
     await driver.close();
     throw error;
+  }
+}
+
+/** Creates, migrates, updates and repairs the file as it needs, all in one transaction. */
+export async function openConnection(openSql: OpenSql, opening: Opening): Promise<Connection> {
+  const doubtsCache = opening.suspects?.some(({ collection }) => collection === 'cache') ?? false;
+  try {
+    return await open(openSql, opening, doubtsCache);
+  } catch (error) {
+    if (doubtsCache || !isBrokenPage(error)) throw error;
+    return open(openSql, opening, true);
   }
 }

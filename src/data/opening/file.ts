@@ -1,6 +1,7 @@
 import { Refusal } from '../../domain/refusal';
 import type { SqlDriver } from '../../ports/sql';
 import type { Table } from '../storage/table';
+import { isSetAside } from './broken-pages';
 
 export function newerFile(): Refusal {
   return new Refusal('Your log was saved by a newer version of Rung. Update the app to open it.');
@@ -24,7 +25,9 @@ export async function getTableNames(driver: SqlDriver): Promise<string[]> {
 }
 
 export async function dropTables(driver: SqlDriver): Promise<void> {
-  for (const name of await getTableNames(driver)) await driver.execute(`DROP TABLE "${name}"`);
+  for (const name of await getTableNames(driver)) {
+    if (!isSetAside(name)) await driver.execute(`DROP TABLE "${name}"`);
+  }
 }
 
 /** Call it first. Otherwise even a read has SQLite make a file, for the index of its log. */
@@ -34,8 +37,13 @@ export async function takeNoDiskSpace(driver: SqlDriver): Promise<void> {
 }
 
 /** A temporary table hides the file's table of the same name, for this connection only. */
-export async function copyToMemory(driver: SqlDriver, table: Table): Promise<void> {
+export async function copyToMemory(
+  driver: SqlDriver,
+  table: Table,
+  withRows: boolean,
+): Promise<void> {
   const { name, plainName, key } = table;
-  await driver.execute(`CREATE TEMP TABLE ${name} AS SELECT * FROM main.${name}`);
+  const limit = withRows ? '' : ' LIMIT 0';
+  await driver.execute(`CREATE TEMP TABLE ${name} AS SELECT * FROM main.${name}${limit}`);
   await driver.execute(`CREATE UNIQUE INDEX temp."${plainName}_key" ON ${name} (${key})`);
 }

@@ -5,13 +5,19 @@ import type { SqlDriver, SqlRow, SqlValue } from '../../ports/sql';
  * a screen's read that the action never hears of. The action's later writes would then be stored
  * one by one. So a write waits for the statements before it, and is not sent if one has failed.
  */
-export function guardTransactions(driver: SqlDriver): SqlDriver {
+export function guardTransactions(
+  driver: SqlDriver,
+  onFailure: (sql: string, error: unknown) => void,
+): SqlDriver {
   let failure: { error: unknown } | null = null;
   let lastAnswer: Promise<unknown> = Promise.resolve();
 
   function send(sql: string, params?: readonly SqlValue[]): Promise<SqlRow[]> {
     const answer = driver.execute(sql, params);
-    lastAnswer = answer.catch((error: unknown) => (failure ??= { error }));
+    lastAnswer = answer.catch((error: unknown) => {
+      failure ??= { error };
+      onFailure(sql, error);
+    });
     return answer;
   }
 

@@ -2,6 +2,7 @@ import type { RxChangeEventBulk } from 'rxdb';
 import { sumBy } from '../../domain/collections';
 import type { SqlDriver } from '../../ports/sql';
 import { tableOf, type Database } from '../database';
+import { isBrokenPage } from './broken-pages';
 
 // A missing row has no checksum to fail: without its summary, a variation would pass for one that
 // was never trained. So the file keeps the number of rows that the rebuildable tables should have.
@@ -23,8 +24,8 @@ export async function tallyAgrees(driver: SqlDriver, db: Database): Promise<bool
     const agreeing = await driver.execute(`SELECT total FROM tally WHERE total = ${rowCount(db)}`);
     return agreeing.length > 0;
   } catch (error) {
-    // No repair mends a broken page. Reads of it fail aloud, and the app must open for a backup.
-    if (/malformed/.test(String(error))) return true;
+    // Outside the cache no repair mends a broken page, and the app must still open for a backup.
+    if (isBrokenPage(error)) return true;
     throw error;
   }
 }

@@ -19,10 +19,14 @@ export type Upkeep = 'new-catalogue' | 'new-cache' | 'damage';
 export const KEPT_UP = ['exercises', 'variations', 'skills', 'keyed', 'cache'] as const;
 
 /** Null on an ordinary launch, which writes nothing. */
-export async function findUpkeep(driver: SqlDriver, db: Database): Promise<Upkeep | null> {
+export async function findUpkeep(
+  driver: SqlDriver,
+  db: Database,
+  isCacheBroken: boolean,
+): Promise<Upkeep | null> {
   const [{ installed }, isWhole] = await Promise.all([
     getStoredValues(db),
-    tallyAgrees(driver, db),
+    !isCacheBroken && tallyAgrees(driver, db),
   ]);
   if (installed && installed.catalogue > CATALOGUE_VERSION) throw newerFile();
   if (!isWhole) return 'damage';
