@@ -94,9 +94,13 @@ test('undoing keeps an exercise that something else has come to use', async () =
   expect(await userData(app)).toMatchObject({ exercises: [{ name: 'Plancha' }], sessions: [{}] });
 });
 
-test.each(['latin1', 'utf16le'])('a file in %s is refused with advice', async (encoding) => {
+test.each([
+  ['Latin-1', Buffer.from(fixture('strong-german.csv'), 'latin1')],
+  ['UTF-16', Buffer.from(`\uFEFF${fixture('spreadsheet.csv')}`, 'utf16le')],
+  ['UTF-16 with no byte-order mark', Buffer.from(fixture('spreadsheet.csv'), 'utf16le')],
+  ['big-endian UTF-16 with none', Buffer.from(fixture('spreadsheet.csv'), 'utf16le').swap16()],
+])('a file in %s is refused with advice', async (_, bytes) => {
   const app = await launch();
-  const bytes = Buffer.from(`\uFEFF${fixture('strong-german.csv')}`, encoding);
   await expect(preview(app, bytes)).rejects.toThrow('save it as “CSV UTF-8”');
   expect(app.services.files.unreleased.size).toBe(0);
 });

@@ -6,6 +6,7 @@ import { LAYOUTS, SPREADSHEET, type Column, type Columns, type Layout } from './
 import { SECONDS_IN, WEIGHT_UNITS } from './numbers';
 import { furtherSets, NUMBERED_SET } from './set-columns';
 import { keyword, plainWords } from './text';
+import { notUtf8 } from './utf8';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const LINES_SEARCHED = 50;
@@ -115,5 +116,6 @@ export function findHeader(text: string): Header {
       candidates.push(found);
     }
   }
-  throw refusalFor(candidates);
+  // Zero bytes are valid UTF-8, but it is they that hide the headings of a UTF-16 file.
+  throw lines.some((line) => line.includes('\0')) ? notUtf8() : refusalFor(candidates);
 }

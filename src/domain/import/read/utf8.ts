@@ -6,13 +6,17 @@ declare const TextDecoder: new (
   options: { fatal: boolean },
 ) => { decode: (bytes: Uint8Array) => string };
 
+export function notUtf8(): Refusal {
+  return new Refusal(
+    'This file is not UTF-8 text. Open it in your spreadsheet app, save it as “CSV UTF-8” and ' +
+      'import that. If it is a Rung backup, use Restore.',
+  );
+}
+
 export function decodeCsv(bytes: Uint8Array): string {
   try {
     return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
   } catch {
-    throw new Refusal(
-      'This file is not UTF-8 text. Open it in your spreadsheet app, save it as “CSV UTF-8” and ' +
-        'import that. If it is a Rung backup, use Restore.',
-    );
+    throw notUtf8();
   }
 }
