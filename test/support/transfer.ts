@@ -9,7 +9,7 @@ import { dateWorkouts, findDateOrder } from '../../src/domain/import/date-workou
 import { planImport } from '../../src/domain/import/plan';
 import { readLog } from '../../src/domain/import/read/read-log';
 import { FULL_SPEED } from '../../src/domain/pace';
-import { catalogue, MONDAY_NOON, newId } from './workouts';
+import { catalogue, inKg, MONDAY_NOON, newId } from './workouts';
 
 const FIXTURES = join(__dirname, '../fixtures/imports');
 
@@ -18,7 +18,7 @@ export const fixture = (name) => readFileSync(join(FIXTURES, name), 'utf8');
 
 /** The plan or question that a file gives on a fresh install, with no database. */
 export async function planFor(text, choices = {}, known = {}) {
-  const log = await readLog(text, '2026-06-15', FULL_SPEED);
+  const log = await readLog(text, { today: '2026-06-15', format: inKg }, FULL_SPEED);
   const order = findDateOrder(log, choices.dateOrder);
   if (typeof order !== 'string') return order;
   const context = { catalogue, knownKeys: new Set(), remembered: [], bodyWeights: [], ...known };

@@ -105,6 +105,14 @@ test.each([
   expect(app.services.files.unreleased.size).toBe(0);
 });
 
+test('a limit is written as the trainee’s region writes thousands', async () => {
+  const app = await launch({ region: { groupingSeparator: '.' } });
+  const rows = Array.from({ length: 2001 }, (_, number) => `2026-03-01,Drill ${number},5\n`);
+  await expect(preview(app, `Date,Exercise,Reps\n${rows.join('')}`)).rejects.toThrow(
+    '2.000 exercise names',
+  );
+});
+
 test('a file past the limit is refused before any of it is read', async () => {
   const file = { name: 'film.mp4', sizeBytes: 50_000_001, read: jest.fn(), release: jest.fn() };
   const services = { files: { pick: async () => file } };

@@ -4,6 +4,7 @@ import { getAll, putAll } from '../../data/documents';
 import { getHistories } from '../../data/history/queries';
 import { getKnownKeys, getPastImports } from '../../data/imports';
 import { getPreferences, putStoredValues } from '../../data/preferences';
+import { createFormat } from '../../domain/format/format';
 import { dateWorkouts, findDateOrder } from '../../domain/import/date-workouts';
 import { earningsOfImport, type ImportEarnings } from '../../domain/import/earnings';
 import { MAX_CSV_MEGABYTES } from '../../domain/import/limits';
@@ -26,14 +27,18 @@ export type Imported = PastImport & ImportEarnings;
 
 /** Has the trainee choose a file, and reads it. Null on cancelling. */
 export async function openCsv(
-  { services }: AppContext,
+  { store, services }: AppContext,
   pace = FULL_SPEED,
 ): Promise<OpenedCsv | null> {
   const limit = { megabytes: MAX_CSV_MEGABYTES, kind: 'A CSV file' };
   const file = await readPickedFile(services.files, limit, stage(pace, 0, 0.1));
   if (!file) return null;
-  const today = dayOf(services.clock.now());
-  const log = await readLog(decodeCsv(file.bytes), today, stage(pace, 0.1, 1));
+  const { region, clock } = services;
+  const reading = await store.read(async (db) => ({
+    today: dayOf(clock.now()),
+    format: createFormat((await getPreferences(db, region)).settings.unit, region),
+  }));
+  const log = await readLog(decodeCsv(file.bytes), reading, stage(pace, 0.1, 1));
   return { ...log, fileName: file.name };
 }
 

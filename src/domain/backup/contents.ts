@@ -1,6 +1,7 @@
 import { unique } from '../collections';
+import type { Format } from '../format/format';
 import type { Day } from '../time/types';
-import { countOf, listOf } from '../words';
+import { listOf } from '../words';
 import type { Library, UserData } from './types';
 
 /** What a backup or a phone holds, to set side by side before a restore. */
@@ -44,7 +45,7 @@ export function contentsOf(library: Library, workouts: WorkoutContents): Content
 }
 
 /** "3 workouts and 1 routine", or empty for a phone that holds nothing. */
-export function describeLoss(contents: Contents): string {
+export function describeLoss(contents: Contents, format: Format): string {
   const counts: [number, string][] = [
     [contents.workouts, 'workout'],
     [contents.routines, 'routine'],
@@ -54,7 +55,7 @@ export function describeLoss(contents: Contents): string {
     [contents.bodyWeights, 'body weight'],
   ];
   return listOf([
-    ...counts.filter(([count]) => count > 0).map(([count, noun]) => countOf(count, noun)),
+    ...counts.filter(([count]) => count > 0).map(([count, noun]) => format.count(count, noun)),
     ...(contents.workoutInProgress ? ['the workout in progress'] : []),
   ]);
 }

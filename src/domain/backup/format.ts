@@ -14,7 +14,7 @@ const MAX_ENTRIES = 2000;
 export function checkBackupSize(entries: number, unpackedBytes: number): void {
   if (entries <= MAX_ENTRIES && unpackedBytes <= MAX_BACKUP_MEGABYTES * 1e6) return;
   throw new Refusal(
-    `This backup is too large. One can hold up to ${MAX_BACKUP_MEGABYTES} MB in 2,000 files, photos included.`,
+    `This backup is too large. One can hold up to ${MAX_BACKUP_MEGABYTES} MB in two thousand files, photos included.`,
   );
 }
 

@@ -3,7 +3,6 @@ import type { Format } from '../format/format';
 import { shiftDay } from '../time/day';
 import type { Day } from '../time/types';
 import { roundTo } from '../units/weight';
-import { countOf } from '../words';
 
 export type ChartKind = 'line' | 'bar';
 
@@ -44,13 +43,13 @@ export interface Series<Item extends Datum = Datum> {
 }
 
 /** For screen readers: "Best reps, line chart of 2 points, from 5 reps (8 Jun) to 6 reps (12 Jun)". */
-export function summarise(series: Series, kind: ChartKind): string {
+export function summarise(series: Series, kind: ChartKind, format: Format): string {
   const { name, data } = series;
   const ends = data
     .filter((_, index) => index === 0 || index === data.length - 1)
     .map((datum) => series.describe(datum))
     .map(({ value, when }) => `${value} (${when})`);
-  const count = countOf(data.length, kind === 'bar' ? 'bar' : 'point');
+  const count = format.count(data.length, kind === 'bar' ? 'bar' : 'point');
   return `${name}, ${kind} chart of ${count}, ${ends.length > 1 ? 'from' : 'at'} ${ends.join(' to ')}`;
 }
 

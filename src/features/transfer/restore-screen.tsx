@@ -26,7 +26,7 @@ export function RestoreScreen(): ReactNode {
   const toast = useToast();
   const progress = useProgress();
   const work = useWork(progress, { doing: 'Restoring', failed: 'Nothing was restored' });
-  const loss = describeLoss(replaces);
+  const loss = describeLoss(replaces, format);
 
   async function restore(): Promise<void> {
     const confirmed =

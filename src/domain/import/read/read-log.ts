@@ -1,8 +1,9 @@
 import { chunk } from '../../collections';
+import type { Format } from '../../format/format';
 import { eachAtPace, stage, type Pace } from '../../pace';
 import { Refusal } from '../../refusal';
 import type { Day } from '../../time/types';
-import { checkCount } from '../limits';
+import { checkCount, TooMany } from '../limits';
 import type { SkippedRow, SourceLog, SourceWorkout, WrittenDate } from '../types';
 import { addNote, addToBlock, type OpenWorkout } from './blocks';
 import { createCells, type Cells } from './cells';
@@ -18,6 +19,11 @@ import { quoted } from './text';
 const ROWS_BETWEEN_PAUSES = 1000;
 const LONGEST_PAUSE_SEC = 3600;
 const FIRST_DAY = '1970-01-01';
+
+interface Reading {
+  today: Day;
+  format: Format;
+}
 
 function newWorkout(row: Row, start: WrittenDate, cells: Cells): SourceWorkout {
   return {
@@ -91,8 +97,7 @@ function createGatherer(cells: Cells, today: Day) {
   return { add, finish };
 }
 
-/** Reads a CSV file of any known layout. A bad row is listed, and never fails the others. */
-export async function readLog(file: string, today: Day, pace: Pace): Promise<SourceLog> {
+async function read(file: string, { today }: Reading, pace: Pace): Promise<SourceLog> {
   // Files that were joined or edited on two systems mix line ends and repeat the byte-order mark.
   const text = file.replace(/\r\n?/g, '\n').replaceAll('\uFEFF', '');
   const header = findHeader(text);
@@ -120,4 +125,11 @@ export async function readLog(file: string, today: Day, pace: Pace): Promise<Sou
       ? `No row of this file could be read as a set. Line ${first.line}: ${first.reason}`
       : 'This file has headings but no sets. Export it again.',
   );
+}
+
+/** Reads a CSV file of any known layout. A bad row is listed, and never fails the others. */
+export function readLog(file: string, reading: Reading, pace: Pace): Promise<SourceLog> {
+  return read(file, reading, pace).catch((error: unknown) => {
+    throw error instanceof TooMany ? error.refusal(reading.format) : error;
+  });
 }

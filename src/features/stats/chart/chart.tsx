@@ -73,7 +73,7 @@ export function Chart({ series, kind, scale }: ChartProps): ReactNode {
       <View
         accessible
         role="img"
-        aria-label={summarise(series, kind)}
+        aria-label={summarise(series, kind, format)}
         style={[styles.plot, { width, height, marginBottom: space.xl * labelScale }]}
       >
         <Grid layout={layout} />
