@@ -18,7 +18,7 @@ export const fixture = (name) => readFileSync(join(FIXTURES, name), 'utf8');
 
 /** The plan or question that a file gives on a fresh install, with no database. */
 export async function planFor(text, choices = {}, known = {}) {
-  const log = await readLog(text, { today: '2026-06-15', format: inKg }, FULL_SPEED);
+  const log = await readLog(text, { today: '2026-06-15', format: inKg, catalogue }, FULL_SPEED);
   const order = findDateOrder(log, choices.dateOrder);
   if (typeof order !== 'string') return order;
   const context = { catalogue, knownKeys: new Set(), remembered: [], bodyWeights: [], ...known };

@@ -36,6 +36,7 @@ export async function openCsv(
   const { region, clock } = services;
   const reading = await store.read(async (db) => ({
     today: dayOf(clock.now()),
+    catalogue: await getCatalogue(db),
     format: createFormat((await getPreferences(db, region)).settings.unit, region),
   }));
   const log = await readLog(decodeCsv(file.bytes), reading, stage(pace, 0.1, 1));

@@ -109,6 +109,16 @@ test.each([
   expect((await dated(...dates)).sessions[0].day).toBe('2026-04-13');
 });
 
-test.each(['Mar 13/04', 'Week 1 13/04', '13 Apr (day 12)', '13/04 18h'])('%s has no year', (date) =>
-  expect(dated(date)).rejects.toThrow('with its year'),
+test.each(['Mar 13/04', 'Week 1 13/04', '13 Apr (day 12)', '13/04 18h'])(
+  '%s is given no year',
+  (date) => expect(dated(date)).rejects.toThrow(/has no year|with its year/),
+);
+
+test.each(['3 Jan', 'Jan 3rd', '03/01', 'Sat 3.1.', '29-Feb', '3 Jan 18:00'])(
+  '%s is said to lack its year',
+  async (date) => {
+    const cause = `“${date}” has no year. Give the dates a format that shows it`;
+    await expect(dated(date)).rejects.toThrow(cause);
+    expect((await dated('2026-01-01', date)).skipped[0].reason).toContain(cause);
+  },
 );

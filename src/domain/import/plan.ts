@@ -39,8 +39,9 @@ export interface ImportPlan {
   remembered: RememberedMatch[];
 }
 
-function onePerLine(skipped: readonly SkippedRow[]): SkippedRow[] {
-  const lines = new Map(skipped.map((row) => [row.line, row]));
+/** A line can stand for many sets, and for several exercises. */
+function listOnce(skipped: readonly SkippedRow[]): SkippedRow[] {
+  const lines = new Map(skipped.map((row) => [`${row.line} ${row.name}`, row]));
   return [...lines.values()].sort((a, b) => a.line - b.line);
 }
 
@@ -87,7 +88,7 @@ export async function planImport(
     sets: sumBy(sessions, ({ blocks }) => sumBy(blocks, ({ sets }) => sets.length)),
     alreadyThere: log.workouts.length - fresh.length,
     names,
-    skipped: onePerLine(skipped),
+    skipped: listOnce(skipped),
     variationIds: [...used.keys()].map(({ id }) => id),
     exercises: unique(used.values()).filter(({ id }) => !catalogue.findExercise(id)),
     variations,

@@ -5,6 +5,7 @@ import { monthNamed } from './month-names';
 import { plainWords } from './text';
 
 const LONGEST_DATE = 60;
+const ANY_LEAP_YEAR = 2024;
 const DAY_SEC = 86_400;
 /** Spreadsheets count days from 30 December 1899. */
 const SERIAL_OF_1970 = 25_569;
@@ -74,4 +75,9 @@ export function readDate(cell: string): WrittenDate | null {
   const time = clock ? readTime(clock) : NO_TIME;
   const days = readDays(text);
   return time && (days.dmy ?? days.mdy) ? { text, ...days, ...time } : null;
+}
+
+/** Whether it would be a date if it had a year, as "3 Jan" and "03/01" would. */
+export function lacksYear(cell: string): boolean {
+  return readDate(`${cell.replace(TIME, '')} ${ANY_LEAP_YEAR}`) !== null;
 }

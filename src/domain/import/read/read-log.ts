@@ -1,3 +1,4 @@
+import type { Catalogue } from '../../catalogue/catalogue';
 import { chunk } from '../../collections';
 import type { Format } from '../../format/format';
 import { eachAtPace, stage, type Pace } from '../../pace';
@@ -7,6 +8,8 @@ import { checkCount, TooMany } from '../limits';
 import type { SkippedRow, SourceLog, SourceWorkout, WrittenDate } from '../types';
 import { addNote, addToBlock, type OpenWorkout } from './blocks';
 import { createCells, type Cells } from './cells';
+import { lacksYear } from './dates';
+import { NO_EXERCISE } from './exercise-columns';
 import { spellOutSheet } from './hand-kept';
 import { findHeader } from './header';
 import type { Row } from './layouts';
@@ -23,6 +26,13 @@ const FIRST_DAY = '1970-01-01';
 interface Reading {
   today: Day;
   format: Format;
+  catalogue: Catalogue;
+}
+
+function whyNoDate(cell: string): string {
+  return lacksYear(cell)
+    ? `${quoted(cell)} has no year. Give the dates a format that shows it, such as 2026-04-13, and save the file again.`
+    : `${quoted(cell)} is not a clear date with its year, such as 2026-04-13.`;
 }
 
 function newWorkout(row: Row, start: WrittenDate, cells: Cells): SourceWorkout {
@@ -52,8 +62,7 @@ function createGatherer(cells: Cells, today: Day) {
       if (above.row.workoutId === row.workoutId) return above.open;
     }
     const start = cells.date(row.start);
-    if (!start)
-      return `${quoted(row.start)} is not a clear date with its year, such as 2026-04-13.`;
+    if (!start) return whyNoDate(row.start);
     const day = start.dmy ?? start.mdy ?? '';
     if (day < FIRST_DAY || day > lastDay) return `The year of ${quoted(row.start)} must be a typo.`;
     const sitting = `${day} ${row.workoutId} ${cells.keyword(cells.line(row.title))}`;
@@ -97,10 +106,10 @@ function createGatherer(cells: Cells, today: Day) {
   return { add, finish };
 }
 
-async function read(file: string, { today }: Reading, pace: Pace): Promise<SourceLog> {
+async function read(file: string, { today, catalogue }: Reading, pace: Pace): Promise<SourceLog> {
   // Files that were joined or edited on two systems mix line ends and repeat the byte-order mark.
   const text = file.replace(/\r\n?/g, '\n').replaceAll('\uFEFF', '');
-  const header = findHeader(text);
+  const header = findHeader(text, catalogue);
   const { layout } = header;
   const written = await readRows(text, header, stage(pace, 0, 0.5));
   spellOutYears(written);
@@ -119,7 +128,7 @@ async function read(file: string, { today }: Reading, pace: Pace): Promise<Sourc
   if (workouts.length > 0) {
     return { source: layout.source, exact: layout.exact ?? false, workouts, skipped };
   }
-  const [first] = skipped;
+  const first = skipped.find(({ reason }) => reason !== NO_EXERCISE) ?? skipped[0];
   throw new Refusal(
     first
       ? `No row of this file could be read as a set. Line ${first.line}: ${first.reason}`

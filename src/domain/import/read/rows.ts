@@ -2,6 +2,7 @@ import Papa from 'papaparse';
 import type { Pace } from '../../pace';
 import { Refusal } from '../../refusal';
 import { checkCount } from '../limits';
+import { createDaySplitter } from './exercise-columns';
 import type { Header } from './header';
 import type { Column, Columns, Field, Row } from './layouts';
 
@@ -39,6 +40,7 @@ const listed = (columns: Columns) =>
 export async function readRows(text: string, header: Header, pace: Pace): Promise<Row[]> {
   const columns = listed(header.columns);
   const furtherSets = header.furtherSets.map(listed);
+  const splitDay = header.exercises && createDaySplitter(header.exercises);
   const afterReps = (header.columns.reps?.index ?? NaN) + 1;
   const isMerged = header.cells[afterReps] === '' && !header.columns.sets;
   const width = header.cells.length;
@@ -53,7 +55,12 @@ export async function readRows(text: string, header: Header, pace: Pace): Promis
       const cell = cells[index]?.trim();
       if (cell) (row ??= { line })[field] = cell;
     }
-    if (!row || isFurniture(row, cells, header)) return;
+    if (splitDay) for (const one of splitDay(row ?? { line }, cells)) takeRow(one, cells);
+    else if (row) takeRow(row, cells);
+  }
+
+  function takeRow(row: Row, cells: readonly string[]): void {
+    if (isFurniture(row, cells, header)) return;
     if (cells.length > width && cells.slice(width).join('').trim()) row.problem = TOO_WIDE;
     if (isMerged && Number(cells[afterReps])) row.problem = NO_HEADING;
     if (furtherSets.length === 0) rows.push(row);
