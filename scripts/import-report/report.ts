@@ -50,7 +50,7 @@ async function readBack(db: Database, plan: ImportPlan): Promise<Report> {
     lastDate: days.at(-1) ?? null,
     skipped: plan.skipped.map(({ line, reason }) => ({ line, reason })),
     unmatched: plan.names
-      .filter(({ movement }) => !movement.variation.builtIn)
+      .filter(({ target }) => 'type' in target)
       .map(({ name, movement: { variation } }) => ({
         name: name.text,
         sets: sumBy(blocks, (block) =>

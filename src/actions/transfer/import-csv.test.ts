@@ -54,6 +54,28 @@ test('a changed match is remembered, with what its weights mean', async () => {
   expect(outline(await preview(app, sheet('2026-03-02')))).toEqual(['pull-up.standard: 6@-20']);
 });
 
+describe('a name that does not say its step', () => {
+  const holds = (day, name) => `Date,Exercise,Sets,Hold\n${day},${name},5,60`;
+
+  test('keeps its sets and masters nothing, in this file or a later one', async () => {
+    const app = await launch();
+    const first = await importCsv(app, holds('2026-03-01', 'Front Lever Hold'));
+    expect(first).toMatchObject({ sets: 5, steps: [], madeVariationIds: [expect.any(String)] });
+    const later = await importCsv(app, holds('2026-03-02', 'Front lever'));
+    expect(later).toMatchObject({ sets: 5, steps: [], madeVariationIds: [] });
+  });
+
+  test('masters the step that the trainee chooses', async () => {
+    const matches = new Map([
+      ['front lever hold', { target: { variationId: 'front-lever.tuck' } }],
+    ]);
+    const { steps } = await importCsv(await launch(), holds('2026-03-01', 'Front Lever Hold'), {
+      matches,
+    });
+    expect(steps).toMatchObject([{ skill: { id: 'front-lever' }, number: 1 }]);
+  });
+});
+
 test('a failure at any write leaves nothing of the import', async () => {
   const app = await launch();
   const before = await userData(app);

@@ -51,7 +51,7 @@ test('Strong on Android has a unit on each row, and lines are counted inside quo
   const plan = await planFor(fixture('strong-android.csv'));
   expect(outline(plan)).toEqual([
     'hip-thrust.barbell: 10@80',
-    'hollow-hold.full: 25s',
+    'unspecified: 25s',
     'hip-thrust.barbell: 8@83.9',
   ]);
   expect(plan.skipped).toEqual([

@@ -93,9 +93,12 @@ export const WEIGHT_MEANINGS = ['added', 'assistance', 'total'] as const;
 /** What the file's weights are on an exercise that moves the body. */
 export type WeightMeaning = (typeof WEIGHT_MEANINGS)[number];
 
+/** A variation of the catalogue, or only its exercise where the step is not known. */
+export type KnownTarget = { variationId: string } | { exerciseId: string };
+
 export interface Match {
-  /** A variation of the catalogue, or a new exercise. */
-  target: { variationId: string } | Traits;
+  /** Traits make it a new exercise. */
+  target: KnownTarget | Traits;
   weights?: WeightMeaning;
 }
 

@@ -1,6 +1,7 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { isUnspecified } from '../../domain/import/match/unspecified';
 import type { ImportPlan } from '../../domain/import/plan';
 import { describeAnswers } from '../../domain/import/questions';
 import type { SettledName } from '../../domain/import/settle';
@@ -76,6 +77,9 @@ export function ImportPreview({ plan, choices, onChoose }: ImportPreviewProps): 
         <Notice
           message={`Left out: ${format.count(alreadyThere, 'workout')} already in your log.`}
         />
+      )}
+      {names.some(({ movement }) => isUnspecified(movement.variation)) && (
+        <Notice message="Sets marked “Which step?” count towards no skill unless you choose their step." />
       )}
       {!!answers && (
         <RowGroup>

@@ -3,6 +3,7 @@ import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactNode } from 'react';
 import { CATEGORY_LABELS, EXERCISE_TYPE_LABELS } from '../../domain/catalogue/labels';
 import { movementName } from '../../domain/catalogue/movement-name';
+import { isNamedAtAnyStep } from '../../domain/import/match/unspecified';
 import type { SettledName } from '../../domain/import/settle';
 import type { Match, Traits, WeightMeaning } from '../../domain/import/types';
 import { Button } from '../../ui/button';
@@ -11,6 +12,7 @@ import { Labelled } from '../../ui/labelled';
 import { Row, Stack } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { MovementThumbnail } from '../exercises/movement-thumbnail';
+import { StepChoice } from './step-choice';
 
 const WEIGHT_LABELS: Record<WeightMeaning, string> = {
   added: 'Added weight',
@@ -30,7 +32,8 @@ export function MatchForm({ matched, suggested, onSave, onPick }: MatchFormProps
   const { movement } = matched;
   const [target, setTarget] = useState(matched.target);
   const [weights, setWeights] = useState(matched.weights);
-  const isNew = !('variationId' in target);
+  const isNew = 'type' in target;
+  const hasSteps = isNamedAtAnyStep(movement.exercise);
   const { usesBodyWeight } = isNew ? target : movement.exercise;
   const hasWeights = matched.weights === 'assistance' || matched.sets.some(({ weight }) => weight);
 
@@ -63,9 +66,14 @@ export function MatchForm({ matched, suggested, onSave, onPick }: MatchFormProps
           <Row gap="md">
             <MovementThumbnail movement={movement} />
             <Stack grow>
-              <Text variant="strong">{movementName(movement)}</Text>
+              <Text variant="strong">
+                {hasSteps ? movement.exercise.name : movementName(movement)}
+              </Text>
             </Stack>
           </Row>
+          {hasSteps && (
+            <StepChoice exerciseId={movement.exercise.id} target={target} onChange={setTarget} />
+          )}
           <Button label="Match another exercise" icon={Search} small onPress={onPick} />
           <Button
             label="Make it a new exercise"

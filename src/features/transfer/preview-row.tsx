@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { EXERCISE_TYPE_LABELS } from '../../domain/catalogue/labels';
 import { movementName } from '../../domain/catalogue/movement-name';
+import { isUnspecified } from '../../domain/import/match/unspecified';
 import type { SettledName } from '../../domain/import/settle';
 import type { SkippedRow, WeightMeaning } from '../../domain/import/types';
 import { allSets } from '../../domain/sessions/sets';
@@ -57,7 +58,7 @@ function NameRow({
 }): ReactNode {
   const { name, sets, target, movement, weights } = matched;
   const format = useFormat();
-  const isNew = !('variationId' in target);
+  const isNew = 'type' in target;
   const weightBadge = WEIGHT_BADGES[weights];
   return (
     <ListRow
@@ -73,6 +74,7 @@ function NameRow({
       <Row wrap gap="xs">
         <Badge label={format.count(sets.length, 'set')} />
         {isNew && <Badge label="New exercise" tone="accentInk" />}
+        {isUnspecified(movement.variation) && <Badge label="Which step?" tone="accentInk" />}
         {weightBadge && <Badge label={weightBadge} />}
       </Row>
     </ListRow>

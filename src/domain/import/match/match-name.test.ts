@@ -27,10 +27,50 @@ const sheet = (rows) =>
   `Date;Exercise;Reps;kg\n${rows.map((row) => `2026-03-01;${row}\n`).join('')}`;
 
 test('every bundled variation is found by the name that the app shows', async () => {
-  const ids = catalogue.variations.map(({ id }) => id);
+  // The whole Nordic curl is shown by a bare name, which leaves its step open.
+  const ids = catalogue.variations
+    .map(({ id }) => id)
+    .filter((id) => id !== 'nordic-curl.standard');
   const plan = await planFor(sheet(ids.map((id) => `${movementName(catalogue.movement(id))};5;`)));
   const unitOf = (id) => (catalogue.movement(id).exercise.type === 'hold' ? 's' : '');
   expect(outline(plan)).toEqual(ids.map((id) => `${id}: 5${unitOf(id)}`));
+});
+
+test.each([
+  ['Handstand Hold', 'Handstand (unspecified)'],
+  ['Front Lever Hold', 'Front lever (unspecified)'],
+  ['frontlever holds', 'Front lever (unspecified)'],
+  ['FL', 'Front lever (unspecified)'],
+  ['Planche', 'Planche (unspecified)'],
+  ['L-Sit Hold (Weighted)', 'L-sit (unspecified)'],
+  ['Hollow Body Hold', 'Hollow hold (unspecified)'],
+  ['Muscle Up', 'Bar muscle-up (unspecified)'],
+  ['Nordic Hamstrings Curls', 'Nordic curl (unspecified)'],
+  ['Full Front Lever Hold', 'Front lever (full)'],
+  ['Freestanding handstand', 'Handstand (freestanding)'],
+  ['Wall handstand', 'Handstand (chest to wall)'],
+  ['Long-lever Copenhagen plank', 'Copenhagen plank (full)'],
+  ['Handstand Push Up', 'Handstand push-up (wall)'],
+])('%s is imported as %s', async (text, name) => {
+  const { names } = await planFor(sheet([`${text};5;`]));
+  expect(movementName(names[0].movement)).toBe(name);
+});
+
+test('of the exercises that have easier steps, only these finish a skill by their bare name', async () => {
+  const stepped = catalogue.exercises.filter(({ id }) => catalogue.variationsOf(id).length > 1);
+  const { names } = await planFor(sheet(stepped.map(({ name }) => `${name};5;`)));
+  const finishing = names.filter(({ movement }) =>
+    catalogue
+      .stepsUsing(movement.variation.id)
+      .some(({ skill, step }) => step === skill.steps.at(-1)),
+  );
+  expect(finishing.map(({ name }) => name.text).sort()).toEqual([
+    'Dip',
+    'One-arm chin-up',
+    'Pistol squat',
+    'Pull-up',
+    'Ring muscle-up',
+  ]);
 });
 
 test('"assisted" makes a weight negative only on an exercise known to move the body', async () => {

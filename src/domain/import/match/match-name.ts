@@ -2,7 +2,8 @@ import type { Catalogue, Movement } from '../../catalogue/catalogue';
 import type { Exercise, Variation } from '../../catalogue/types';
 import { usualVariation } from '../../catalogue/usual-variation';
 import type { Origin, SourceName } from '../types';
-import { findByWords, nameWords } from './name-index';
+import { areSameWords, findByWords, nameWords } from './name-index';
+import { isNamedAtAnyStep } from './unspecified';
 
 const ASSISTANCE = /^(band|banded|ass?ist\w*|unterstutzt)$/;
 const LOADING = /^(weighted|bodyweight|body|weight|bw)$/;
@@ -51,6 +52,14 @@ export function matchName(
   const unheld = bare.filter((word) => word !== 'hold');
   const held = findByWords(catalogue, unheld);
   return held?.exercise.type === 'hold' ? held : null;
+}
+
+/** "Front Lever Hold" may be any step on the way to one, where "Full front lever" says which. */
+export function leavesStepOpen({ text, origin }: SourceName, exercise: Exercise): boolean {
+  if (origin || !isNamedAtAnyStep(exercise)) return false;
+  const bare = (name: string): string[] =>
+    nameWords(name.replace(/holds?\b/i, '')).filter((word) => !LOADING.test(word));
+  return [exercise.name, ...exercise.aliases].some((name) => areSameWords(bare(name), bare(text)));
 }
 
 /** The variation for doing this movement with help that is not measured, if it has one. */

@@ -3,7 +3,7 @@ import { groupBy } from '../../collections';
 import type { RememberedMatch } from '../../settings/types';
 import type { ImportChoices, Match, WeightMeaning } from '../types';
 import type { SourceName, SourceSet, SourceWorkout } from '../types';
-import { matchName, mentionsAssistance } from './match-name';
+import { leavesStepOpen, matchName, mentionsAssistance } from './match-name';
 import type { MovementMaker } from './new-movements';
 import { suggestTraits } from './traits';
 
@@ -14,8 +14,8 @@ export interface MatchedName {
   everySet: SourceSet[];
   target: Match['target'];
   movement: Movement;
-  /** Whether it had a sure match before the trainee changed anything. */
-  recognised: boolean;
+  /** How much it needed a look before the trainee changed anything: 0 for a sure match. */
+  doubt: number;
   /** Null while only the answer about body weight can tell. */
   weights: WeightMeaning | null;
 }
@@ -41,16 +41,25 @@ function suggest(name: SourceName, sets: SourceSet[], { catalogue, remembered }:
     name.origin !== null ||
     (measure === 'holdSec' && name.repsMayBeSeconds) ||
     sets.some(({ values }) => values[measure]);
+  if (!found || !isMeasured) return { target: suggestTraits(name, sets) };
+  const { exercise, variation } = found;
   return {
-    target: found && isMeasured ? { variationId: found.variation.id } : suggestTraits(name, sets),
+    target: leavesStepOpen(name, exercise)
+      ? { exerciseId: exercise.id }
+      : { variationId: variation.id },
   };
+}
+
+function doubtOf({ target }: Match): number {
+  if ('exerciseId' in target) return 2;
+  return 'type' in target ? 1 : 0;
 }
 
 function meaningOf(name: SourceName, match: Match, movement: Movement): WeightMeaning | null {
   if (!movement.exercise.usesBodyWeight) return 'added';
   if (match.weights) return match.weights;
   // The word "assisted" in a name that nothing matched proves nothing.
-  if (name.origin || !('variationId' in match.target)) return 'added';
+  if (name.origin || 'type' in match.target) return 'added';
   return movement.variation.assisted || mentionsAssistance(name.text) ? 'assistance' : null;
 }
 
@@ -74,22 +83,18 @@ export function matchNames(
     .map(([name, sets]) => {
       const everySet = inFile.get(name) ?? sets;
       const suggested = suggest(name, everySet, known);
-      const recognised = 'variationId' in suggested.target;
       const match = choices.matches?.get(name.key) ?? suggested;
       const { target } = match;
-      const movement =
-        'variationId' in target
-          ? known.catalogue.movement(target.variationId)
-          : maker.make(name, sets, target);
+      const movement = 'type' in target ? maker.make(name, sets, target) : maker.find(target);
       return {
         name,
         sets,
         everySet,
         target,
         movement,
-        recognised,
+        doubt: doubtOf(suggested),
         weights: meaningOf(name, match, movement),
       };
     })
-    .sort((a, b) => Number(a.recognised) - Number(b.recognised) || b.sets.length - a.sets.length);
+    .sort((a, b) => b.doubt - a.doubt || b.sets.length - a.sets.length);
 }

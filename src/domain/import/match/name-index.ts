@@ -15,6 +15,10 @@ function keysOf(words: readonly string[]): string[] {
   return words.length === 0 ? [] : [unique(words).sort().join(' '), `=${words.join('')}`];
 }
 
+export function areSameWords(some: readonly string[], others: readonly string[]): boolean {
+  return keysOf(some).some((key) => keysOf(others).includes(key));
+}
+
 function buildIndexes(catalogue: Catalogue): Index[] {
   const own: Index = new Map();
   const named: Index = new Map();

@@ -2,16 +2,20 @@ import type { Catalogue, Movement } from '../../catalogue/catalogue';
 import { exerciseNameClash, nameKey } from '../../catalogue/names';
 import { newExercise, newVariation } from '../../catalogue/new-entries';
 import { STANDARD_VARIATION, type Exercise, type Variation } from '../../catalogue/types';
+import { usualVariation } from '../../catalogue/usual-variation';
 import { MAX_NAME_LENGTH } from '../../limits';
 import type { NewId } from '../../new-id';
+import { remember } from '../../remember';
 import type { Instant } from '../../time/types';
 import { clip } from '../read/text';
-import type { SourceName, SourceSet, Traits } from '../types';
+import type { KnownTarget, SourceName, SourceSet, Traits } from '../types';
 import { assistedTwin, findOriginExercise } from './match-name';
+import { isUnspecified, UNSPECIFIED } from './unspecified';
 
 /** Makes the user exercises and variations that one import needs, each once. */
 export interface MovementMaker {
   make: (name: SourceName, sets: readonly SourceSet[], traits: Traits) => Movement;
+  find: (target: KnownTarget) => Movement;
   /** Where an assisted set goes when it has no weight, so that it never passes for unassisted. */
   unmeasured: (movement: Movement) => Variation;
 }
@@ -55,7 +59,22 @@ export function createMovementMaker(
     return exercise;
   }
 
+  const unspecified = remember((exerciseId: string): Movement => {
+    const variations = catalogue.variationsOf(exerciseId);
+    const { exercise, variation: first } = catalogue.movement(variations[0]?.id ?? '');
+    const { figureId, equipment, perSide } = usualVariation(catalogue, exercise) ?? first;
+    const variation =
+      variations.find(isUnspecified) ??
+      addVariation(exercise, UNSPECIFIED, { figureId, equipment, perSide });
+    return { exercise, variation };
+  });
+
   return {
+    find: (target) =>
+      'variationId' in target
+        ? catalogue.movement(target.variationId)
+        : unspecified(target.exerciseId),
+
     make(name, sets, traits) {
       const exercise = exerciseFor(name, traits);
       const variation = addVariation(exercise, name.origin?.variationName ?? STANDARD_VARIATION, {
