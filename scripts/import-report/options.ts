@@ -6,8 +6,8 @@ import { Refusal } from '../../src/domain/refusal';
 import { UNITS } from '../../src/domain/units/types';
 import { toStoredKg } from '../../src/domain/units/weight';
 
-/** The option that answers each of the app's questions. */
-export const ANSWERS: Record<Question['about'], string> = {
+/** The option that answers each question that an empty log can raise. */
+export const ANSWERS: Partial<Record<Question['about'], string>> = {
   unit: '--unit kg|lb',
   dateOrder: '--dates dmy|mdy',
   bodyWeightKg: '--body-weight KG',

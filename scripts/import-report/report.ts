@@ -6,6 +6,7 @@ import { getCatalogue } from '../../src/data/catalogue';
 import type { Database } from '../../src/data/database';
 import { observeTrainedHistories } from '../../src/data/history/queries';
 import { sumBy } from '../../src/domain/collections';
+import { createFormat } from '../../src/domain/format/format';
 import { earningsOfImport } from '../../src/domain/import/earnings';
 import type { ImportPlan } from '../../src/domain/import/plan';
 import { describeQuestion } from '../../src/domain/import/questions';
@@ -79,7 +80,7 @@ export async function importAndReport(app: AppContext, choices: ImportChoices): 
   if (!file) throw new Refusal('No file was chosen.');
   const plan = await previewImport(app, file, choices);
   if ('about' in plan) {
-    const { title, message } = describeQuestion(plan);
+    const { title, message } = describeQuestion(plan, createFormat('kg', app.services.region));
     throw new Refusal(`${title} ${message}\nAnswer with ${ANSWERS[plan.about]}.`);
   }
   if (plan.sessions.length > 0) await commitImport(app, file.fileName, plan);

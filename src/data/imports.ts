@@ -1,6 +1,6 @@
 import { map, type Observable } from 'rxjs';
 import type { PastImport } from '../domain/import/types';
-import type { FinishedSession } from '../domain/sessions/types';
+import type { FinishedSession, Session } from '../domain/sessions/types';
 import type { Database } from './database';
 import { getAll, getByIds } from './documents';
 import { getStoredValues, observeStoredValues } from './preferences';
@@ -15,13 +15,16 @@ export function observePastImports(db: Database): Observable<PastImport[]> {
   return observeStoredValues(db).pipe(map(({ imports }) => imports ?? []));
 }
 
-/** The keys that the log has already. The app's export names a workout logged here by its id. */
-export async function getKnownKeys(db: Database, keys: readonly string[]): Promise<Set<string>> {
+/** The log's workouts by these keys. The app's export names a workout logged here by its id. */
+export async function getKnownSessions(
+  db: Database,
+  keys: readonly string[],
+): Promise<Map<string, Session>> {
   const imported = await getAll(db.sessions, { selector: { importKey: { $in: [...keys] } } });
   const logged = await getByIds(db.sessions, keys);
-  return new Set([
-    ...imported.filter(isFinished).flatMap(({ importKey }) => importKey ?? []),
-    ...logged.map(({ id }) => id),
+  return new Map([
+    ...imported.filter(isFinished).map((session) => [session.importKey ?? '', session] as const),
+    ...logged.map((session) => [session.id, session] as const),
   ]);
 }
 

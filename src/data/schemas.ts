@@ -109,6 +109,8 @@ export const schemas: { [Name in CollectionName]: RxJsonSchema<Documents[Name]> 
       timers: object,
       importKey: id,
       importId: id,
+      importedSets: object,
+      beforeImports: list,
     },
     [
       ['status', 'startedAt'],

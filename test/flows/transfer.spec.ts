@@ -103,3 +103,35 @@ test('an import asks, previews, earns steps, adds nothing twice and can be undon
   await tap(page, 'Back', 'Back');
   await expect(text(page, 'No workouts yet')).toBeVisible();
 });
+
+test('a bare skill name takes a step, and a corrected sheet updates its workout', async ({
+  page,
+  preview,
+}) => {
+  const choose = (holds) =>
+    chooseFile(page, /^Import workouts/, {
+      name: 'log.csv',
+      mimeType: 'text/csv',
+      buffer: Buffer.from(`Date,Front Lever Hold,Dips\n2025-03-03,${holds},5`),
+    });
+  await preview.open();
+  await openTransfer(page);
+  await choose('30/3');
+  await expect(button(page, /^Front Lever Hold/)).toContainText('Which step?');
+  await tap(page, /^Front Lever Hold/);
+  await control(page, 'radio', 'Tuck').click();
+  await tap(page, 'Save');
+  await expect(button(page, /^Front Lever Hold/)).toContainText('As Front lever (tuck)');
+  await tap(page, 'Import 1 workout', 'Done');
+
+  await openTransfer(page);
+  await choose('3x30');
+  await tap(page, 'The file: add 2 sets, remove 1 set');
+  await control(page, 'radio', 'Workouts').click();
+  await expect(text(page, '1 set removed')).toBeVisible();
+  await tap(page, 'Import 1 workout');
+  await expect(button(page, /^Front lever Step 1 of 5/)).toBeVisible();
+  await tap(page, 'Undo import');
+  await tap(page, 'Undo its changes');
+  await expect(button(page, 'Undo log.csv')).toHaveCount(1);
+});

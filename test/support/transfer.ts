@@ -21,7 +21,13 @@ export async function planFor(text, choices = {}, known = {}) {
   const log = await readLog(text, { today: '2026-06-15', format: inKg, catalogue }, FULL_SPEED);
   const order = findDateOrder(log, choices.dateOrder);
   if (typeof order !== 'string') return order;
-  const context = { catalogue, knownKeys: new Set(), remembered: [], bodyWeights: [], ...known };
+  const context = {
+    catalogue,
+    knownSessions: new Map(),
+    remembered: [],
+    bodyWeights: [],
+    ...known,
+  };
   const dated = { ...log, workouts: dateWorkouts(log, order) };
   return planImport(dated, choices, { ...context, newId, now: MONDAY_NOON }, FULL_SPEED);
 }

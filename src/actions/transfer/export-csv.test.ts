@@ -20,8 +20,7 @@ async function story(app) {
   const histories = [...(await look(app, observeTrainedHistories)).values()];
   const tell = (value) =>
     JSON.stringify(value, (key, part) => {
-      if (key !== 'variationId')
-        return /^id$|Id$|^importKey$|^own-step$/.test(key) ? undefined : part;
+      if (key !== 'variationId') return /^id$|Id$|^import|^own-step$/.test(key) ? undefined : part;
       const { exercise: e, variation: v } = catalogue.movement(part);
       return [e.name, e.builtIn, e.type, e.category, e.usesBodyWeight, v.name, v.assisted].join();
     });
@@ -37,7 +36,7 @@ test('an export adds nothing to its own app, and gives an empty one the same log
     await app.store.replace((db) => putUserData(db, data, FULL_SPEED));
     const before = await story(app);
     const csv = await exported(app);
-    expect((await preview(app, csv)).sessions).toEqual([]);
+    expect(await preview(app, csv)).toMatchObject({ sessions: [], updates: [], names: [] });
 
     await deleteAllData(app);
     await importCsv(app, csv);

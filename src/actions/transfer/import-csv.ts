@@ -2,8 +2,9 @@ import { addManySessions } from '../../data/bulk-sessions';
 import { getCatalogue } from '../../data/catalogue';
 import { getAll, putAll } from '../../data/documents';
 import { getHistories } from '../../data/history/queries';
-import { getKnownKeys, getPastImports } from '../../data/imports';
+import { getKnownSessions, getPastImports } from '../../data/imports';
 import { getPreferences, putStoredValues } from '../../data/preferences';
+import { unique } from '../../domain/collections';
 import { createFormat } from '../../domain/format/format';
 import { dateWorkouts, findDateOrder } from '../../domain/import/date-workouts';
 import { earningsOfImport, type ImportEarnings } from '../../domain/import/earnings';
@@ -56,7 +57,7 @@ export async function previewImport(
   const keys = workouts.map(({ importKey }) => importKey);
   const context = await store.read(async (db): Promise<ImportContext> => ({
     catalogue: await getCatalogue(db),
-    knownKeys: await getKnownKeys(db, keys),
+    knownSessions: await getKnownSessions(db, keys),
     remembered: (await getPreferences(db, services.region)).importMatches,
     bodyWeights: await getAll(db.weights, { sort: [{ day: 'asc' }] }),
     newId: services.newId,
@@ -71,13 +72,13 @@ export function commitImport(
   plan: ImportPlan,
   pace = FULL_SPEED,
 ): Promise<Imported> {
-  const { sessions } = plan;
+  const updated = plan.updates.map(({ session }) => session);
+  const sessions = [...plan.sessions, ...updated];
+  const newKeys = plan.sessions.flatMap(({ importKey }) => importKey ?? []);
   return store.write(async (db) => {
-    const known = await getKnownKeys(
-      db,
-      sessions.flatMap(({ importKey }) => importKey ?? []),
-    );
-    if (sessions.length === 0 || known.size > 0) {
+    const imports = await getPastImports(db);
+    const known = await getKnownSessions(db, newKeys);
+    if (sessions.length === 0 || known.size > 0 || imports.some(({ id }) => id === plan.id)) {
       throw new Refusal('These workouts are in your log already.');
     }
     await putAll(db.exercises, plan.exercises);
@@ -88,15 +89,19 @@ export function commitImport(
       id: plan.id,
       fileName,
       importedAt: services.clock.now(),
-      workouts: sessions.length,
+      workouts: plan.sessions.length,
+      updated: updated.length,
       sets: plan.sets,
+      buildsOnIds: unique(
+        updated.flatMap(({ beforeImports }) => beforeImports?.[0]?.importId ?? []),
+      ),
       madeVariationIds: plan.variations.map(({ id }) => id),
     };
     const { importMatches } = await getPreferences(db, services.region);
     const matches = new Map([...importMatches, ...plan.remembered].map((one) => [one.name, one]));
     await putStoredValues(db, {
       importMatches: [...matches.values()],
-      imports: [done, ...(await getPastImports(db))],
+      imports: [done, ...imports],
     });
 
     const histories = await getHistories(db, plan.variationIds);

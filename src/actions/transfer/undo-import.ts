@@ -1,4 +1,4 @@
-import { getEverySession, removeManySessions } from '../../data/bulk-sessions';
+import { addManySessions, getEverySession, removeManySessions } from '../../data/bulk-sessions';
 import { getCatalogue } from '../../data/catalogue';
 import { getUnreadable } from '../../data/damage';
 import type { Database } from '../../data/database';
@@ -6,8 +6,10 @@ import { getAll, removeByIds } from '../../data/documents';
 import { getImportedSessions, getPastImports } from '../../data/imports';
 import { putStoredValues } from '../../data/preferences';
 import { neededVariationIds } from '../../domain/backup/references';
+import { unmerge } from '../../domain/import/repeat/merge';
 import type { PastImport } from '../../domain/import/types';
 import { FULL_SPEED, stage, type Pace } from '../../domain/pace';
+import { Refusal } from '../../domain/refusal';
 import type { AppContext } from '../context';
 import { deleteVariations } from '../exercises/delete-variations';
 import { sweepPhotos } from '../photos';
@@ -37,7 +39,10 @@ async function removeUnused(db: Database, made: PastImport, pace: Pace): Promise
   );
 }
 
-/** Removes an import's workouts, edited or not, and the exercises that only they used. */
+/**
+ * Removes an import's workouts, edited or not, and the exercises that only they used. Those that it
+ * updated go back to what they were.
+ */
 export async function undoImport(
   app: AppContext,
   importId: string,
@@ -47,7 +52,18 @@ export async function undoImport(
     const imports = await getPastImports(db);
     const undone = imports.find(({ id }) => id === importId);
     if (!undone) return;
-    await removeManySessions(db, await getImportedSessions(db, importId), stage(pace, 0, 0.7));
+    const later = imports.find(({ buildsOnIds }) => buildsOnIds.includes(importId));
+    if (later) {
+      throw new Refusal(
+        `A later import, of ${later.fileName}, updated its workouts. Undo that one first.`,
+      );
+    }
+    const catalogue = await getCatalogue(db);
+    const sessions = await getImportedSessions(db, importId);
+    const restored = sessions.flatMap((session) => unmerge(session, catalogue) ?? []);
+    const added = sessions.filter(({ beforeImports }) => !beforeImports?.length);
+    await removeManySessions(db, added, stage(pace, 0, 0.6));
+    await addManySessions(db, restored, stage(pace, 0.6, 0.7));
     await removeUnused(db, undone, stage(pace, 0.7, 1));
     await putStoredValues(db, { imports: imports.filter((one) => one !== undone) });
   });

@@ -4,11 +4,12 @@ import { isWithin, LIMITS, MAX_NAME_LENGTH, MAX_NOTES_LENGTH } from '../limits';
 import { newBlock } from '../sessions/add-exercise';
 import { tidyGroups } from '../sessions/groups';
 import { defaultTitle } from '../sessions/start';
-import type { Block, FinishedSession, SetEntry } from '../sessions/types';
+import type { Block, SetEntry } from '../sessions/types';
 import type { Unit } from '../units/types';
 import { clip } from './read/text';
+import type { Marker } from './repeat/marks';
 import type { SettledName, SettledWorkout } from './settle';
-import type { SkippedRow, SourceBlock, SourceName, SourceSet } from './types';
+import type { ImportedSession, SkippedRow, SourceBlock, SourceName, SourceSet } from './types';
 import { addedKg, toKg } from './weights';
 
 const YEAR_SEC = 365 * 86_400;
@@ -17,6 +18,7 @@ const YEAR_SEC = 365 * 86_400;
 export interface Building {
   importId: string;
   unit: Unit;
+  marker: Marker;
   placements: ReadonlyMap<SourceName, SettledName>;
   /** The variation for a set, by whether it had help that the file does not measure. */
   variationIdFor: (movement: Movement, unmeasuredHelp: boolean) => string;
@@ -51,7 +53,7 @@ function buildBlocks(workout: SettledWorkout, building: Building): Block[] {
   let count = 0;
   const newId = (): string => `i${++count}`;
 
-  function build(source: SourceBlock, run: number): Block[] {
+  function build(source: SourceBlock): Block[] {
     const placement = building.placements.get(source.name);
     if (!placement) return [];
     const repsAreSeconds =
@@ -69,7 +71,7 @@ function buildBlocks(workout: SettledWorkout, building: Building): Block[] {
       if (!block) {
         block = newBlock(variationId, [], newId);
         block.restSec = source.restSec;
-        block.groupId = source.group && `g${run}`;
+        block.groupId = source.group && `g${source.group}`;
         block.note = blocks.length === 0 ? joinNotes(source.notes) : '';
         blocks.push(block);
       }
@@ -85,19 +87,19 @@ function buildBlocks(workout: SettledWorkout, building: Building): Block[] {
 
   // A pair or circuit has to stand together.
   const runs = groupBy([...workout.blocks].sort(byNumber), (block) => block.group ?? block);
-  return tidyGroups(
-    [...runs.values()].flatMap((run, index) => run.flatMap((block) => build(block, index))),
-  );
+  return tidyGroups([...runs.values()].flat().flatMap(build));
 }
 
 export function buildSession(
   id: string,
   workout: SettledWorkout,
   building: Building,
-): FinishedSession {
+): ImportedSession {
   const { title, start, startedAt, notes } = workout;
   const untitled = (): string => (start.secondOfDay === null ? 'Workout' : defaultTitle(startedAt));
   const shortTitle = clip(title, MAX_NAME_LENGTH);
+  const blocks = buildBlocks(workout, building);
+  const { importId, marker } = building;
   return {
     id,
     status: 'finished',
@@ -110,7 +112,8 @@ export function buildSession(
     sourceRoutineId: null,
     clonedFromSessionId: null,
     importKey: workout.importKey,
-    importId: building.importId,
-    blocks: buildBlocks(workout, building),
+    importId,
+    importedSets: { digest: marker.written(workout), marks: marker.stored(blocks) },
+    blocks,
   };
 }

@@ -1,10 +1,9 @@
-import { strToU8 } from 'fflate';
-import { checksum } from '../checksum';
 import { formatClock } from '../format/durations';
 import { dayOf, daysBetween } from '../time/day';
 import type { Day, Instant } from '../time/types';
 import type { Question } from './questions';
 import { keyword } from './read/text';
+import { digestOf } from './repeat/marks';
 import type { DateOrder, SourceLog, SourceWorkout, WrittenDate } from './types';
 
 const NOON_SEC = 12 * 3600;
@@ -58,7 +57,7 @@ function dayFor({ start, date }: SourceWorkout, startedAt: Instant, order: DateO
 function keyOf(workout: SourceWorkout, startedAt: Instant, day: Day, source: string): string {
   const { id, start, title } = workout;
   if (id && USABLE_ID.test(id)) return id;
-  const digest = (text: string): string => checksum(strToU8(keyword(text))).toString(36);
+  const digest = (text: string): string => digestOf(keyword(text));
   // A bare day does not tell one app's workout from another's.
   if (start.secondOfDay === null) return `${day}/${digest(source + title)}`;
   const minute =

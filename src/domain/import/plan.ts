@@ -2,21 +2,26 @@ import type { Exercise, Variation } from '../catalogue/types';
 import { sumBy, unique } from '../collections';
 import type { NewId } from '../new-id';
 import type { Pace } from '../pace';
-import type { FinishedSession } from '../sessions/types';
+import type { FinishedSession, Session } from '../sessions/types';
 import type { Instant } from '../time/types';
 import { buildSession, type Building } from './build-session';
 import type { DatedWorkout } from './date-workouts';
 import { createMovementMaker } from './match/new-movements';
 import type { Question } from './questions';
+import { compare, type Comparison } from './repeat/compare';
+import { createMarker } from './repeat/marks';
+import { planUpdates, type Update } from './repeat/updates';
 import { settle, type Known, type SettledName } from './settle';
 import type { RememberedMatch } from '../settings/types';
 import type { ImportChoices, SkippedRow, SourceLog } from './types';
 
 const WORKOUTS_BETWEEN_PAUSES = 100;
 
+type DatedLog = Omit<SourceLog, 'workouts'> & { workouts: DatedWorkout[] };
+
 export interface ImportContext extends Known {
-  /** The keys of the file's workouts that are in the log already. */
-  knownKeys: ReadonlySet<string>;
+  /** The file's workouts that are in the log already, by their keys. */
+  knownSessions: ReadonlyMap<string, Session>;
   newId: NewId;
   now: Instant;
 }
@@ -24,10 +29,12 @@ export interface ImportContext extends Known {
 /** Exactly what an import would store, for the preview and then for storing. */
 export interface ImportPlan {
   id: string;
-  /** Oldest first. */
+  /** The new workouts, oldest first. */
   sessions: FinishedSession[];
+  updates: Update[];
+  /** How many it adds, to new and updated workouts. */
   sets: number;
-  /** The file's workouts that are in the log already. */
+  /** The file's workouts that are in the log already, and stay as they are. */
   alreadyThere: number;
   names: SettledName[];
   skipped: SkippedRow[];
@@ -45,14 +52,13 @@ function listOnce(skipped: readonly SkippedRow[]): SkippedRow[] {
   return [...lines.values()].sort((a, b) => a.line - b.line);
 }
 
-export async function planImport(
-  log: Omit<SourceLog, 'workouts'> & { workouts: DatedWorkout[] },
+async function planFor(
+  { fresh, ...log }: DatedLog & { fresh: DatedWorkout[] },
   choices: ImportChoices,
   context: ImportContext,
   pace: Pace,
 ): Promise<ImportPlan | Question> {
-  const { catalogue, knownKeys, newId, now } = context;
-  const fresh = log.workouts.filter(({ importKey }) => !knownKeys.has(importKey));
+  const { catalogue, knownSessions, newId, now } = context;
   const maker = createMovementMaker(catalogue, newId, now);
   const settled = settle({ fresh, all: log.workouts }, choices, context, maker);
   if ('about' in settled) return settled;
@@ -63,6 +69,7 @@ export async function planImport(
   const building: Building = {
     importId: newId(),
     unit,
+    marker: createMarker(),
     placements: new Map(names.map((one) => [one.name, one])),
     skip: (row) => void skipped.push(row),
     variationIdFor(movement, unmeasuredHelp) {
@@ -75,17 +82,36 @@ export async function planImport(
   // Workouts that start together are replayed by id, so the ids follow the file's order.
   const ids = workouts.map(() => newId()).sort();
   const sessions: FinishedSession[] = [];
+  const comparisons: Comparison[] = [];
   for (const [index, workout] of workouts.entries()) {
     const session = buildSession(ids[index] ?? newId(), workout, building);
-    if (session.blocks.length > 0) sessions.push(session);
+    const stored = knownSessions.get(workout.importKey);
+    if (session.blocks.length > 0) {
+      if (stored?.status === 'finished')
+        comparisons.push(compare(stored, session, building.marker));
+      else sessions.push(session);
+    }
     if (index % WORKOUTS_BETWEEN_PAUSES === 0) await pace(index / workouts.length);
+  }
+
+  const updates = planUpdates(comparisons, { ...choices, exact: log.exact }, newId);
+  if ('about' in updates) return updates;
+  // Workouts that turn out to stay as they are must not bring names or exercises into the plan.
+  if (updates.length < comparisons.length) {
+    const staying = new Set(comparisons.map(({ incoming }) => incoming.importKey));
+    for (const { importKey } of updates) staying.delete(importKey);
+    const others = fresh.filter(({ importKey }) => !staying.has(importKey));
+    return planFor({ ...log, fresh: others }, choices, context, pace);
   }
 
   const variations = [...used.keys()].filter(({ id }) => !catalogue.findMovement(id));
   return {
     id: building.importId,
     sessions,
-    sets: sumBy(sessions, ({ blocks }) => sumBy(blocks, ({ sets }) => sets.length)),
+    updates,
+    sets:
+      sumBy(sessions, ({ blocks }) => sumBy(blocks, ({ sets }) => sets.length)) +
+      sumBy(updates, ({ added }) => added),
     alreadyThere: log.workouts.length - fresh.length,
     names,
     skipped: listOnce(skipped),
@@ -103,4 +129,19 @@ export async function planImport(
         weights,
       })),
   };
+}
+
+export function planImport(
+  log: DatedLog,
+  choices: ImportChoices,
+  context: ImportContext,
+  pace: Pace,
+): Promise<ImportPlan | Question> {
+  const marker = createMarker();
+  const fresh = log.workouts.filter((workout) => {
+    const stored = context.knownSessions.get(workout.importKey);
+    if (stored?.status !== 'finished') return !stored;
+    return stored.importedSets?.digest !== marker.written(workout);
+  });
+  return planFor({ ...log, fresh }, choices, context, pace);
 }

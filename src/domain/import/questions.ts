@@ -9,9 +9,18 @@ export type Question =
   | { about: 'dateOrder'; text: string; dmy: Day; mdy: Day }
   | { about: 'unit'; name: string; value: number }
   | { about: 'weightsIncludeBody'; names: string[] }
-  | { about: 'bodyWeightKg' };
+  | { about: 'bodyWeightKg' }
+  | { about: 'differences'; days: Day[]; added: number; gone: number };
 
-export function describeQuestion(question: Question): { title: string; message: string } {
+type Answer = [label: string, answer: ImportChoices];
+
+const DAYS_NAMED = 3;
+const DIFFERENCES = { follow: 'follow the file', add: 'only add sets', keep: 'keep your log' };
+
+export function describeQuestion(
+  question: Question,
+  format: Format,
+): { title: string; message: string } {
   switch (question.about) {
     case 'dateOrder':
       return {
@@ -33,13 +42,33 @@ export function describeQuestion(question: Question): { title: string; message: 
         title: 'What was your body weight then?',
         message: 'It is taken off the weights that include it, which leaves what you added.',
       };
+    case 'differences': {
+      const days = question.days.slice(0, DAYS_NAMED).map((day) => format.day(day));
+      const more = question.days.length - days.length;
+      if (more > 0) days.push(`in ${format.count(more, 'more workout')}`);
+      return {
+        title: 'Is the file right, or your log?',
+        message: `They have different sets on ${listOf(days)}.`,
+      };
+    }
   }
+}
+
+function answersToDifferences(added: number, gone: number, format: Format): Answer[] {
+  const adding = added > 0 ? [`add ${format.count(added, 'set')}`] : [];
+  const removing = gone > 0 ? [`remove ${format.count(gone, 'set')}`] : [];
+  const both = adding.map((add): Answer => [`Both: only ${add}`, { differences: 'add' }]);
+  return [
+    [`The file: ${[...adding, ...removing].join(', ')}`, { differences: 'follow' }],
+    ...(gone > 0 ? both : []),
+    ['My log: leave it as it is', { differences: 'keep' }],
+  ];
 }
 
 export function answersTo(
   question: Exclude<Question, { about: 'bodyWeightKg' }>,
   format: Format,
-): [label: string, answer: ImportChoices][] {
+): Answer[] {
   switch (question.about) {
     case 'dateOrder':
       return [
@@ -56,12 +85,14 @@ export function answersTo(
         ['They include my body', { weightsIncludeBody: true }],
         ['They are added weight', { weightsIncludeBody: false }],
       ];
+    case 'differences':
+      return answersToDifferences(question.added, question.gone, format);
   }
 }
 
 /** The answers given so far in one line, or empty when nothing was asked. */
 export function describeAnswers(choices: ImportChoices, format: Format): string {
-  const { dateOrder, unit, weightsIncludeBody, bodyWeightKg } = choices;
+  const { dateOrder, unit, weightsIncludeBody, bodyWeightKg, differences } = choices;
   return capitalise(
     factLine(
       dateOrder && (dateOrder === 'dmy' ? 'day first' : 'month first'),
@@ -69,6 +100,7 @@ export function describeAnswers(choices: ImportChoices, format: Format): string 
       weightsIncludeBody === true && 'weights include your body',
       weightsIncludeBody === false && 'weights are added',
       bodyWeightKg !== undefined && `body weight ${format.weight(bodyWeightKg)}`,
+      differences && DIFFERENCES[differences],
     ),
   );
 }

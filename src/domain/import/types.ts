@@ -1,5 +1,5 @@
 import type { Exercise } from '../catalogue/types';
-import type { SetEntry } from '../sessions/types';
+import type { FinishedSession, SetEntry } from '../sessions/types';
 import type { Day, Instant } from '../time/types';
 import type { Unit } from '../units/types';
 
@@ -108,9 +108,14 @@ export interface ImportChoices {
   unit?: Unit;
   weightsIncludeBody?: boolean;
   bodyWeightKg?: number;
+  /** For workouts that the file and the log both have, with different sets. */
+  differences?: 'follow' | 'add' | 'keep';
   /** By the key of the name. */
   matches?: ReadonlyMap<string, Match>;
 }
+
+export type ImportedSession = FinishedSession &
+  Required<Pick<FinishedSession, 'importKey' | 'importId' | 'importedSets'>>;
 
 /** An import that can still be undone. */
 export interface PastImport {
@@ -118,6 +123,10 @@ export interface PastImport {
   fileName: string;
   importedAt: Instant;
   workouts: number;
+  /** How many of the log's workouts it changed. */
+  updated: number;
   sets: number;
+  /** The imports whose workouts it changed, which cannot be undone before it is. */
+  buildsOnIds: string[];
   madeVariationIds: string[];
 }

@@ -11,7 +11,7 @@ test('a leap from no weight to a whole person’s is asked about, and a climb is
 test('a later export’s weights are judged with those imported before', async () => {
   const answers = { weightsIncludeBody: true, bodyWeightKg: 64 };
   const first = await planFor(dips(45, 50), answers);
-  const knownKeys = new Set(first.sessions.map(({ importKey }) => importKey));
-  const later = await planFor(dips(45, 50, 35), answers, { knownKeys });
+  const knownSessions = new Map(first.sessions.map((session) => [session.importKey, session]));
+  const later = await planFor(dips(45, 50, 35), answers, { knownSessions });
   expect(outline(later)).toEqual(['dip.standard: 5@-29']);
 });

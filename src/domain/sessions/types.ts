@@ -104,8 +104,23 @@ export interface FinishedSession extends SessionBase {
   endedAt: Instant;
   /** Recognises an imported workout in a later file, whatever was edited since. ASCII. */
   importKey?: string;
-  /** The import that brought it in, for undoing that import. */
+  /** The import that brought it in or last updated it, for undoing that import. */
   importId?: string;
+  importedSets?: ImportedSets;
+  /** What it was before each import that updated it, latest first. */
+  beforeImports?: EarlierVersion[];
 }
+
+/** What a file said of a workout's sets, so that a later file shows what has changed. */
+export interface ImportedSets {
+  digest: string;
+  /** By set id. */
+  marks: Record<string, string>;
+}
+
+export type EarlierVersion = Pick<
+  FinishedSession,
+  'notes' | 'blocks' | 'importId' | 'importedSets'
+>;
 
 export type Session = ActiveSession | FinishedSession;

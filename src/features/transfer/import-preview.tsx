@@ -23,7 +23,7 @@ import { useMatchEditor } from './use-match-editor';
 
 const HINTS = {
   names: 'Tap a name to change what it becomes. Your choice is remembered.',
-  sessions: 'Each can be edited in History afterwards.',
+  workouts: 'Each can be edited in History afterwards.',
   skipped: 'These rows are left out. To keep one, correct it in the file before you import.',
 };
 
@@ -34,10 +34,12 @@ interface ImportPreviewProps {
 }
 
 export function ImportPreview({ plan, choices, onChoose }: ImportPreviewProps): ReactNode {
-  const { sessions, names, skipped, alreadyThere } = plan;
+  const { sessions, updates, names, skipped, alreadyThere } = plan;
+  const workouts = [...sessions, ...updates].reverse();
+  const parts = { names, workouts, skipped };
   const format = useFormat();
   const editMatch = useMatchEditor();
-  const [part, setPart] = useState<keyof typeof HINTS>(sessions.length > 0 ? 'names' : 'skipped');
+  const [part, setPart] = useState<keyof typeof HINTS>(workouts.length > 0 ? 'names' : 'skipped');
 
   async function change(name: SettledName): Promise<void> {
     const match = await editMatch(name);
@@ -45,33 +47,39 @@ export function ImportPreview({ plan, choices, onChoose }: ImportPreviewProps): 
     await onChoose({ ...choices, matches: new Map(choices.matches).set(name.name.key, match) });
   }
 
-  if (names.length === 0 && plan.skipped.length === 0) {
+  if (workouts.length === 0 && skipped.length === 0) {
     return (
       <Scroll>
         <EmptyState
           icon={CircleCheck}
           title="Nothing new"
-          message="Every workout in this file is in your log already. A later export adds only its new ones."
+          message="Every workout in this file is in your log already. A later export adds only what is new."
         />
       </Scroll>
     );
   }
 
   const answers = describeAnswers(choices, format);
-  const [first, last] = [sessions[0], sessions.at(-1)];
+  const days = [...sessions, ...updates.map(({ session }) => session)].map(({ day }) => day).sort();
+  const [first, last] = [days[0], days.at(-1)];
   const header = (
     <Stack gap="md" style={styles.header}>
       {first && last ? (
         <TotalsGrid
           totals={[
             { label: 'New workouts', value: format.number(sessions.length) },
-            { label: 'Sets', value: format.number(plan.sets) },
-            { label: 'First', value: format.day(first.day) },
-            { label: 'Last', value: format.day(last.day) },
+            { label: 'New sets', value: format.number(plan.sets) },
+            { label: 'First', value: format.day(first) },
+            { label: 'Last', value: format.day(last) },
           ]}
         />
       ) : (
         <Notice error message="No new set can be imported. The skipped rows say why." />
+      )}
+      {updates.length > 0 && (
+        <Notice
+          message={`This updates ${format.count(updates.length, 'workout')} in your log. See Workouts for the changes.`}
+        />
       )}
       {alreadyThere > 0 && (
         <Notice
@@ -96,19 +104,19 @@ export function ImportPreview({ plan, choices, onChoose }: ImportPreviewProps): 
         onChange={setPart}
         options={[
           { value: 'names', label: 'Exercises' },
-          { value: 'sessions', label: 'Workouts' },
+          { value: 'workouts', label: 'Workouts' },
           { value: 'skipped', label: `${format.number(skipped.length)} skipped` },
         ]}
       />
       <Text variant="detail" tone="muted">
-        {plan[part].length > 0 ? HINTS[part] : 'There are none.'}
+        {parts[part].length > 0 ? HINTS[part] : 'There are none.'}
       </Text>
     </Stack>
   );
 
   return (
     <List<PreviewItem>
-      data={part === 'sessions' ? [...sessions].reverse() : plan[part]}
+      data={parts[part]}
       getItemType={() => part}
       ListHeaderComponent={header}
       renderItem={({ item }) => <PreviewRow item={item} onChange={change} />}

@@ -17,7 +17,7 @@ interface ImportQuestionProps {
 export function ImportQuestion({ question, onAnswer }: ImportQuestionProps): ReactNode {
   const format = useFormat();
   const promptNumber = useNumberPrompt();
-  const words = describeQuestion(question);
+  const words = describeQuestion(question, format);
   useAnnouncement(words.title);
 
   async function enterBodyWeight(): Promise<void> {

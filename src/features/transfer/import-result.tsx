@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Imported } from '../../actions/transfer/import-csv';
 import { groupBy } from '../../domain/collections';
+import { describeImport } from '../../domain/import/describe-import';
 import { factLine } from '../../domain/words';
 import { useAnnouncement } from '../../ui/announce';
 import { Button } from '../../ui/button';
@@ -24,11 +25,11 @@ interface ImportResultProps {
 }
 
 export function ImportResult({ imported, progress }: ImportResultProps): ReactNode {
-  const { workouts, sets, records, steps } = imported;
+  const { sets, records, steps } = imported;
   const navigation = useAppNavigation();
   const format = useFormat();
   const undo = useUndoImport(progress);
-  const headline = `${format.count(workouts, 'workout')} imported`;
+  const headline = describeImport(imported, format);
   useAnnouncement(headline);
 
   const skills = [...groupBy(steps, ({ skill }) => skill).values()];
@@ -60,7 +61,7 @@ export function ImportResult({ imported, progress }: ImportResultProps): ReactNo
             <Text variant="display">{headline}</Text>
             <Text tone="muted">
               {factLine(
-                format.count(sets, 'set'),
+                sets > 0 && format.count(sets, 'set'),
                 steps.length > 0 && format.count(steps.length, 'skill step'),
                 items.length === 0 && 'your records stand as they were',
               )}

@@ -59,7 +59,7 @@ export function ImportScreen(): ReactNode {
       footer={
         <WorkProgress progress={progress}>
           <ImportButton
-            workouts={preview.sessions.length}
+            workouts={preview.sessions.length + preview.updates.length}
             edited={!!choices.matches}
             onPress={commit}
           />

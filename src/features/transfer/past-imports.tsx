@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { observePastImports } from '../../data/imports';
+import { describeImport } from '../../domain/import/describe-import';
 import { dayOf } from '../../domain/time/day';
 import { factLine } from '../../domain/words';
 import { Button } from '../../ui/button';
@@ -28,7 +29,7 @@ export function PastImports({ progress }: { progress: Progress }): ReactNode {
                   title={past.fileName}
                   detail={factLine(
                     format.recentDay(dayOf(past.importedAt), today),
-                    format.count(past.workouts, 'workout'),
+                    describeImport(past, format),
                   )}
                   action={
                     <Button

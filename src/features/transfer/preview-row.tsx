@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { EXERCISE_TYPE_LABELS } from '../../domain/catalogue/labels';
 import { movementName } from '../../domain/catalogue/movement-name';
 import { isUnspecified } from '../../domain/import/match/unspecified';
+import type { Update } from '../../domain/import/repeat/updates';
 import type { SettledName } from '../../domain/import/settle';
 import type { SkippedRow, WeightMeaning } from '../../domain/import/types';
 import { allSets } from '../../domain/sessions/sets';
@@ -14,7 +15,7 @@ import { ListRow } from '../../ui/list-row';
 import { useFormat } from '../app-state/hooks';
 import { MovementThumbnail } from '../exercises/movement-thumbnail';
 
-export type PreviewItem = SettledName | FinishedSession | SkippedRow;
+export type PreviewItem = SettledName | FinishedSession | Update | SkippedRow;
 
 const WEIGHT_BADGES: Record<WeightMeaning, string | null> = {
   added: null,
@@ -28,24 +29,36 @@ interface PreviewRowProps {
 }
 
 export function PreviewRow({ item, onChange }: PreviewRowProps): ReactNode {
-  const format = useFormat();
   return (
     <RowGroup>
       {'movement' in item && <NameRow matched={item} onPress={() => onChange(item)} />}
-      {'blocks' in item && (
-        <ListRow
-          title={item.title}
-          detail={factLine(
-            format.day(item.day),
-            format.count(item.blocks.length, 'exercise'),
-            format.count(allSets(item).length, 'set'),
-          )}
-        />
-      )}
+      {'blocks' in item && <WorkoutRow session={item} added={0} removed={0} />}
+      {'session' in item && <WorkoutRow {...item} />}
       {'reason' in item && (
         <ListRow title={factLine(`Line ${item.line}`, item.name)} detail={item.reason} />
       )}
     </RowGroup>
+  );
+}
+
+function WorkoutRow({ session, added, removed }: Omit<Update, 'importKey'>): ReactNode {
+  const format = useFormat();
+  return (
+    <ListRow
+      title={session.title}
+      detail={factLine(
+        format.day(session.day),
+        format.count(session.blocks.length, 'exercise'),
+        format.count(allSets(session).length, 'set'),
+      )}
+    >
+      {added + removed > 0 && (
+        <Row wrap gap="xs">
+          {added > 0 && <Badge label={`${format.count(added, 'set')} added`} tone="accentInk" />}
+          {removed > 0 && <Badge label={`${format.count(removed, 'set')} removed`} />}
+        </Row>
+      )}
+    </ListRow>
   );
 }
 

@@ -17,7 +17,8 @@ interface StepChoiceProps {
 export function StepChoice({ exerciseId, target, onChange }: StepChoiceProps): ReactNode {
   const steps = useCatalogue()
     .variationsOf(exerciseId)
-    .filter((variation) => !variation.archived && !isUnspecified(variation));
+    .filter((variation) => !variation.archived && !isUnspecified(variation))
+    .sort((a, b) => Number(a.assisted) - Number(b.assisted));
   const chosen = steps.find(({ id }) => 'variationId' in target && id === target.variationId);
   return (
     <Labelled label={LABEL}>

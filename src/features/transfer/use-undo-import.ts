@@ -1,4 +1,5 @@
 import { undoImport } from '../../actions/transfer/undo-import';
+import { describeUndo } from '../../domain/import/describe-import';
 import type { PastImport } from '../../domain/import/types';
 import { useSheets } from '../../ui/sheets/sheets';
 import { useToast } from '../../ui/toasts';
@@ -11,14 +12,12 @@ export function useUndoImport(progress: Progress): (past: PastImport) => Promise
   const sheets = useSheets();
   const toast = useToast();
   const work = useWork(progress, { doing: 'Undoing', failed: 'The import was not undone' });
-  return async ({ id, fileName, workouts }) => {
+  return async ({ id, fileName, ...counts }) => {
     const confirmed = await sheets.confirm({
       title: 'Undo this import?',
       detail: fileName,
-      message:
-        `This removes its ${format.count(workouts, 'workout')}, with any changes you have made since, ` +
-        'and the exercises it added that nothing else uses. Your other workouts stay.',
-      confirmLabel: 'Remove workouts',
+      message: describeUndo(counts, format),
+      confirmLabel: counts.updated > 0 ? 'Undo its changes' : 'Remove workouts',
     });
     const undone =
       confirmed && (await work((app, pace) => undoImport(app, id, pace).then(() => true)));

@@ -87,7 +87,9 @@ const pastImport = shapeOf<PastImport>({
   fileName: text,
   importedAt: instant,
   workouts: amount,
+  updated: amount,
   sets: amount,
+  buildsOnIds: z.array(id),
   madeVariationIds: z.array(id),
 });
 

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { LIMITS } from '../../limits';
 import { SET_KINDS } from '../../sessions/types';
 import type { ActiveSession, Block, FinishedSession, HoldRun, Rest } from '../../sessions/types';
+import type { EarlierVersion, ImportedSets } from '../../sessions/types';
 import type { SessionTimers, SetEntry, SetValues, Sides, Targets } from '../../sessions/types';
 import { BAND_COLOURS } from '../../settings/types';
 import { amount, day, id, instant, shapeOf, text, wholeWithin, within } from './parts';
@@ -71,6 +72,17 @@ const sessionFields = {
   blocks: z.array(block),
 };
 
+const importFields = {
+  importId: id.optional(),
+  importedSets: shapeOf<ImportedSets>({ digest: id, marks: z.record(z.string(), id) }).optional(),
+};
+
+const earlierVersion = shapeOf<EarlierVersion>({
+  notes: text,
+  blocks: z.array(block),
+  ...importFields,
+});
+
 export const sessionsSchema = z.array(
   z.union([
     shapeOf<FinishedSession>({
@@ -81,7 +93,8 @@ export const sessionsSchema = z.array(
         .string()
         .regex(/^[!-~]{1,160}$/)
         .optional(),
-      importId: id.optional(),
+      ...importFields,
+      beforeImports: z.array(earlierVersion).optional(),
     }),
     shapeOf<ActiveSession>({
       ...sessionFields,
