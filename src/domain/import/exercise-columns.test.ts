@@ -30,6 +30,15 @@ test('a sheet with a column for each exercise gives a workout for each day', asy
   });
 });
 
+test.each([
+  [['Date,Plank （s）', '2026-03-02,90']],
+  [['Date,Plank (s)', '2026-03-02,9.0E+01']],
+  [['Date,Plank', ',min', '2026-03-02,1.5']],
+])('%j is a hold of 90 seconds', async (lines) => {
+  const plan = await sheet(...lines);
+  expect([outline(plan), plan.skipped]).toEqual([['plank.standard: 90s'], []]);
+});
+
 test.each(['Sleep', 'Weight', 'Dip weight', 'Target reps', ''])(
   'a column of numbers headed “%s” is no exercise, and is listed once',
   async (heading) => {

@@ -29,7 +29,7 @@ export function exerciseColumns(
   catalogue: Catalogue,
 ): ExerciseColumn[] {
   const named = columns.map(({ index, unit }) => {
-    const heading = headings[index]?.trim() ?? '';
+    const heading = headings[index]?.normalize('NFKC').trim() ?? '';
     const exercise = heading.replace(MEASURE, '');
     const movesBody = matchName({ text: exercise, origin: null }, catalogue)?.exercise
       .usesBodyWeight;
@@ -58,10 +58,13 @@ export function createDaySplitter(
   return (day, cells) => {
     const rows = columns.flatMap(({ index, exercise, holds, unit }): Row[] => {
       const cell = cells[index]?.trim() ?? '';
-      if (NOT_TRAINED.test(cell)) return [];
-      const row = { ...day, exercise, reps: cell.replace(/^[^:]*\d$/, `$&${unit}`) };
+      const hasNumber = /\d/.test(cell);
+      if (NOT_TRAINED.test(cell) || !(hasNumber || (holds && day.start))) return [];
+      const row: Row = { ...day, exercise };
+      row[unit ? 'hold' : 'reps'] =
+        SECONDS_IN.get(unit) === 1 ? cell : cell.replace(/^[^:]*\d$/, `$&${unit}`);
       if (!holds) {
-        if (listed.has(index) || !/\d/.test(cell)) return [];
+        if (listed.has(index)) return [];
         listed.add(index);
         row.problem = NO_EXERCISE;
       }
