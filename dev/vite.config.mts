@@ -1,5 +1,6 @@
 import react from '@vitejs/plugin-react';
 import { defineConfig } from 'vite';
+import { compileOnLoad } from './compile-on-load-plugin.mts';
 import { worklets } from './worklets-plugin.mts';
 
 // Libraries keep their browser code in `.web.*` files. The app has none.
@@ -11,7 +12,7 @@ export default defineConfig(({ mode }) => {
   return {
     root: import.meta.dirname,
     base: './',
-    plugins: [worklets(), react()],
+    plugins: [worklets(), react(), compileOnLoad()],
     define,
     resolve: { extensions, alias: [{ find: /^react-native$/, replacement: 'react-native-web' }] },
     optimizeDeps: {
