@@ -1,10 +1,10 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Pressable, StyleSheet, type PressableProps, type ViewProps } from 'react-native';
 import { notePressed } from './focus';
 import type { ViewHandle } from './scroll';
 import { TOUCH_TARGET } from './tokens';
 
-export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
+export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress' | 'onPressOut'> {
   style?: ViewProps['style'];
   /** May be asynchronous. It reports its own failure, as `useRun` does. */
   onPress: () => unknown;
@@ -19,6 +19,8 @@ export function Touchable({
   role = 'button',
   ...props
 }: TouchableProps): ReactNode {
+  // A style function would also have it render for each change of hover and focus.
+  const [pressed, setPressed] = useState(false);
   return (
     <Pressable
       {...props}
@@ -27,18 +29,18 @@ export function Touchable({
         notePressed(event.currentTarget as ViewHandle);
         onPress();
       }}
+      onPressIn={(event) => {
+        setPressed(true);
+        props.onPressIn?.(event);
+      }}
+      onPressOut={() => setPressed(false)}
       // Pressable answers Space only for a button.
       onKeyDown={(event) => {
         if (event.nativeEvent.key !== ' ' || !TOGGLES.includes(role) || props.disabled) return;
         event.preventDefault();
         onPress();
       }}
-      style={({ pressed }) => [
-        styles.target,
-        style,
-        pressed && styles.pressed,
-        props.disabled && styles.disabled,
-      ]}
+      style={[styles.target, style, pressed && styles.pressed, props.disabled && styles.disabled]}
     />
   );
 }
