@@ -1,43 +1,40 @@
-import type { RxCollection, RxDocument } from 'rxdb';
-import { combineLatest, map, type Observable } from 'rxjs';
+import type { RxCollection } from 'rxdb';
+import { filter, startWith, switchMap, type Observable } from 'rxjs';
 import { createCatalogue, type Catalogue } from '../domain/catalogue/catalogue';
 import type { CatalogueContent, Exercise, Skill, Variation } from '../domain/catalogue/types';
+import { rememberWhileKept } from '../domain/remember';
 import type { Database } from './database';
-import { getAll, plain, putAll } from './documents';
+import { getAll, putAll } from './documents';
 
-type Found = [RxDocument<Exercise>[], RxDocument<Variation>[], RxDocument<Skill>[]];
+const COLLECTIONS = ['exercises', 'variations', 'skills'];
 
-const indexed = new WeakMap<Database, { documents: object[]; catalogue: Catalogue }>();
+const changesIn = (db: Database): Observable<unknown> =>
+  db.eventBulks$.pipe(filter(({ collectionName = '' }) => COLLECTIONS.includes(collectionName)));
 
-/** Gives the same object until a document changes, so that what is derived from it can be kept. */
-function index(db: Database, [exercises, variations, skills]: Found): Catalogue {
-  const documents = [...exercises, ...variations, ...skills];
-  const last = indexed.get(db);
-  const unchanged =
-    last?.documents.length === documents.length &&
-    documents.every((document, at) => document === last.documents[at]);
-  if (unchanged) return last.catalogue;
+const keptFor = rememberWhileKept((db: Database) => {
+  const kept: { catalogue?: Promise<Catalogue> } = {};
+  changesIn(db).subscribe(() => delete kept.catalogue);
+  return kept;
+});
 
-  const catalogue = createCatalogue({
-    exercises: exercises.map(plain),
-    variations: variations.map(plain),
-    skills: skills.map(plain),
-  });
-  indexed.set(db, { documents, catalogue });
-  return catalogue;
+async function readCatalogue(db: Database): Promise<Catalogue> {
+  const [exercises, variations, skills] = await Promise.all([
+    getAll(db.exercises),
+    getAll(db.variations),
+    getAll(db.skills),
+  ]);
+  return createCatalogue({ exercises, variations, skills });
 }
 
-export async function getCatalogue(db: Database): Promise<Catalogue> {
-  const { exercises, variations, skills } = db;
-  return index(
-    db,
-    await Promise.all([exercises.find().exec(), variations.find().exec(), skills.find().exec()]),
-  );
+/** Gives the same object until an entry changes, so that what is derived from it can be kept. */
+export function getCatalogue(db: Database): Promise<Catalogue> {
+  return (keptFor(db).catalogue ??= readCatalogue(db));
 }
 
 export function observeCatalogue(db: Database): Observable<Catalogue> {
-  return combineLatest([db.exercises.find().$, db.variations.find().$, db.skills.find().$]).pipe(
-    map((found) => index(db, found)),
+  return changesIn(db).pipe(
+    startWith(null),
+    switchMap(() => getCatalogue(db)),
   );
 }
 

@@ -1,11 +1,13 @@
-import type { MangoQuery } from 'rxdb';
 import { map, type Observable } from 'rxjs';
+import { rememberWhileKept } from '../domain/remember';
 import type { ActiveSession, FinishedSession, Session } from '../domain/sessions/types';
 import type { Database } from './database';
 import { getAll, getByIds, observeAll, observeByIds, plain } from './documents';
 
 // Without a limit, RxDB can keep this result current from its change events, with no read.
-const ACTIVE: MangoQuery<Session> = { selector: { status: 'active' } };
+const activeQuery = rememberWhileKept((db: Database) =>
+  db.sessions.find({ selector: { status: 'active' } }),
+);
 
 const PAGE_SIZE = 500;
 
@@ -15,11 +17,11 @@ export const isFinished = (session: Session): session is FinishedSession =>
 const isActive = (session: Session): session is ActiveSession => session.status === 'active';
 
 export async function getActiveSession(db: Database): Promise<ActiveSession | null> {
-  return (await getAll(db.sessions, ACTIVE)).find(isActive) ?? null;
+  return (await activeQuery(db).exec()).map(plain).find(isActive) ?? null;
 }
 
 export function observeActiveSession(db: Database): Observable<ActiveSession | null> {
-  return observeAll(db.sessions, ACTIVE).pipe(map((found) => found.find(isActive) ?? null));
+  return activeQuery(db).$.pipe(map((found) => found.map(plain).find(isActive) ?? null));
 }
 
 /** Resolves to the changed session, or to null when there is none or nothing changed. */
@@ -27,7 +29,7 @@ export async function updateActiveSession(
   db: Database,
   change: (session: ActiveSession) => ActiveSession,
 ): Promise<ActiveSession | null> {
-  const [document] = await db.sessions.find(ACTIVE).exec();
+  const [document] = await activeQuery(db).exec();
   const session = document && plain<Session>(document);
   if (!session || !isActive(session)) return null;
   const changed = change(session);

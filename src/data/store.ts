@@ -2,6 +2,7 @@ import { audit, BehaviorSubject, catchError, defer, filter, map, NEVER, of } fro
 import { switchMap, tap, type Observable } from 'rxjs';
 import type { Unreadable } from '../domain/damage';
 import { MIGRATIONS } from '../domain/migrations';
+import { createQueue } from '../domain/queue';
 import { Refusal } from '../domain/refusal';
 import type { OpenSql } from '../ports/sql';
 import type { Database } from './database';
@@ -49,15 +50,9 @@ function trusted<Result>({ damage }: Connection, result: Result): Result {
 export function createStore(openSql: OpenSql, migrations = MIGRATIONS): Store {
   const state$ = new BehaviorSubject<Outcome<Connection> | null>(null);
   const writing$ = new BehaviorSubject(false);
-  let queue: Promise<unknown> = Promise.resolve();
+  const enqueue = createQueue();
   let suspects: Unreadable[] = [];
   let unaskedRepairs = 0;
-
-  function enqueue<Result>(task: () => Promise<Result>): Promise<Result> {
-    const result = queue.then(task);
-    queue = Promise.allSettled([result]);
-    return result;
-  }
 
   const current = (): Connection | null =>
     state$.value?.status === 'ready' ? state$.value.data : null;
@@ -143,7 +138,8 @@ export function createStore(openSql: OpenSql, migrations = MIGRATIONS): Store {
     });
     writing$.next(true);
     try {
-      await driver.execute('BEGIN IMMEDIATE');
+      // The work need not wait for this: if it fails, the driver refuses each write and the commit.
+      void Promise.allSettled([driver.execute('BEGIN IMMEDIATE')]);
       const result = trusted(connection, await work(db));
       await addToTally(driver, rowsAdded);
       await driver.execute('COMMIT');

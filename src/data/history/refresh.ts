@@ -37,7 +37,7 @@ function revisionsFor({ removed = [], added = [], rejudge = [] }: HistoryChange)
   return [...revisions.values()];
 }
 
-/** Call it in the same transaction as any change to what the cache is derived from. */
+/** Call it in each transaction that changes what the cache is derived from. */
 export async function refreshHistory(db: Database, change: HistoryChange): Promise<void> {
   const revisions = revisionsFor(change);
   const variationIds = revisions.map(({ variationId }) => variationId);

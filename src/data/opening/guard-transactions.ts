@@ -1,3 +1,4 @@
+import { createQueue } from '../../domain/queue';
 import type { SqlDriver, SqlRow, SqlValue } from '../../ports/sql';
 
 /**
@@ -21,12 +22,15 @@ export function guardTransactions(
     return answer;
   }
 
-  async function sendInTurn(sql: string, params?: readonly SqlValue[]): Promise<SqlRow[]> {
+  async function sendWhenQuiet(sql: string, params?: readonly SqlValue[]): Promise<SqlRow[]> {
     for (let awaited; awaited !== lastAnswer;) await (awaited = lastAnswer);
     if (sql.startsWith('BEGIN')) failure = null;
     if (failure) throw failure.error;
     return send(sql, params);
   }
+
+  const inTurn = createQueue();
+  const sendInTurn: typeof send = (sql, params) => inTurn(() => sendWhenQuiet(sql, params));
 
   return {
     execute: (sql, params) => (sql.startsWith('SELECT') ? send : sendInTurn)(sql, params),

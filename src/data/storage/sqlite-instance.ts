@@ -11,6 +11,7 @@ import type {
   StringKeys,
 } from 'rxdb';
 import { Subject } from 'rxjs';
+import { createQueue } from '../../domain/queue';
 import type { SqlDriver } from '../../ports/sql';
 import { documentIn } from './row-json';
 import { WRITTEN_AT_COLUMN, type Table } from './table';
@@ -28,18 +29,19 @@ export function createSqliteInstance<Doc>(
   const idOf = (document: Doc): string => document[keyField] as string;
   const reader = createTableReader(driver, table, schema, onUnreadable);
   const changes = new Subject<EventBulk<RxStorageChangeEvent<Doc>, RxStorageDefaultCheckpoint>>();
-  let lastWrite: Promise<unknown> = Promise.resolve();
+  let lastStored: RxDocumentData<Doc> | undefined;
 
-  /** A write checks revisions and then stores, and no other write may come between the two. */
-  function inTurn<Result>(write: () => Promise<Result>): Promise<Result> {
-    const result = lastWrite.then(write);
-    lastWrite = Promise.allSettled([result]);
-    return result;
-  }
+  // A write checks revisions and then stores, and no other write may come between the two.
+  const inTurn = createQueue();
 
   async function findReplaced(
     writes: BulkWriteRow<Doc>[],
   ): Promise<Map<string, RxDocumentData<Doc>>> {
+    // A workout is one document written over and over, and nothing else writes to this table.
+    const [only] = writes.length === 1 ? writes : [];
+    if (only && lastStored && idOf(only.document) === idOf(lastStored))
+      return new Map([[idOf(lastStored), lastStored]]);
+
     const expected = new Map(writes.map(({ document, previous }) => [idOf(document), previous]));
     const { sql, params } = replacedRowsStatement(
       table,
@@ -68,7 +70,10 @@ export function createSqliteInstance<Doc>(
     for (const { sql, params } of upsertStatements(table, documents)) {
       await driver.execute(sql, params);
     }
-    for (const document of documents) reader.markRewritten(idOf(document));
+    for (const document of documents) {
+      reader.markRewritten(idOf(document));
+      lastStored = document._deleted ? undefined : document;
+    }
 
     if (newestRow && eventBulk.events.length > 0) {
       const { document } = newestRow;
@@ -98,10 +103,7 @@ export function createSqliteInstance<Doc>(
       return true;
     },
 
-    async close() {
-      await lastWrite;
-      changes.complete();
-    },
+    close: () => inTurn(() => changes.complete()),
 
     async remove() {
       await inTurn(() => driver.execute(`DROP TABLE IF EXISTS ${table.name}`));

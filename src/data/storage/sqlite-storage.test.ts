@@ -90,11 +90,13 @@ describe('writing', () => {
     expect(results[1].reason.parameters.writeError.documentInDb.notes).toBe('a');
   });
 
-  it('updates a document with one indexed read and one write', async () => {
+  it('updates a document with one indexed read, and with none when it was the last written', async () => {
     const document = await sessions.insert(session(1));
+    await sessions.insert(session(2));
     sql.startLog();
     await document.incrementalPatch({ notes: 'Good day' });
-    expect(verbs()).toEqual(['SELECT', 'INSERT']);
+    await document.incrementalPatch({ notes: 'Very good day' });
+    expect(verbs()).toEqual(['SELECT', 'INSERT', 'INSERT']);
     expect(await planOf(sql.statements[0])).toMatch(/SEARCH stored USING INDEX .*\(id=\?\)/);
   });
 

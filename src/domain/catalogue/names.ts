@@ -1,4 +1,5 @@
 import { MAX_NAME_LENGTH } from '../limits';
+import { rememberWhileKept } from '../remember';
 import { isArchived, type Catalogue } from './catalogue';
 import { movementName, variationLabel } from './movement-name';
 import { searchWords } from './search-words';
@@ -20,7 +21,9 @@ interface TakenName {
   archived: boolean;
 }
 
-const takenNames = new WeakMap<Catalogue, Map<string, TakenName>>();
+const takenNames = rememberWhileKept(
+  (catalogue: Catalogue) => new Map(namesIn(catalogue).map((one) => [nameKey(one.name), one])),
+);
 
 function namesIn(catalogue: Catalogue): TakenName[] {
   return catalogue.exercises.filter(keepsItsName).flatMap((exercise) => [
@@ -50,10 +53,7 @@ export function exerciseNameClash(
 ): string | undefined {
   const key = nameKey(name);
   if (own && nameKey(own.name) === key) return undefined;
-  const names =
-    takenNames.get(catalogue) ?? new Map(namesIn(catalogue).map((one) => [nameKey(one.name), one]));
-  takenNames.set(catalogue, names);
-  const taken = names.get(key);
+  const taken = takenNames(catalogue).get(key);
   if (!taken || taken.exerciseId === own?.id) return undefined;
   return describeClash(taken.name, taken.archived);
 }

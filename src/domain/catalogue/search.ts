@@ -1,4 +1,5 @@
 import { unique } from '../collections';
+import { rememberWhileKept } from '../remember';
 import type { Catalogue, Movement } from './catalogue';
 import { indexMovements, indexSkills, type SearchIndex } from './search-index';
 import { matchKeywords, matchNames } from './search-ranking';
@@ -24,12 +25,8 @@ function find<Item>({ items, entries, knownWords }: SearchIndex<Item>, query: st
 }
 
 function searchOver<Item>(buildIndex: (catalogue: Catalogue) => SearchIndex<Item>): Search<Item> {
-  const indexes = new WeakMap<Catalogue, SearchIndex<Item>>();
-  return (catalogue, query) => {
-    const index = indexes.get(catalogue) ?? buildIndex(catalogue);
-    indexes.set(catalogue, index);
-    return find(index, query);
-  };
+  const indexOf = rememberWhileKept(buildIndex);
+  return (catalogue, query) => find(indexOf(catalogue), query);
 }
 
 /** With no query: by exercise name, then in the order of each exercise's variations. */

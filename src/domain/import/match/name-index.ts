@@ -2,6 +2,7 @@ import type { Catalogue, Movement } from '../../catalogue/catalogue';
 import { nameKey } from '../../catalogue/names';
 import { usualVariation } from '../../catalogue/usual-variation';
 import { unique } from '../../collections';
+import { rememberWhileKept } from '../../remember';
 
 /** Null where the words could mean two things. */
 type Index = Map<string, Movement | null>;
@@ -46,12 +47,11 @@ function buildIndexes(catalogue: Catalogue): Index[] {
   return [own, named, combined];
 }
 
-const built = new WeakMap<Catalogue, Index[]>();
+const indexesOf = rememberWhileKept(buildIndexes);
 
 /** The one movement that has exactly these words. The trainee's own come first. */
 export function findByWords(catalogue: Catalogue, words: readonly string[]): Movement | null {
-  const indexes = built.get(catalogue) ?? buildIndexes(catalogue);
-  built.set(catalogue, indexes);
+  const indexes = indexesOf(catalogue);
   for (const key of keysOf(words)) {
     const index = indexes.find((one) => one.has(key));
     if (index) return index.get(key) ?? null;
