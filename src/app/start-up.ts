@@ -1,11 +1,15 @@
 import { combineLatest, defer, distinctUntilChanged, Observable, switchMap } from 'rxjs';
 import { watchRest } from '../actions/watch-rest';
 import { observeCatalogue } from '../data/catalogue';
+import { observeGuidance, outlineOf } from '../data/guidance';
+import { observeHome } from '../data/home';
 import { observePreferences } from '../data/preferences';
 import { observeActiveSession } from '../data/sessions';
 import { createFormat } from '../domain/format/format';
 import { dateOf, dayOf, shiftDay } from '../domain/time/day';
 import type { Runtime } from '../features/app-state/app-state';
+import { readAhead } from '../features/app-state/read-ahead';
+import { screens } from './screens';
 
 function followCalendar({ services: { clock, presence }, state }: Runtime): () => void {
   let cancelTimer: (() => void) | undefined;
@@ -61,10 +65,21 @@ function mirror(runtime: Runtime): Observable<void> {
   });
 }
 
+/** So that the splash screen gives way to a screen that is ready to use. */
+async function prepareFirstScreen({ store, state }: Runtime): Promise<void> {
+  const { activeSession, today } = state.getState();
+  if (!activeSession) return readAhead(store, observeHome, today);
+  await Promise.all([
+    readAhead(store, observeGuidance, outlineOf(activeSession)),
+    screens.get('ActiveSession')?.preload(),
+  ]);
+}
+
 /** Opens the database and keeps the app's state current. It emits once screens can be shown. */
 export function startUp(runtime: Runtime): Observable<void> {
   return defer(runtime.store.open).pipe(
     switchMap(() => mirror(runtime)),
     distinctUntilChanged(),
+    switchMap(() => prepareFirstScreen(runtime)),
   );
 }

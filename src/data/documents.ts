@@ -11,7 +11,7 @@ const withoutBookkeeping = rememberWhileKept((document: RxDocument): object => {
 
 /** The document without RxDB's own fields. Every reader gets the same object, so never mutate it. */
 export function plain<Document>(document: RxDocument<Document>): Document {
-  return withoutBookkeeping(document as RxDocument) as Document;
+  return withoutBookkeeping(document as unknown as RxDocument) as Document;
 }
 
 const everything = rememberWhileKept((collection: RxCollection) => collection.find());

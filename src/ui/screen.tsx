@@ -6,6 +6,7 @@ import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './button';
 import { useFocusOnArrival } from './focus';
+import { KeyboardRoom } from './keyboard-room';
 import { Row, Stack } from './layout';
 import { Page } from './page';
 import { Pinned, Text, type TextProps } from './text';
@@ -23,6 +24,8 @@ interface HeaderProps {
 }
 
 interface ScreenProps extends HeaderProps {
+  /** It has a text field outside of a sheet. Following the keyboard makes a screen slower to open. */
+  hasFields?: boolean;
   /** Stays under the header while the content scrolls, such as a search field. */
   toolbar?: ReactNode;
   /** Stays at the bottom and above the keyboard, such as the main button. */
@@ -32,23 +35,36 @@ interface ScreenProps extends HeaderProps {
 }
 
 /** Every screen's frame. One with a title has a header with Back. */
-export function Screen({ toolbar, footer, children, ...header }: ScreenProps): ReactNode {
-  const { bottom } = useSafeAreaInsets();
+export function Screen({
+  hasFields = false,
+  toolbar,
+  footer,
+  children,
+  ...header
+}: ScreenProps): ReactNode {
+  const Bottom = hasFields ? AboveKeyboard : View;
   return (
     <Page role="main">
-      <Pinned>
-        {header.title !== undefined && <Header {...header} />}
-        {!!toolbar && <View style={styles.toolbar}>{toolbar}</View>}
-      </Pinned>
-      <Stack grow>{children}</Stack>
-      <KeyboardStickyView offset={{ opened: bottom }}>
+      <KeyboardRoom value={hasFields}>
+        <Pinned>
+          {header.title !== undefined && <Header {...header} />}
+          {!!toolbar && <View style={styles.toolbar}>{toolbar}</View>}
+        </Pinned>
+        <Stack grow>{children}</Stack>
+      </KeyboardRoom>
+      <Bottom>
         <Pinned>
           <Floating />
           {!!footer && <Footer>{footer}</Footer>}
         </Pinned>
-      </KeyboardStickyView>
+      </Bottom>
     </Page>
   );
+}
+
+function AboveKeyboard({ children }: { children: ReactNode }): ReactNode {
+  const { bottom } = useSafeAreaInsets();
+  return <KeyboardStickyView offset={{ opened: bottom }}>{children}</KeyboardStickyView>;
 }
 
 function Header({ title, subtitle, actions }: HeaderProps): ReactNode {

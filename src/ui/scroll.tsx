@@ -1,6 +1,15 @@
-import { createContext, use, useCallback, useRef, type ComponentRef, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
+import {
+  createContext,
+  use,
+  useCallback,
+  useRef,
+  type ComponentProps,
+  type ComponentRef,
+  type ReactNode,
+} from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { KeyboardRoom } from './keyboard-room';
 import { useReducedMotion } from './motion';
 import { provided } from './provided';
 import { FLOATING_CLEARANCE, space } from './tokens';
@@ -31,6 +40,7 @@ export function Scroll({ children, dense, style }: ScrollProps): ReactNode {
   const content = useRef<ViewHandle>(null);
   const scroller = useRef<ComponentRef<typeof KeyboardAwareScrollView>>(null);
   const animated = !useReducedMotion();
+  const Scroller = use(KeyboardRoom) ? FieldScroller : ScrollView;
 
   const reveal = useCallback<Reveal>(
     (view, headroom = space.lg) => {
@@ -48,10 +58,9 @@ export function Scroll({ children, dense, style }: ScrollProps): ReactNode {
 
   return (
     <View ref={frame} collapsable={false} style={styles.frame}>
-      <KeyboardAwareScrollView
+      <Scroller
         ref={scroller}
         tabIndex={0}
-        bottomOffset={FLOATING_CLEARANCE}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="interactive"
       >
@@ -62,9 +71,13 @@ export function Scroll({ children, dense, style }: ScrollProps): ReactNode {
         >
           <RevealContext value={reveal}>{children}</RevealContext>
         </View>
-      </KeyboardAwareScrollView>
+      </Scroller>
     </View>
   );
+}
+
+function FieldScroller(props: ComponentProps<typeof KeyboardAwareScrollView>): ReactNode {
+  return <KeyboardAwareScrollView {...props} bottomOffset={FLOATING_CLEARANCE} />;
 }
 
 /** Never resolves for a view that has gone, which leaves nothing to scroll to. */

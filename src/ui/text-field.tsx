@@ -2,6 +2,7 @@ import { use, useEffect, useImperativeHandle, useRef } from 'react';
 import type { ComponentRef, ReactNode, Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import { noteFieldFocused } from './focus';
+import { KeyboardRoom } from './keyboard-room';
 import { Labelled } from './labelled';
 import { Row } from './layout';
 import { TypingInSheet } from './sheets/typing-in-sheet';
@@ -21,6 +22,8 @@ const SHEET_OPENING_MS = 200;
 /** A bare field. It needs an `aria-label`. */
 export function Input({ ref, invalid, autoFocus, style, ...props }: InputProps): ReactNode {
   const onTyping = use(TypingInSheet);
+  // The preview has no keyboard, so nothing else would show that one covers this field.
+  if (!onTyping && !use(KeyboardRoom)) throw new Error('A field needs a Screen with hasFields.');
   const input = useRef<InputHandle>(null);
   useImperativeHandle<InputHandle | null, InputHandle | null>(ref, () => input.current, []);
 

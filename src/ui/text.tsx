@@ -38,7 +38,7 @@ export function Text({
 
 const styles = StyleSheet.create({
   ...typeScale,
-  base: { fontVariant: ['tabular-nums'], flexShrink: 1 },
+  base: { fontVariant: ['tabular-nums'], flexShrink: 1, position: 'static' },
   centred: { textAlign: 'center' },
 });
 

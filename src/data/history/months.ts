@@ -40,6 +40,9 @@ function observeInOrder(
   }).pipe(map((months) => months.filter(isMonth).map(({ sessions }) => sessions)));
 }
 
+/** Enough to fill a list's first screen. */
+export const FIRST_MONTHS = 3;
+
 /** The latest months that have workouts, or all of them. Months and workouts run newest first. */
 export function observeMonths(db: Database, limit: number | null): Observable<SessionDigest[][]> {
   return observeInOrder(db, 'desc', limit);

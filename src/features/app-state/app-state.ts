@@ -16,6 +16,8 @@ export interface AppState {
   format: Format;
   today: Day;
   activeSession: ActiveSession | null;
+  /** From the tap that starts a workout until its screen is in front. */
+  isStartingWorkout: boolean;
   /** Only while it is running. */
   rest: Rest | null;
   /** The trainee's choice between overlay and pill, for the rest that this set started. */
@@ -37,6 +39,7 @@ export function createAppState({ services }: AppContext): StoreApi<AppState> {
     format: createFormat(preferences.settings.unit, services.region),
     today: dayOf(services.clock.now()),
     activeSession: null,
+    isStartingWorkout: false,
     rest: null,
     restView: null,
     alertPermissions: null,

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { reopenDatabase } from '../../actions/reopen-database';
 import { Button } from '../../ui/button';
 import { ErrorState, LoadingState } from '../../ui/states';
-import type { Query } from './use-query';
+import type { Query } from './query';
 import { useRun } from './use-run';
 
 interface LoadedProps<Data> {

@@ -1,30 +1,21 @@
 import { NavigationContext } from '@react-navigation/native';
 import { use, useEffectEvent, useLayoutEffect, useState } from 'react';
-import type { Observable, Subscription } from 'rxjs';
-import type { Database } from '../../data/database';
+import type { Subscription } from 'rxjs';
 import { useRuntime } from './hooks';
+import { keyOf, type Observe, type Query } from './query';
+import { answerSoFar, takeAnswers } from './read-ahead';
 
-export type Query<Data> =
-  | { status: 'loading'; data?: undefined }
-  | { status: 'failed'; data?: undefined; error: unknown }
-  | { status: 'ready'; data: Data };
-
-/**
- * Follows an `observeX` query. Its arguments are plain data, compared by value. When they change,
- * the old answer stays up until the new one is read.
- */
+/** Follows an `observeX` query. When its arguments change, the old answer stays until the new is read. */
 export function useQuery<Args extends unknown[], Data>(
-  observe: (db: Database, ...args: Args) => Observable<Data>,
+  observe: Observe<Args, Data>,
   ...args: Args
 ): Query<Data> {
   const { store } = useRuntime();
   const screen = use(NavigationContext);
-  const key = JSON.stringify(args);
-  const [answer, setAnswer] = useState<Query<Data>>({ status: 'loading' });
+  const key = keyOf(args);
+  const [answer, setAnswer] = useState(() => answerSoFar(store, observe, args));
 
-  const subscribe = useEffectEvent(() =>
-    store.observe((db) => observe(db, ...args)).subscribe(setAnswer),
-  );
+  const subscribe = useEffectEvent(() => takeAnswers(store, observe, args).subscribe(setAnswer));
   // A layout effect sends the read on its way before the screen is first painted.
   useLayoutEffect(() => {
     let subscription: Subscription | null = screen?.isFocused() === false ? null : subscribe();

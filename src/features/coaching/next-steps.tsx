@@ -1,6 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { from } from 'rxjs';
-import { getOffers } from '../../data/coaching';
+import { offersQuery } from '../../data/coaching';
 import type { FinishedSession } from '../../domain/sessions/types';
 import { Section } from '../../ui/section';
 import { useServices } from '../app-state/hooks';
@@ -11,8 +10,7 @@ import { RoutineUpdateCard } from './routine-update-card';
 
 /** Summary's offers: moving up, the skills opened, and updating the routine. */
 export function NextSteps({ session }: { session: FinishedSession }): ReactNode {
-  const services = useServices();
-  const latest = useQuery((db) => from(getOffers(db, session, services)));
+  const latest = useQuery(offersQuery(useServices()), session);
   // The first answer stays, so that taking one offer leaves the others where they are.
   const [query, setQuery] = useState(latest);
   if (query.status !== 'ready' && query.status !== latest.status) setQuery(latest);

@@ -2,7 +2,8 @@ import { useState } from 'react';
 import { observeTrainee } from '../../data/coaching';
 import type { Trainee } from '../../domain/coaching/starting-targets';
 import { useServices } from '../app-state/hooks';
-import { useQuery, type Query } from '../app-state/use-query';
+import type { Query } from '../app-state/query';
+import { useQuery } from '../app-state/use-query';
 
 export function useTrainee(): Query<Trainee> {
   const { region, clock } = useServices();

@@ -72,6 +72,7 @@ export function ExercisePickerScreen({
 
   return (
     <Screen
+      hasFields
       title={title}
       actions={<CreateButton onPress={create} />}
       toolbar={

@@ -1,7 +1,7 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Plus from 'lucide-react-native/icons/plus';
 import { memo, useDeferredValue, useState, type ReactNode } from 'react';
-import { observeMonths } from '../../data/history/months';
+import { FIRST_MONTHS, observeMonths } from '../../data/history/months';
 import { searchWords } from '../../domain/catalogue/search-words';
 import { Button } from '../../ui/button';
 import { Screen } from '../../ui/screen';
@@ -13,8 +13,6 @@ import { useAppNavigation } from '../navigation/routes';
 import { SearchResults } from './search-results';
 import { WorkoutList } from './workout-list';
 
-const FIRST_MONTHS = 3;
-
 export function HistoryScreen(): ReactNode {
   const navigation = useAppNavigation();
   const [typed, setTyped] = useState('');
@@ -22,6 +20,7 @@ export function HistoryScreen(): ReactNode {
   const searching = searchWords(search).length > 0;
   return (
     <Screen
+      hasFields
       title="History"
       actions={
         <Button

@@ -4,12 +4,16 @@ import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import GitFork from 'lucide-react-native/icons/git-fork';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import { memo, type ReactNode } from 'react';
+import { FIRST_MONTHS, observeMonths } from '../../data/history/months';
 import { Icon } from '../../ui/icon';
 import { Row, useIsCramped } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { themedStyles } from '../../ui/theme';
 import { radius, space } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
+import { useRuntime } from '../app-state/hooks';
+import { readAhead } from '../app-state/read-ahead';
+import { useOnceAtATime } from '../app-state/use-once-at-a-time';
 import { useAppNavigation } from '../navigation/routes';
 
 const DESTINATIONS = [
@@ -24,13 +28,18 @@ export const Destinations = memo(function Destinations(): ReactNode {
   const styles = useStyles();
   const navigation = useAppNavigation();
   const cramped = useIsCramped();
+  const { store } = useRuntime();
+  const open = useOnceAtATime(async (name: (typeof DESTINATIONS)[number]['name']) => {
+    if (name === 'History') await readAhead(store, observeMonths, FIRST_MONTHS);
+    navigation.navigate(name);
+  });
   return (
     <Row wrap role="navigation" style={styles.tiles}>
       {DESTINATIONS.map(({ name, icon }) => (
         <Touchable
           key={name}
           style={[styles.tile, cramped && styles.wide]}
-          onPress={() => navigation.navigate(name)}
+          onPress={() => open(name)}
         >
           <Icon shape={icon} tone="accentInk" />
           <Text variant="caption">{name}</Text>

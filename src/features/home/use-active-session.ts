@@ -10,7 +10,9 @@ export function useActiveSession(): ActiveSession | null {
   const subscribe = useCallback(
     (onChange: () => void) => {
       const stops = [
-        state.subscribe(() => navigation.isFocused() && onChange()),
+        state.subscribe(({ isStartingWorkout }) => {
+          if (navigation.isFocused() && !isStartingWorkout) onChange();
+        }),
         navigation.addListener('focus', onChange),
       ];
       return () => stops.forEach((stop) => stop());

@@ -1,13 +1,12 @@
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
-import { observeGuidance, type Guidance } from '../../data/guidance';
+import { observeGuidance, outlineOf, type Guidance } from '../../data/guidance';
 import { groupBy } from '../../domain/collections';
-import { positionOf } from '../../domain/history/log-entries';
 import { recordsOfUnsaved } from '../../domain/history/unsaved';
 import { runsOf } from '../../domain/sessions/groups';
 import { nextSet } from '../../domain/sessions/next-set';
 import { previousEntry } from '../../domain/sessions/previous';
-import { occurrenceOf, variationsIn } from '../../domain/sessions/sets';
+import { occurrenceOf } from '../../domain/sessions/sets';
 import type { Block, Session } from '../../domain/sessions/types';
 import { useIsCramped } from '../../ui/layout';
 import { EmptyState } from '../../ui/states';
@@ -42,12 +41,7 @@ export function SessionBlocks({
   ...props
 }: BlocksProps & { source: EditedSession }): ReactNode {
   const session = useSession(source);
-  const query = useQuery(
-    observeGuidance,
-    positionOf(session),
-    variationsIn(session),
-    session.sourceRoutineId,
-  );
+  const query = useQuery(observeGuidance, outlineOf(session));
   return (
     <Loaded query={query}>
       {(guidance) => <Blocks {...props} session={session} guidance={guidance} />}

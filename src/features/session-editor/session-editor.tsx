@@ -61,6 +61,7 @@ export function SessionEditor({
 
   return (
     <Screen
+      hasFields
       title={title}
       subtitle={subtitle}
       actions={mainAction}

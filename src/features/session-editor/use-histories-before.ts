@@ -4,7 +4,8 @@ import { positionOf } from '../../domain/history/log-entries';
 import type { Histories, VariationHistory } from '../../domain/history/types';
 import { variationsIn } from '../../domain/sessions/sets';
 import type { Session } from '../../domain/sessions/types';
-import { useQuery, type Query } from '../app-state/use-query';
+import type { Query } from '../app-state/query';
+import { useQuery } from '../app-state/use-query';
 import { useRun } from '../app-state/use-run';
 
 /** What came before the session, for each variation in it. */

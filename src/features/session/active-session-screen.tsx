@@ -10,6 +10,7 @@ import { openAboveHome } from '../navigation/open-above-home';
 import { useAppNavigation } from '../navigation/routes';
 import { useSession, type EditedSession } from '../session-editor/editor-context';
 import { SessionEditor } from '../session-editor/session-editor';
+import { readSummaryAhead } from './read-summary-ahead';
 import { SessionProgress } from './session-progress';
 import { useEndWorkout } from './use-end-workout';
 import { useLiveCommands } from './use-live-commands';
@@ -28,17 +29,19 @@ export function ActiveSessionScreen(): ReactNode {
   const commands = useLiveCommands();
   const { finish, discard } = useEndWorkout();
   const clearToast = useClearToast();
-  const { state } = useRuntime();
+  const runtime = useRuntime();
+  const { state } = runtime;
   const [source, setSource] = useState<EditedSession | null>(null);
   const first = useAppState(({ activeSession }) => (source ? null : activeSession));
   if (first) setSource(follow(state, first));
 
   const onFinish = useOnceAtATime(async () => {
     const ended = await finish();
-    if (ended) clearToast();
-    if (ended === 'discarded') navigation.popToTop();
-    else if (ended)
-      openAboveHome(navigation, { name: 'SessionSummary', params: { sessionId: ended.id } });
+    if (!ended) return;
+    clearToast();
+    if (ended === 'discarded') return navigation.popToTop();
+    await readSummaryAhead(runtime, ended);
+    openAboveHome(navigation, { name: 'SessionSummary', params: { sessionId: ended.id } });
   });
   const onDiscard = useOnceAtATime(async () => {
     const { activeSession } = state.getState();

@@ -1,8 +1,11 @@
 import { startSession, type SessionSource } from '../../actions/start-session';
+import { observeGuidance, outlineOf } from '../../data/guidance';
 import { setProgress } from '../../domain/sessions/totals';
 import type { ActiveSession } from '../../domain/sessions/types';
 import { countOf } from '../../domain/words';
 import { useSheets } from '../../ui/sheets/sheets';
+import { useRuntime } from '../app-state/hooks';
+import { readAhead } from '../app-state/read-ahead';
 import { useOnceAtATime } from '../app-state/use-once-at-a-time';
 import { useRun } from '../app-state/use-run';
 import { openAboveHome, type Destination } from '../navigation/open-above-home';
@@ -12,6 +15,7 @@ import { useEndWorkout } from './use-end-workout';
 /** Starts a workout and opens it. With one under way, it first asks what becomes of that. */
 export function useStartWorkout(): (source: SessionSource) => Promise<void> {
   const navigation = useAppNavigation();
+  const { state, store } = useRuntime();
   const run = useRun('The workout could not be started');
   const sheets = useSheets();
   const { finish, discard } = useEndWorkout();
@@ -33,9 +37,16 @@ export function useStartWorkout(): (source: SessionSource) => Promise<void> {
 
   /** The summary of a workout that was finished to make way opens on top of the new one. */
   async function start(source: SessionSource, ...onTop: Destination[]): Promise<void> {
+    state.setState({ isStartingWorkout: true });
     const { value } = await run(startSession, source);
-    if (value?.started) return openAboveHome(navigation, { name: 'ActiveSession' }, ...onTop);
-    const ended = value && (await makeWay(value.session));
+    if (value?.started) {
+      await readAhead(store, observeGuidance, outlineOf(value.session));
+      openAboveHome(navigation, { name: 'ActiveSession' }, ...onTop);
+    }
+    state.setState({ isStartingWorkout: false });
+    if (!value || value.started) return;
+
+    const ended = await makeWay(value.session);
     if (ended === 'discarded') await start(source);
     else if (ended)
       await start(source, { name: 'SessionSummary', params: { sessionId: ended.id } });

@@ -49,7 +49,7 @@ export function SettingsScreen(): ReactNode {
   });
 
   return (
-    <Screen title="Settings">
+    <Screen hasFields title="Settings">
       <Scroll>
         <Section title="Units and body">
           <Card>

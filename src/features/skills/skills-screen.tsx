@@ -36,6 +36,7 @@ export function SkillsScreen(): ReactNode {
 
   return (
     <Screen
+      hasFields
       title="Skills"
       actions={<CreateButton onPress={() => navigation.navigate('SkillEditor', {})} />}
       toolbar={

@@ -22,6 +22,7 @@ export function RecordsScreen(): ReactNode {
   const found = query.data ? searchTrained(query.data, catalogue, search) : [];
   return (
     <Screen
+      hasFields
       title="Records"
       subtitle="Your best at each load"
       toolbar={<SearchField label="Search records" value={search} onChange={setSearch} />}

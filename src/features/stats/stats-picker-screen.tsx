@@ -25,6 +25,7 @@ export function StatsPickerScreen(): ReactNode {
   const [search, setSearch] = useState('');
   return (
     <Screen
+      hasFields
       title="Choose exercise"
       toolbar={<SearchField label="Search exercises" value={search} onChange={setSearch} />}
     >

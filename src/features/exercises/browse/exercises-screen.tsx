@@ -34,6 +34,7 @@ export function ExercisesScreen(): ReactNode {
 
   return (
     <Screen
+      hasFields
       title="Exercises"
       actions={<CreateButton onPress={create} />}
       toolbar={
