@@ -2,10 +2,10 @@ import { logEntriesOf } from '../../domain/history/log-entries';
 import type { FinishedSession } from '../../domain/sessions/types';
 import { getCatalogue } from '../catalogue';
 import type { Database } from '../database';
-import { getAll, putAll, removeByIds } from '../documents';
-import { getSummaries, summaryId, yearOf } from './cache-documents';
+import { getAll, getByIds, putAll, removeByIds } from '../documents';
+import { getSummaries, yearOf, type SummaryDocument } from './cache-documents';
 import { reviseMonths } from './months';
-import { reviseLog, type Revision } from './variation-logs';
+import { idsToRevise, reviseLog, type Revision } from './variation-logs';
 
 interface HistoryChange {
   /** An edited session is in both lists: as it was, and as it is. */
@@ -41,19 +41,21 @@ function revisionsFor({ removed = [], added = [], rejudge = [] }: HistoryChange)
 export async function refreshHistory(db: Database, change: HistoryChange): Promise<void> {
   const revisions = revisionsFor(change);
   const variationIds = revisions.map(({ variationId }) => variationId);
-  const [catalogue, progress, summaries] = await Promise.all([
+  const [catalogue, progress, summaries, months] = await Promise.all([
     getCatalogue(db),
     getAll(db.progress),
     getSummaries(db, variationIds),
-  ]);
-
-  const replacements = await Promise.all([
     reviseMonths(db, change.removed ?? [], change.added ?? []),
-    ...revisions.map((revision) => {
-      const summary = summaries.find(({ id }) => id === summaryId(revision.variationId));
-      return reviseLog(db, revision, summary, { catalogue, progress });
-    }),
   ]);
+  const summaryOf = ({ variationId }: Revision): SummaryDocument | undefined =>
+    summaries.find(({ history }) => history.variationId === variationId);
+
+  const ids = revisions.flatMap((revision) => idsToRevise(revision, summaryOf(revision)));
+  const cached = new Map((await getByIds(db.cache, ids)).map((found) => [found.id, found]));
+  const replacements = [
+    months,
+    ...revisions.map((one) => reviseLog(one, summaryOf(one), { catalogue, progress, cached })),
+  ];
 
   const documents = replacements.flatMap(({ fresh }) => fresh);
   const staleIds = new Set(replacements.flatMap(({ old }) => old.map(({ id }) => id)));

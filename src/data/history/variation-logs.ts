@@ -5,9 +5,7 @@ import { compareEntries } from '../../domain/history/log-entries';
 import type { LogEntry } from '../../domain/history/types';
 import type { SkillProgress } from '../../domain/skills/types';
 import { pointOf } from '../../domain/stats/session-point';
-import type { Database } from '../database';
-import { getByIds } from '../documents';
-import { entriesIn, getYears, pointsId, summaryId, yearId, yearOf } from './cache-documents';
+import { entriesIn, isYear, pointsId, summaryId, yearId, yearOf } from './cache-documents';
 import type { CacheDocument, Replacement, SummaryDocument } from './cache-documents';
 import { packEntry, packPoint } from './packing';
 
@@ -30,25 +28,37 @@ function onlyAppends(
   return added.every((entry) => compareEntries(entry, last) > 0);
 }
 
+/** The stored log and chart points that a revision replaces, oldest first. */
+export function idsToRevise(
+  { variationId, fromYear }: Revision,
+  summary?: SummaryDocument,
+): string[] {
+  return (summary?.years ?? [])
+    .filter((year) => year >= fromYear)
+    .flatMap((year) => [yearId(variationId, year), pointsId(variationId, year)]);
+}
+
+interface Sources {
+  catalogue: Catalogue;
+  progress: readonly SkillProgress[];
+  /** It holds at least the documents of `idsToRevise`. */
+  cached: ReadonlyMap<string, CacheDocument>;
+}
+
 /** The variation's summary, and its log and chart points from the revision's year on. */
-export async function reviseLog(
-  db: Database,
+export function reviseLog(
   revision: Revision,
   summary: SummaryDocument | undefined,
-  { catalogue, progress }: { catalogue: Catalogue; progress: readonly SkillProgress[] },
-): Promise<Replacement> {
+  { catalogue, progress, cached }: Sources,
+): Replacement {
   const { variationId, fromYear, removedIds, added } = revision;
   const movement = catalogue.movement(variationId);
   const steps = openSteps(variationId, catalogue, progress);
   const knownYears = summary?.years ?? [];
-  const pointIds = knownYears.filter((y) => y >= fromYear).map((y) => pointsId(variationId, y));
-  const [years, charts] = await Promise.all([
-    getYears(db, summary, fromYear),
-    getByIds(db.cache, pointIds),
-  ]);
+  const stored = idsToRevise(revision, summary).flatMap((id) => cached.get(id) ?? []);
+  const years = stored.filter(isYear);
 
   const appends = onlyAppends(revision, summary);
-  const stored: CacheDocument[] = [...years, ...charts];
   const settled = new Map(appends ? stored.map((document) => [document.id, document]) : []);
   const replayed = appends ? [] : years;
   const kept = entriesIn(replayed).filter(({ sessionId }) => !removedIds.has(sessionId));
