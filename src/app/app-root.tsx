@@ -1,6 +1,7 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import type { Runtime } from '../features/app-state/app-state';
-import { RuntimeContext, useRuntime } from '../features/app-state/hooks';
+import { useRuntime } from '../features/app-state/hooks';
+import { RuntimeProvider } from '../features/app-state/runtime-provider';
 import { TimerOverlay } from '../features/timers/timer-overlay';
 import { KitProvider } from '../ui/kit-provider';
 import { Page } from '../ui/page';
@@ -15,7 +16,7 @@ export function AppRoot({ runtime }: { runtime: Runtime }): ReactNode {
   const [attempt, setAttempt] = useState(0);
   const retry = (): void => setAttempt(attempt + 1);
   return (
-    <RuntimeContext value={runtime}>
+    <RuntimeProvider runtime={runtime}>
       <KitProvider key={attempt}>
         <ErrorBoundary
           fallback={(error) => (
@@ -25,7 +26,7 @@ export function AppRoot({ runtime }: { runtime: Runtime }): ReactNode {
           <Launch onRetry={retry} />
         </ErrorBoundary>
       </KitProvider>
-    </RuntimeContext>
+    </RuntimeProvider>
   );
 }
 

@@ -1,5 +1,5 @@
-import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { Icon, type IconShape } from './icon';
 import { themedStyles } from './theme';
 import { radius } from './tokens';
@@ -19,7 +19,7 @@ export function Checkbox({
   checked,
   onToggle,
   inviting,
-  uncheckedIcon = Check,
+  uncheckedIcon,
 }: CheckboxProps): ReactNode {
   const styles = useStyles();
   return (
@@ -30,7 +30,11 @@ export function Checkbox({
       onPress={onToggle}
       style={[styles.box, inviting && styles.inviting, checked && styles.checked]}
     >
-      <Icon shape={checked ? Check : uncheckedIcon} tone={checked ? 'onAccent' : 'muted'} />
+      {uncheckedIcon && !checked ? (
+        <Icon shape={uncheckedIcon} tone="muted" />
+      ) : (
+        <View style={[styles.tick, checked && styles.tickOnAccent]} />
+      )}
     </Touchable>
   );
 }
@@ -44,6 +48,18 @@ const useStyles = themedStyles((colours) => ({
     borderColor: colours.field,
     backgroundColor: colours.field,
   },
+  // Two sides of a box, since a workout has dozens of these and an icon costs several views.
+  tick: {
+    width: 15,
+    height: 8,
+    marginTop: -4,
+    borderLeftWidth: 2,
+    borderBottomWidth: 2,
+    borderRadius: 1,
+    borderColor: colours.muted,
+    transform: [{ rotate: '-45deg' }],
+  },
+  tickOnAccent: { borderColor: colours.onAccent },
   inviting: { borderColor: colours.accentInk, borderStyle: 'dashed' },
   checked: { backgroundColor: colours.accent, borderColor: colours.accentInk },
 }));

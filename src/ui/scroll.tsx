@@ -7,7 +7,7 @@ import {
   type ComponentRef,
   type ReactNode,
 } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { KeyboardRoom } from './keyboard-room';
 import { useReducedMotion } from './motion';
@@ -26,7 +26,8 @@ export function useReveal(): Reveal {
   return provided(use(RevealContext));
 }
 
-interface ScrollProps extends Pick<ViewProps, 'children' | 'style'> {
+interface ScrollProps {
+  children: ReactNode;
   /** Its rows need all the width they can get, so it gives up some margin on a narrow phone. */
   dense?: boolean;
 }
@@ -34,17 +35,17 @@ interface ScrollProps extends Pick<ViewProps, 'children' | 'style'> {
 const ROOMY_WIDTH = 385;
 
 /** A screen's scrolling content, which keeps the field in use above the keyboard. */
-export function Scroll({ children, dense, style }: ScrollProps): ReactNode {
+export function Scroll({ children, dense }: ScrollProps): ReactNode {
   const narrow = useWindowDimensions().width < ROOMY_WIDTH;
   const frame = useRef<ViewHandle>(null);
-  const content = useRef<ViewHandle>(null);
   const scroller = useRef<ComponentRef<typeof KeyboardAwareScrollView>>(null);
   const animated = !useReducedMotion();
   const Scroller = use(KeyboardRoom) ? FieldScroller : ScrollView;
 
   const reveal = useCallback<Reveal>(
     (view, headroom = space.lg) => {
-      void Promise.all([span(frame.current), span(content.current), span(view)]).then(
+      const content = scroller.current?.getInnerViewRef() ?? null;
+      void Promise.all([span(frame.current), span(content), span(view)]).then(
         ([seen, all, target]) => {
           const above = target.top - headroom - seen.top;
           const below = target.bottom + FLOATING_CLEARANCE - seen.bottom;
@@ -63,14 +64,9 @@ export function Scroll({ children, dense, style }: ScrollProps): ReactNode {
         tabIndex={0}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="interactive"
+        contentContainerStyle={[styles.content, dense && narrow && styles.tight]}
       >
-        <View
-          ref={content}
-          collapsable={false}
-          style={[styles.content, dense && narrow && styles.tight, style]}
-        >
-          <RevealContext value={reveal}>{children}</RevealContext>
-        </View>
+        <RevealContext value={reveal}>{children}</RevealContext>
       </Scroller>
     </View>
   );

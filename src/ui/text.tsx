@@ -38,6 +38,7 @@ export function Text({
 
 const styles = StyleSheet.create({
   ...typeScale,
+  // Static, as a browser gives each positioned element a layer to paint and to test for touches.
   base: { fontVariant: ['tabular-nums'], flexShrink: 1, position: 'static' },
   centred: { textAlign: 'center' },
 });

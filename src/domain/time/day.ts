@@ -1,6 +1,5 @@
 import { addDays } from 'date-fns/addDays';
 import { formatISO } from 'date-fns/formatISO';
-import { parseISO } from 'date-fns/parseISO';
 import type { Dated, Day, Instant } from './types';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
@@ -12,7 +11,7 @@ export function dayOf(moment: Instant | Date): Day {
 
 /** The day's local midnight, for date-fns. */
 export function dateOf(day: Day): Date {
-  return parseISO(day);
+  return new Date(`${day}T00:00:00`);
 }
 
 export function shiftDay(day: Day, days: number): Day {

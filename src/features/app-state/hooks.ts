@@ -18,10 +18,16 @@ export function useAppState<Slice>(select: (state: AppState) => Slice): Slice {
   return useStore(useRuntime().state, select);
 }
 
-export const useCatalogue = (): Catalogue => useAppState((state) => state.catalogue);
+export const BasicsContext = createContext<Pick<AppState, 'catalogue' | 'format' | 'today'> | null>(
+  null,
+);
 
-export const useFormat = (): Format => useAppState((state) => state.format);
+const useBasics = () => provided(use(BasicsContext));
+
+export const useCatalogue = (): Catalogue => useBasics().catalogue;
+
+export const useFormat = (): Format => useBasics().format;
 
 export const useSettings = (): Settings => useAppState((state) => state.preferences.settings);
 
-export const useToday = (): Day => useAppState((state) => state.today);
+export const useToday = (): Day => useBasics().today;

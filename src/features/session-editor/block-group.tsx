@@ -11,9 +11,10 @@ import { radius, space } from '../../ui/tokens';
 /** Frames the cards of a pair or circuit. A card on its own gets no frame. */
 export function BlockGroup({ size, children }: { size: number; children: ReactNode }): ReactNode {
   const styles = useStyles();
+  if (size === 1) return children;
   return (
-    <View style={size > 1 && styles.group}>
-      {size > 1 && <GroupLabel size={size} />}
+    <View style={styles.group}>
+      <GroupLabel size={size} />
       {children}
     </View>
   );

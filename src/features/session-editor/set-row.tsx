@@ -35,7 +35,7 @@ export const SetRow = memo(function SetRow({
   cramped,
   ...labels
 }: SetRowProps): ReactNode {
-  const { toggleSet, openSetMenu, focusWeight } = useEditor();
+  const { toggleSet, focusWeight } = useEditor();
   const [error, setError] = useState<string>();
   const refused = useRef(false);
   const onError = useCallback((message: string | undefined) => {
@@ -60,7 +60,7 @@ export const SetRow = memo(function SetRow({
   const main = mainMeasure(exercise);
   const other = otherMeasure(exercise);
   const field = { set, name: labels.name, onError };
-  const lead = <SetLead {...labels} cramped={cramped} onPress={() => openSetMenu(set.id)} />;
+  const lead = <SetLead {...labels} setId={set.id} cramped={cramped} />;
   return (
     <View ref={row} collapsable={false} style={styles.row}>
       {cramped && lead}

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, useDeferredValue, useMemo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Datum, Reading, Series } from '../../domain/stats/series';
 import { factLine } from '../../domain/words';
@@ -60,19 +60,34 @@ interface SeriesListProps<Item extends Datum> {
   children: ReactNode;
 }
 
+interface ListedProps<Item extends Datum> extends Pick<
+  SeriesListProps<Item>,
+  'series' | 'renderRow'
+> {
+  datum: Item;
+}
+
+const Listed = memo(function Listed({ series, datum, renderRow }: ListedProps<Datum>): ReactNode {
+  const row = { datum, reading: series.describe(datum) };
+  return renderRow ? renderRow(row) : <ValueRow {...row} />;
+}) as <Item extends Datum>(props: ListedProps<Item>) => ReactNode;
+
 /** A chart screen's content: the chart, and beneath it every one of its values, newest first. */
 export function SeriesList<Item extends Datum>({
   series,
   heading,
-  renderRow = (props) => <ValueRow {...props} />,
+  renderRow,
   children,
 }: SeriesListProps<Item>): ReactNode {
+  // The values follow in a background render, so that the chart does not wait for them.
+  const listed = useDeferredValue(series, { ...series, data: [] });
+  const data = useMemo(() => [...listed.data].reverse(), [listed]);
   return (
     <TextList
       initialNumToRender={5}
-      data={[...series.data].reverse()}
+      data={data}
       keyExtractor={({ key }) => key}
-      renderItem={({ item }) => <>{renderRow({ datum: item, reading: series.describe(item) })}</>}
+      renderItem={({ item }) => <Listed series={listed} datum={item} renderRow={renderRow} />}
       ListHeaderComponent={
         <Stack gap="md" style={styles.header}>
           {children}
