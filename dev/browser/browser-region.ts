@@ -25,3 +25,11 @@ export function regionOf(language: string): Region {
     usesMetric: !COUNTRIES_WITH_POUNDS.includes(locale.region ?? ''),
   };
 }
+
+/** A phone has its region at hand, whereas loading `Intl`'s data would be a tenth of each launch. */
+export function storedRegionOf(language: string): Region {
+  const key = `rung-region-${language}`;
+  const json = localStorage.getItem(key) ?? JSON.stringify(regionOf(language));
+  localStorage.setItem(key, json);
+  return JSON.parse(json) as Region;
+}

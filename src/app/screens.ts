@@ -41,6 +41,9 @@ const EVERYDAY: (keyof Routes)[] = [
   'History',
   'ExercisePicker',
   'Stats',
+  'Skills',
+  'StartWorkout',
+  'SessionDetail',
 ];
 
 /** Once Home is up, loads the screens of an ordinary visit, one in each idle moment. */

@@ -38,14 +38,14 @@ const ROOMY_WIDTH = 385;
 export function Scroll({ children, dense }: ScrollProps): ReactNode {
   const narrow = useWindowDimensions().width < ROOMY_WIDTH;
   const frame = useRef<ViewHandle>(null);
+  const content = useRef<ViewHandle>(null);
   const scroller = useRef<ComponentRef<typeof KeyboardAwareScrollView>>(null);
   const animated = !useReducedMotion();
   const Scroller = use(KeyboardRoom) ? FieldScroller : ScrollView;
 
   const reveal = useCallback<Reveal>(
     (view, headroom = space.lg) => {
-      const content = scroller.current?.getInnerViewRef() ?? null;
-      void Promise.all([span(frame.current), span(content), span(view)]).then(
+      void Promise.all([span(frame.current), span(content.current), span(view)]).then(
         ([seen, all, target]) => {
           const above = target.top - headroom - seen.top;
           const below = target.bottom + FLOATING_CLEARANCE - seen.bottom;
@@ -64,9 +64,15 @@ export function Scroll({ children, dense }: ScrollProps): ReactNode {
         tabIndex={0}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="interactive"
-        contentContainerStyle={[styles.content, dense && narrow && styles.tight]}
+        contentContainerStyle={styles.track}
       >
-        <RevealContext value={reveal}>{children}</RevealContext>
+        <View
+          ref={content}
+          collapsable={false}
+          style={[styles.content, dense && narrow && styles.tight]}
+        >
+          <RevealContext value={reveal}>{children}</RevealContext>
+        </View>
       </Scroller>
     </View>
   );
@@ -86,5 +92,7 @@ function span(view: ViewHandle | null): Promise<{ top: number; bottom: number }>
 const styles = StyleSheet.create({
   frame: { flex: 1 },
   tight: { paddingHorizontal: 6 },
-  content: { gap: space.md, paddingHorizontal: space.lg, paddingBottom: FLOATING_CLEARANCE },
+  // A column within a column has a browser lay out all of its cards again when one of them changes.
+  track: { flexDirection: 'row', alignItems: 'flex-start' },
+  content: { flex: 1, gap: space.md, paddingHorizontal: space.lg, paddingBottom: FLOATING_CLEARANCE },
 });
