@@ -1,16 +1,8 @@
-import { createContext, use, useSyncExternalStore } from 'react';
+import { createContext, use } from 'react';
 import type { SessionEdit } from '../../domain/sessions/edit-blocks';
-import type { Session, SetEntry } from '../../domain/sessions/types';
+import type { SetEntry } from '../../domain/sessions/types';
 import { provided } from '../../ui/provided';
-
-/** The session being edited. Each part of the screen follows it by itself, so that few have to render. */
-export interface EditedSession {
-  getState: () => Session;
-  subscribe: (onChange: () => void) => () => void;
-}
-
-export const useSession = ({ subscribe, getState }: EditedSession): Session =>
-  useSyncExternalStore(subscribe, getState);
+import type { EditedSession } from './edited-session';
 
 /** What differs between the active session, which stores each change, and a past one's draft. */
 export interface SessionCommands {
@@ -32,6 +24,7 @@ export interface WeightFocus {
 
 /** It never changes, so that it makes no row render. */
 export interface Editor extends SessionCommands {
+  source: EditedSession;
   openSetMenu: (setId: string) => void;
   openBlockMenu: (blockId: string) => void;
   focusWeight: (focus: WeightFocus | null) => void;

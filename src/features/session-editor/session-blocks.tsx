@@ -16,13 +16,8 @@ import { useQuery } from '../app-state/use-query';
 import { useStableCallback } from '../app-state/use-stable-callback';
 import { BlockCard } from './block-card';
 import { BlockGroup } from './block-group';
-import {
-  EditorContext,
-  type Editor,
-  type SessionCommands,
-  type EditedSession,
-  useSession,
-} from './editor-context';
+import { useSession } from './edited-session';
+import { EditorContext, type Editor, type SessionCommands } from './editor-context';
 import { useAdvice } from './use-advice';
 import { useBlockMenu } from './use-block-menu';
 import { useSetMenu } from './use-set-menu';
@@ -30,17 +25,14 @@ import { useSetMenu } from './use-set-menu';
 /** These fill a phone's screen. The others follow in a background render. */
 const FIRST_BLOCKS = 2;
 
-interface BlocksProps extends Pick<Editor, 'focusWeight'> {
+interface BlocksProps extends Pick<Editor, 'source' | 'focusWeight'> {
   commands: SessionCommands;
   /** What follows the blocks. It appears with the last of them, so that it never moves. */
   children: ReactNode;
 }
 
-export function SessionBlocks({
-  source,
-  ...props
-}: BlocksProps & { source: EditedSession }): ReactNode {
-  const session = useSession(source);
+export function SessionBlocks(props: BlocksProps): ReactNode {
+  const session = useSession(props.source);
   const query = useQuery(observeGuidance, outlineOf(session));
   return (
     <Loaded query={query}>
@@ -52,6 +44,7 @@ export function SessionBlocks({
 function Blocks({
   session,
   guidance,
+  source,
   commands,
   focusWeight,
   children,
@@ -78,8 +71,8 @@ function Blocks({
     leavingWeight(useBlockMenu(session, commands.edit, revealed)),
   );
   const editor = useMemo(
-    () => ({ ...commands, focusWeight, openSetMenu, openBlockMenu }),
-    [commands, focusWeight, openSetMenu, openBlockMenu],
+    () => ({ ...commands, source, focusWeight, openSetMenu, openBlockMenu }),
+    [commands, source, focusWeight, openSetMenu, openBlockMenu],
   );
 
   function renderBlock(block: Block): ReactNode {

@@ -11,6 +11,7 @@ import { Text } from '../../ui/text';
 import { space } from '../../ui/tokens';
 import { AmountField } from './amount-field';
 import { columns } from './columns';
+import { useIsDone } from './edited-session';
 import { useEditor } from './editor-context';
 import { SetExtras } from './set-extras';
 import { SetLead, type SetLabels } from './set-lead';
@@ -48,13 +49,13 @@ export const SetRow = memo(function SetRow({
     if (isNext) reveal(row.current, HEADROOM);
   }, [isNext, reveal]);
 
-  async function toggle(): Promise<void> {
+  async function toggle(done: boolean): Promise<void> {
     Keyboard.dismiss();
     focusWeight(null);
     // A refused number has given way to the one before it, which must be seen before it is logged.
-    const waits = refused.current && !set.done;
+    const waits = refused.current && !done;
     refused.current = false;
-    if (!waits) setError(await toggleSet(set));
+    if (!waits) setError(await toggleSet({ ...set, done }));
   }
 
   const main = mainMeasure(exercise);
@@ -74,12 +75,7 @@ export const SetRow = memo(function SetRow({
         ) : (
           <AmountField {...field} measure={main} />
         )}
-        <Checkbox
-          label={`${labels.name} done`}
-          checked={set.done}
-          inviting={isNext}
-          onToggle={toggle}
-        />
+        <DoneBox setId={set.id} label={`${labels.name} done`} inviting={isNext} onToggle={toggle} />
       </View>
       {set.sides && (
         <>
@@ -109,6 +105,25 @@ export const SetRow = memo(function SetRow({
     </View>
   );
 });
+
+interface DoneBoxProps {
+  setId: string;
+  label: string;
+  inviting: boolean;
+  onToggle: (done: boolean) => unknown;
+}
+
+function DoneBox({ setId, inviting, label, onToggle }: DoneBoxProps): ReactNode {
+  const done = useIsDone(useEditor().source, setId);
+  return (
+    <Checkbox
+      label={label}
+      checked={done}
+      inviting={inviting && !done}
+      onToggle={() => onToggle(done)}
+    />
+  );
+}
 
 function FurtherLine({ label, children }: { label: string; children: ReactNode }): ReactNode {
   return (

@@ -8,7 +8,7 @@ import { useAppState, useRuntime } from '../app-state/hooks';
 import { useOnceAtATime } from '../app-state/use-once-at-a-time';
 import { openAboveHome } from '../navigation/open-above-home';
 import { useAppNavigation } from '../navigation/routes';
-import { useSession, type EditedSession } from '../session-editor/editor-context';
+import { useSession, type EditedSession } from '../session-editor/edited-session';
 import { SessionEditor } from '../session-editor/session-editor';
 import { readSummaryAhead } from './read-summary-ahead';
 import { SessionProgress } from './session-progress';

@@ -1,5 +1,5 @@
 import Timer from 'lucide-react-native/icons/timer';
-import { memo, type ReactNode } from 'react';
+import { memo, useDeferredValue, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { adjustRest } from '../../actions/active-session';
 import { formatClock } from '../../domain/format/durations';
@@ -17,10 +17,12 @@ import { overlayOf } from './timer-view';
 
 export function RestPill(): ReactNode {
   const rest = useAppState((state) => (overlayOf(state) ? null : state.rest));
-  return rest && <Pill rest={rest} />;
+  // The tick that starts a rest is painted first.
+  const shown = useDeferredValue(rest);
+  return rest && shown && <Pill rest={shown} />;
 }
 
-function Pill({ rest }: { rest: Rest }): ReactNode {
+const Pill = memo(function Pill({ rest }: { rest: Rest }): ReactNode {
   const styles = useStyles();
   const { state } = useRuntime();
   const left = secondsLeft(rest, useNow(rest.endsAt));
@@ -49,7 +51,7 @@ function Pill({ rest }: { rest: Rest }): ReactNode {
       </View>
     </View>
   );
-}
+});
 
 const Adjust = memo(function Adjust({ bySec }: { bySec: number }): ReactNode {
   const styles = useStyles();
