@@ -17,16 +17,20 @@ export type RemotePreview = { [Name in keyof PreviewControls]: Remote<PreviewCon
   open: (options?: OpenOptions) => Promise<void>;
 };
 
+export function addressFor(url: string, { now, ...given }: OpenOptions): string {
+  const conditions: Conditions =
+    now === undefined ? given : { ...given, clockOffsetMs: now - Date.now() };
+  const address = new URL(url);
+  address.searchParams.set(CONDITIONS_PARAMETER, JSON.stringify(conditions));
+  return address.href;
+}
+
 /** The page's `window.preview`, to call from Node. */
 export function remotePreview(page: Page, url: string): RemotePreview {
   const started = (): Promise<unknown> => page.waitForFunction(() => 'preview' in window);
 
-  async function open({ now, ...given }: OpenOptions = {}): Promise<void> {
-    const conditions: Conditions =
-      now === undefined ? given : { ...given, clockOffsetMs: now - Date.now() };
-    const address = new URL(url);
-    address.searchParams.set(CONDITIONS_PARAMETER, JSON.stringify(conditions));
-    await page.goto(address.href);
+  async function open(options: OpenOptions = {}): Promise<void> {
+    await page.goto(addressFor(url, options));
     await started();
     await page.waitForFunction(() => window.preview.events('splash-hidden').length > 0);
   }
