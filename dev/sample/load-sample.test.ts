@@ -18,7 +18,7 @@ it('replaces what was stored, and what is derived from it', async () => {
     expect(await getAll(db.progress)).toEqual(sample.skillProgress);
     expect(await getAll(db.routines)).toHaveLength(3);
     const [pullUps] = await getSummaries(db, ['pull-up.standard']);
-    expect(pullUps.history.sessionCount).toBe(12);
+    expect(pullUps.sessionCount).toBe(12);
   });
   await store.close();
 });

@@ -2,7 +2,7 @@ import { getCatalogue } from '../data/catalogue';
 import type { Database } from '../data/database';
 import { removeByIds } from '../data/documents';
 import { putFinishedSessions } from '../data/history/finished-sessions';
-import { getSurroundings, historiesBefore } from '../data/history/queries';
+import { getHistoriesBefore } from '../data/history/surroundings';
 import { getPreferences } from '../data/preferences';
 import { getActiveSession, updateActiveSession } from '../data/sessions';
 import { positionOf, type LogPosition } from '../domain/history/log-entries';
@@ -29,12 +29,12 @@ export function readActiveSession({ store }: AppContext): Promise<ActiveSession 
 }
 
 /** What a session that starts at `position` takes its previous values from. */
-export async function readHistoriesBefore(
+export function readHistoriesBefore(
   { store }: AppContext,
   position: LogPosition,
   variationIds: readonly string[],
 ): Promise<Histories> {
-  return historiesBefore(await store.read((db) => getSurroundings(db, position, variationIds)));
+  return store.read((db) => getHistoriesBefore(db, position, variationIds));
 }
 
 async function getRecordsOfSet(
@@ -44,8 +44,8 @@ async function getRecordsOfSet(
 ): Promise<PersonalRecord[]> {
   const placed = findSet(session, setId);
   if (!placed) return [];
-  const surroundings = await getSurroundings(db, positionOf(session), [placed.block.variationId]);
-  const records = recordsOfUnsaved(session, historiesBefore(surroundings), await getCatalogue(db));
+  const before = await getHistoriesBefore(db, positionOf(session), [placed.block.variationId]);
+  const records = recordsOfUnsaved(session, before, await getCatalogue(db));
   return records.filter((record) => record.setEntryId === setId);
 }
 

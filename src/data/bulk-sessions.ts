@@ -1,12 +1,11 @@
-import { chunk, groupBy } from '../domain/collections';
+import { chunk } from '../domain/collections';
 import { eachAtPace, type Pace } from '../domain/pace';
 import type { FinishedSession, Session } from '../domain/sessions/types';
 import type { Database } from './database';
-import { yearOf } from './history/cache-documents';
 import { putFinishedSessions, removeFinishedSessions } from './history/finished-sessions';
 import { getActiveSession, scanFinishedSessions } from './sessions';
 
-const MOST_AT_ONCE = 400;
+const MOST_AT_ONCE = 200;
 
 export function countFinishedSessions(db: Database): Promise<number> {
   return db.sessions.count({ selector: { status: 'finished' } }).exec();
@@ -21,11 +20,10 @@ export async function getEverySession(db: Database, pace: Pace): Promise<Session
   return active ? [...sessions, active] : sessions;
 }
 
-/** Oldest first and never across a year, since a year of a variation's log is replayed whole. */
+/** Oldest first, so that each piece only adds to the end of what the one before it left. */
 function piecesOf(sessions: readonly FinishedSession[]): FinishedSession[][] {
   const oldestFirst = [...sessions].sort((a, b) => a.startedAt - b.startedAt);
-  const years = groupBy(oldestFirst, ({ startedAt }) => yearOf(startedAt));
-  return [...years.values()].flatMap((year) => chunk(year, MOST_AT_ONCE));
+  return chunk(oldestFirst, MOST_AT_ONCE);
 }
 
 export async function addManySessions(

@@ -6,7 +6,7 @@ import { variationsIn } from '../domain/sessions/sets';
 import type { Session } from '../domain/sessions/types';
 import type { Standings } from '../domain/skills/standing';
 import type { Database } from './database';
-import { observeHistoriesBefore } from './history/queries';
+import { observeHistoriesBefore } from './history/surroundings';
 import { observeRoutine } from './routines';
 import { observeActiveSession } from './sessions';
 import { observeStandingsOn } from './skills';

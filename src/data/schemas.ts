@@ -132,10 +132,11 @@ export const schemas: { [Name in CollectionName]: RxJsonSchema<Documents[Name]> 
     {
       id,
       history: object,
-      years: list,
+      sessionCount: number,
+      quarters: list,
       trainedAt: instant,
       recordDay: id,
-      year: number,
+      quarter: number,
       opening: object,
       entries: list,
       variationId: id,

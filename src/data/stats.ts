@@ -1,5 +1,5 @@
 import { combineLatest, map, of, switchMap, type Observable } from 'rxjs';
-import type { Histories, VariationHistory } from '../domain/history/types';
+import type { Histories, TrainedHistories, VariationHistory } from '../domain/history/types';
 import type { SkillStanding } from '../domain/skills/standing';
 import type { JourneySources } from '../domain/stats/journey';
 import { FEWEST_SESSIONS, usefulVariation } from '../domain/stats/metrics';
@@ -7,10 +7,11 @@ import type { Training } from '../domain/stats/overview';
 import { rangeStart, type TimeRange } from '../domain/stats/ranges';
 import type { SessionPoint } from '../domain/stats/session-point';
 import { byDay } from '../domain/time/day';
+import { shiftDay } from '../domain/time/day';
 import type { Day } from '../domain/time/types';
 import type { Database } from './database';
 import { getByIds, observeAll } from './documents';
-import { idsFrom, isPoints, pointsId } from './history/cache-documents';
+import { idsFrom, isPoints, pointsId, quarterOf } from './history/cache-documents';
 import { includingActive } from './history/live-queries';
 import { observeFirstDay } from './history/months';
 import { unpackPoint } from './history/packing';
@@ -20,12 +21,12 @@ import { observeChosen, observeStandings } from './skills';
 /** The variation's finished sessions, in the order of their days. */
 export function observePoints(db: Database, variationId: string): Observable<SessionPoint[]> {
   return observeSummaries(db, [variationId]).pipe(
-    map(([summary]) => summary?.years.map((year) => pointsId(variationId, year)) ?? []),
+    map(([summary]) => summary?.quarters.map((quarter) => pointsId(variationId, quarter)) ?? []),
     switchMap((ids) => getByIds(db.cache, ids)),
     map((documents) =>
       documents
         .filter(isPoints)
-        .sort((a, b) => a.year - b.year)
+        .sort((a, b) => a.quarter - b.quarter)
         .flatMap(({ points }) => points.map(unpackPoint))
         // After a flight to the west, a later workout can have an earlier day.
         .sort(byDay),
@@ -37,7 +38,7 @@ export function observePoints(db: Database, variationId: string): Observable<Ses
 const LATELY_TRAINED = 8;
 
 function observeUsefulVariation(db: Database): Observable<string | null> {
-  const hasChart = (histories: Histories): boolean =>
+  const hasChart = (histories: TrainedHistories): boolean =>
     [...histories.values()].some(({ sessionCount }) => sessionCount >= FEWEST_SESSIONS);
   return observeTrainedHistories(db, LATELY_TRAINED).pipe(
     switchMap((lately) => (hasChart(lately) ? of(lately) : observeTrainedHistories(db))),
@@ -68,12 +69,12 @@ export function observeTraining(
   today: Day,
 ): Observable<Training | null> {
   const from = rangeStart(range, today);
-  // Years are cut in UTC, where the morning of 1 January can still be in the year before.
-  const fromYear = from && String(Number(from.slice(0, 4)) - Number(from.endsWith('-01-01')));
-  const years$ = observeAll(db.cache, { selector: idsFrom('points', fromYear) });
-  return combineLatest([observeFirstDay(db), years$]).pipe(
-    map(([firstDay, years]) => {
-      const variations = years
+  // Quarters are cut in UTC, where the morning of the range's first day can still be the day before.
+  const fromQuarter = from && String(quarterOf(Date.parse(shiftDay(from, -1))));
+  const quarters$ = observeAll(db.cache, { selector: idsFrom('points', fromQuarter) });
+  return combineLatest([observeFirstDay(db), quarters$]).pipe(
+    map(([firstDay, quarters]) => {
+      const variations = quarters
         .filter(isPoints)
         .map(({ variationId, points }) => ({ variationId, points: points.map(unpackPoint) }));
       return firstDay === null ? null : { range, today, firstDay, variations };

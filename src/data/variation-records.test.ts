@@ -34,8 +34,8 @@ test('the first set stands as the baseline, however long ago, until the active w
   expect(recent[0]).toMatchObject({ endedAt: null, sets: [{ reps: 6 }] });
 });
 
-test('the first estimate is a baseline of its own', async () => {
-  await train(2, [reps(15)], { bodyWeightKg: 80 });
+test.each([2, 400])('the first estimate is a baseline of its own, %i days on', async (days) => {
+  await train(days, [reps(15)], { bodyWeightKg: 80 });
   expect(await standing()).toEqual(['maxReps 15 baseline', 'no-fitting-set']);
   await train(1, [reps(6, 20)], { bodyWeightKg: 80 });
   expect(await standing()).toEqual(['maxReps 15 baseline', 'maxWeight 20', 'e1rm 120 baseline']);

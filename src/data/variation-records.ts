@@ -1,6 +1,10 @@
-import { combineLatest, map, type Observable } from 'rxjs';
+import { combineLatest, map, switchMap, type Observable } from 'rxjs';
 import type { Movement } from '../domain/catalogue/catalogue';
-import { variationRecordsOf, type VariationRecords } from '../domain/catalogue/variation-records';
+import {
+  settlesRecords,
+  variationRecordsOf,
+  type VariationRecords,
+} from '../domain/catalogue/variation-records';
 import { emptyHistory } from '../domain/history/fold';
 import { compareEntries, logEntriesOf } from '../domain/history/log-entries';
 import type { Histories, LogEntry } from '../domain/history/types';
@@ -32,7 +36,13 @@ export function observeVariationReport(
 ): Observable<VariationReport> {
   return combineLatest([
     observeLiveHistories(db, [variationId]),
-    observeLog(db, variationId),
+    observeCatalogue(db).pipe(
+      switchMap(({ movement }) =>
+        observeLog(db, variationId, (first, { bests }) =>
+          settlesRecords(first, bests, movement(variationId)),
+        ),
+      ),
+    ),
     observeActiveSession(db),
     observeCatalogue(db),
   ]).pipe(

@@ -22,8 +22,13 @@ export function maxBy<Item>(
   valueOf: (item: Item) => number,
 ): Item | undefined {
   let best: Item | undefined;
+  let most = 0;
   for (const item of items) {
-    if (best === undefined || valueOf(item) > valueOf(best)) best = item;
+    const value = valueOf(item);
+    if (best === undefined || value > most) {
+      best = item;
+      most = value;
+    }
   }
   return best;
 }

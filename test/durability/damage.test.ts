@@ -59,7 +59,9 @@ describe('a damaged cache', () => {
   });
 
   test('never reaches a screen, which gets the right answer by itself', async () => {
-    const app = await launchUsed(() => spoil('cache', `id = 'log/${PULL_UP}/2025'`, UNPARSABLE));
+    const app = await launchUsed(() =>
+      spoil('cache', `id LIKE 'log/${PULL_UP}/2025_'`, UNPARSABLE),
+    );
     const shown = watch(app, observeLog, PULL_UP);
     await settle(app);
     expect(shown.map(({ data }) => data.length)).toEqual([3]);

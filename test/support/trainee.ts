@@ -8,6 +8,7 @@ import { moveUp } from '../../src/actions/coaching/next-steps';
 import { startSession } from '../../src/actions/start-session';
 import { programmes } from '../../src/catalogue/programmes';
 import { getOffers, getTrainee } from '../../src/data/coaching';
+import { getHistories } from '../../src/data/history/queries';
 import { observeDueRoutine } from '../../src/data/routines';
 import { applyTarget } from '../../src/domain/coaching/target/apply-target';
 import { todaysTarget } from '../../src/domain/coaching/target/todays-target';
@@ -32,6 +33,7 @@ export async function trainAsTold(app, canDo) {
   const routine = await look(app, observeDueRoutine);
   const { session } = await startSession(app, { from: 'routine', routineId: routine.id });
   const histories = await readHistoriesBefore(app, positionOf(session), variationsIn(session));
+  const trained = await app.store.read((db) => getHistories(db, variationsIn(session)));
   const trainee = await app.store.read((db) => getTrainee(db, region, clock.now()));
 
   const targets = {};
@@ -46,7 +48,7 @@ export async function trainAsTold(app, canDo) {
   const perform = ({ variationId, sets }) =>
     sets.map((set, index) => {
       const measure = set.holdSec === null ? 'reps' : 'holdSec';
-      const most = canDo({ set, index, practice: histories.get(variationId).sessionCount });
+      const most = canDo({ set, index, practice: trained.get(variationId)?.sessionCount ?? 0 });
       return { ...set, [measure]: Math.min(set[measure], Math.floor(most)) };
     });
   await editActiveSession(

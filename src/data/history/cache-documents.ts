@@ -8,31 +8,32 @@ import { getByIds } from '../documents';
 import { unpackEntry, type PackedEntry, type PackedPoint } from './packing';
 
 /** Raise it when these documents, or a rule that they are derived by, change. */
-export const CACHE_VERSION = 2;
+export const CACHE_VERSION = 3;
 
 /** What a variation's finished sessions amount to. */
 export interface SummaryDocument {
   id: string;
   history: VariationHistory;
-  /** The years that have a log, in order. */
-  years: number[];
+  sessionCount: number;
+  /** The quarters that have a log, in order. */
+  quarters: number[];
   trainedAt: Instant;
   /** The day of its newest record, or empty when its last week had none. */
   recordDay: Day;
 }
 
-/** One year of a variation's log. A change is replayed from its year's opening, not from the start. */
-interface YearDocument {
+/** One quarter of a variation's log. A change is replayed from its quarter's opening, not from the start. */
+interface LogDocument {
   id: string;
-  year: number;
+  quarter: number;
   opening: VariationHistory;
   entries: PackedEntry[];
 }
 
-/** The same year without its sets, which is all that a chart has to read. */
+/** The same quarter without its sets, which is all that a chart has to read. */
 interface PointsDocument {
   id: string;
-  year: number;
+  quarter: number;
   variationId: string;
   points: PackedPoint[];
 }
@@ -44,7 +45,7 @@ interface MonthDocument {
 }
 
 export type CacheDocument = { id: string } & Partial<
-  SummaryDocument & YearDocument & PointsDocument & MonthDocument
+  SummaryDocument & LogDocument & PointsDocument & MonthDocument
 >;
 
 /** Old documents go, unless a fresh one has their id. */
@@ -55,11 +56,12 @@ export interface Replacement {
 
 export const summaryId = (variationId: string): string => `summary/${variationId}`;
 
-export const yearId = (variationId: string, year: number): string => `log/${variationId}/${year}`;
+export const logId = (variationId: string, quarter: number): string =>
+  `log/${variationId}/${quarter}`;
 
-/** The year comes first, so that every variation's points since some year are one run of ids. */
-export const pointsId = (variationId: string, year: number): string =>
-  `points/${year}/${variationId}`;
+/** The quarter comes first, so that every variation's points since some quarter are one run of ids. */
+export const pointsId = (variationId: string, quarter: number): string =>
+  `points/${quarter}/${variationId}`;
 
 export const monthId = (day: Day): string => `month/${monthOf(day)}`;
 
@@ -68,13 +70,16 @@ export function idsFrom(kind: 'points' | 'month', first = ''): MangoQuerySelecto
   return { id: { $gte: `${kind}/${first}`, $lt: `${kind}/~` } };
 }
 
-/** In UTC, so that the years cut the log in the order it is replayed. */
-export const yearOf = (startedAt: Instant): number => new Date(startedAt).getUTCFullYear();
+/** 20274 is the last quarter of 2027. In UTC, so that it cuts the log in the order it is replayed. */
+export function quarterOf(moment: Instant): number {
+  const date = new Date(moment);
+  return date.getUTCFullYear() * 10 + Math.floor(date.getUTCMonth() / 3) + 1;
+}
 
 export const isSummary = (document: CacheDocument): document is SummaryDocument =>
   document.history !== undefined;
 
-export const isYear = (document: CacheDocument): document is YearDocument =>
+export const isLog = (document: CacheDocument): document is LogDocument =>
   document.entries !== undefined;
 
 export const isPoints = (document: CacheDocument): document is PointsDocument =>
@@ -83,8 +88,8 @@ export const isPoints = (document: CacheDocument): document is PointsDocument =>
 export const isMonth = (document: CacheDocument): document is MonthDocument =>
   document.sessions !== undefined;
 
-export function entriesIn(years: readonly YearDocument[]): LogEntry[] {
-  return years.flatMap(({ entries }) => entries.map(unpackEntry));
+export function entriesIn(quarters: readonly LogDocument[]): LogEntry[] {
+  return quarters.flatMap(({ entries }) => entries.map(unpackEntry));
 }
 
 export async function getSummaries(
@@ -94,15 +99,12 @@ export async function getSummaries(
   return (await getByIds(db.cache, variationIds.map(summaryId))).filter(isSummary);
 }
 
-/** The variation's log from that year on, oldest first. */
-export async function getYears(
+/** Oldest first. */
+export async function getLogs(
   db: Database,
-  summary: SummaryDocument | undefined,
-  fromYear: number,
-): Promise<YearDocument[]> {
-  if (!summary) return [];
-  const ids = summary.years
-    .filter((year) => year >= fromYear)
-    .map((year) => yearId(summary.history.variationId, year));
-  return (await getByIds(db.cache, ids)).filter(isYear).sort((a, b) => a.year - b.year);
+  variationId: string,
+  quarters: readonly number[],
+): Promise<LogDocument[]> {
+  const ids = quarters.map((quarter) => logId(variationId, quarter));
+  return (await getByIds(db.cache, ids)).filter(isLog).sort((a, b) => a.quarter - b.quarter);
 }

@@ -11,9 +11,10 @@ import { observeCatalogue } from '../catalogue';
 import type { Database } from '../database';
 import { observeAll, observeByIds } from '../documents';
 import { observeActiveSession, observeFinishedSession } from '../sessions';
-import { isYear, yearId, yearOf } from './cache-documents';
+import { isLog, logId, quarterOf } from './cache-documents';
 import { unpackEntry } from './packing';
-import { historiesOf, observeSurroundings } from './queries';
+import { historiesOf } from './queries';
+import { observeSurroundings } from './surroundings';
 
 // The cache leaves the active session out, so that a tick is one write. These queries replay it
 // on top, in its place by start time.
@@ -80,11 +81,11 @@ export interface JudgedSession {
 
 function observeRecordsOf(db: Database, session: FinishedSession): Observable<JudgedSession> {
   const variationIds = variationsIn(session);
-  const logIds = variationIds.map((id) => yearId(id, yearOf(session.startedAt)));
+  const logIds = variationIds.map((id) => logId(id, quarterOf(session.startedAt)));
   return combineLatest([observeByIds(db.cache, logIds), observeActiveReplay(db)]).pipe(
     map(([logs, replay]) => {
       const records = variationIds.flatMap((variationId, index) => {
-        const stored = logs.filter(isYear).find(({ id }) => id === logIds[index]);
+        const stored = logs.filter(isLog).find(({ id }) => id === logIds[index]);
         const own = stored?.entries.filter(([sessionId]) => sessionId === session.id) ?? [];
         const entries = [...(replay.get(variationId)?.entries ?? []), ...own.map(unpackEntry)];
         return entries.find(({ sessionId }) => sessionId === session.id)?.records ?? [];

@@ -3,9 +3,9 @@ import type { FinishedSession } from '../../domain/sessions/types';
 import { getCatalogue } from '../catalogue';
 import type { Database } from '../database';
 import { getAll, getByIds, putAll, removeByIds } from '../documents';
-import { getSummaries, yearOf, type SummaryDocument } from './cache-documents';
+import { getSummaries, quarterOf, summaryId, type Replacement } from './cache-documents';
 import { reviseMonths } from './months';
-import { idsToRevise, reviseLog, type Revision } from './variation-logs';
+import { idsToRevise, reviseLog, type Revision, type Sources } from './variation-logs';
 
 interface HistoryChange {
   /** An edited session is in both lists: as it was, and as it is. */
@@ -15,26 +15,46 @@ interface HistoryChange {
   rejudge?: readonly string[];
 }
 
+/** A change to an old workout rarely has an effect for longer than this many quarters. */
+const USUAL_REACH = 3;
+
 function revisionsFor({ removed = [], added = [], rejudge = [] }: HistoryChange): Revision[] {
   const revisions = new Map<string, Revision>();
-  const touch = (variationId: string, year: number): Revision => {
+  const touch = (variationId: string, from: number, to = from): Revision => {
     const known = revisions.get(variationId);
-    const revision = known ?? { variationId, fromYear: year, removedIds: new Set(), added: [] };
-    revision.fromYear = Math.min(revision.fromYear, year);
+    const revision = known ?? { variationId, from, to, removedIds: new Set(), added: [] };
+    revision.from = Math.min(revision.from, from);
+    revision.to = Math.max(revision.to, to);
     revisions.set(variationId, revision);
     return revision;
   };
-  for (const variationId of rejudge) touch(variationId, -Infinity);
+  for (const variationId of rejudge) touch(variationId, -Infinity, Infinity);
   for (const { id, startedAt, blocks } of removed) {
-    for (const { variationId } of blocks) touch(variationId, yearOf(startedAt)).removedIds.add(id);
+    for (const { variationId } of blocks)
+      touch(variationId, quarterOf(startedAt)).removedIds.add(id);
   }
   for (const session of added) {
-    const year = yearOf(session.startedAt);
+    const quarter = quarterOf(session.startedAt);
     for (const [variationId, entry] of logEntriesOf(session)) {
-      touch(variationId, year).added.push(entry);
+      touch(variationId, quarter).added.push(entry);
     }
   }
   return [...revisions.values()];
+}
+
+async function reviseLogs(
+  db: Database,
+  revisions: readonly Revision[],
+  sources: Sources,
+  reach = USUAL_REACH,
+): Promise<Replacement[]> {
+  const ids = revisions.flatMap((revision) => idsToRevise(revision, reach));
+  const cached = new Map((await getByIds(db.cache, ids)).map((found) => [found.id, found]));
+  if (cached.size < ids.length) throw new Error('A part of the cache cannot be read.');
+  const outcomes = revisions.map((revision) => reviseLog(revision, cached, sources));
+  const unsettled = revisions.filter((_, index) => !outcomes[index]);
+  const further = unsettled.length > 0 ? await reviseLogs(db, unsettled, sources, Infinity) : [];
+  return [...outcomes.filter((outcome) => outcome !== null), ...further];
 }
 
 /** Call it in each transaction that changes what the cache is derived from. */
@@ -47,15 +67,10 @@ export async function refreshHistory(db: Database, change: HistoryChange): Promi
     getSummaries(db, variationIds),
     reviseMonths(db, change.removed ?? [], change.added ?? []),
   ]);
-  const summaryOf = ({ variationId }: Revision): SummaryDocument | undefined =>
-    summaries.find(({ history }) => history.variationId === variationId);
-
-  const ids = revisions.flatMap((revision) => idsToRevise(revision, summaryOf(revision)));
-  const cached = new Map((await getByIds(db.cache, ids)).map((found) => [found.id, found]));
-  const replacements = [
-    months,
-    ...revisions.map((one) => reviseLog(one, summaryOf(one), { catalogue, progress, cached })),
-  ];
+  for (const revision of revisions) {
+    revision.summary = summaries.find(({ id }) => id === summaryId(revision.variationId));
+  }
+  const replacements = [months, ...(await reviseLogs(db, revisions, { catalogue, progress }))];
 
   const documents = replacements.flatMap(({ fresh }) => fresh);
   const staleIds = new Set(replacements.flatMap(({ old }) => old.map(({ id }) => id)));

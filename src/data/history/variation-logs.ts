@@ -1,93 +1,113 @@
+import { deepEqual } from 'rxdb';
 import type { Catalogue } from '../../domain/catalogue/catalogue';
-import { groupBy } from '../../domain/collections';
+import { groupBy, sumBy, unique } from '../../domain/collections';
 import { emptyHistory, fold, openSteps } from '../../domain/history/fold';
 import { compareEntries } from '../../domain/history/log-entries';
-import type { LogEntry } from '../../domain/history/types';
+import type { LogEntry, VariationHistory } from '../../domain/history/types';
 import type { SkillProgress } from '../../domain/skills/types';
 import { pointOf } from '../../domain/stats/session-point';
-import { entriesIn, isYear, pointsId, summaryId, yearId, yearOf } from './cache-documents';
+import { entriesIn, isLog, logId, pointsId, quarterOf, summaryId } from './cache-documents';
 import type { CacheDocument, Replacement, SummaryDocument } from './cache-documents';
 import { packEntry, packPoint } from './packing';
 
 /** What changes in one variation's log. */
 export interface Revision {
   variationId: string;
-  /** −∞ has the whole log judged again. */
-  fromYear: number;
+  summary?: SummaryDocument;
+  /** The quarters that change. From −∞ to ∞ has the whole log judged again. */
+  from: number;
+  to: number;
   removedIds: Set<string>;
   added: LogEntry[];
 }
 
+export interface Sources {
+  catalogue: Catalogue;
+  progress: readonly SkillProgress[];
+}
+
+const ascending = (a: number, b: number): number => a - b;
+
+/** The stored logs and chart points of the quarters that change, and of so many after them. */
+export function idsToRevise({ variationId, summary, from, to }: Revision, more: number): string[] {
+  const known = summary?.quarters ?? [];
+  return [
+    ...known.filter((quarter) => quarter >= from && quarter <= to),
+    ...known.filter((quarter) => quarter > to).slice(0, more),
+  ].flatMap((quarter) => [logId(variationId, quarter), pointsId(variationId, quarter)]);
+}
+
 /** Finishing a workout only adds to the end, which leaves all that is stored as it was. */
-function onlyAppends(
-  { fromYear, removedIds, added }: Revision,
-  summary?: SummaryDocument,
-): boolean {
+function onlyAppends({ summary, from, removedIds, added }: Revision): boolean {
   const last = summary?.history.recent.at(-1);
-  if (!last || fromYear === -Infinity || removedIds.size > 0) return false;
+  if (!last || from === -Infinity || removedIds.size > 0) return false;
   return added.every((entry) => compareEntries(entry, last) > 0);
 }
 
-/** The stored log and chart points that a revision replaces, oldest first. */
-export function idsToRevise(
-  { variationId, fromYear }: Revision,
-  summary?: SummaryDocument,
-): string[] {
-  return (summary?.years ?? [])
-    .filter((year) => year >= fromYear)
-    .flatMap((year) => [yearId(variationId, year), pointsId(variationId, year)]);
+function withSummary(
+  { variationId, summary }: Revision,
+  history: VariationHistory,
+  { old, fresh }: Replacement,
+): Replacement {
+  const [oldLogs, freshLogs] = [old.filter(isLog), fresh.filter(isLog)];
+  const countIn = (logs: typeof oldLogs): number => sumBy(logs, ({ entries }) => entries.length);
+  const untouched = summary?.quarters.filter((one) => !oldLogs.some((log) => log.quarter === one));
+  const last = history.recent.at(-1);
+  const renewed: SummaryDocument | undefined = last && {
+    id: summaryId(variationId),
+    history,
+    sessionCount: (summary?.sessionCount ?? 0) - countIn(oldLogs) + countIn(freshLogs),
+    quarters: [...(untouched ?? []), ...freshLogs.map(({ quarter }) => quarter)].sort(ascending),
+    trainedAt: last.startedAt,
+    recordDay: history.latestRecords.at(-1)?.day ?? '',
+  };
+  return { old: old.concat(summary ?? []), fresh: fresh.concat(renewed ?? []) };
 }
 
-interface Sources {
-  catalogue: Catalogue;
-  progress: readonly SkillProgress[];
-  /** It holds at least the documents of `idsToRevise`. */
-  cached: ReadonlyMap<string, CacheDocument>;
-}
-
-/** The variation's summary, and its log and chart points from the revision's year on. */
+/**
+ * Replays the log from the first quarter that changes, until a later one opens as it did before.
+ * Null if that takes a quarter which is not among the `cached` documents.
+ */
 export function reviseLog(
   revision: Revision,
-  summary: SummaryDocument | undefined,
-  { catalogue, progress, cached }: Sources,
-): Replacement {
-  const { variationId, fromYear, removedIds, added } = revision;
+  cached: ReadonlyMap<string, CacheDocument>,
+  { catalogue, progress }: Sources,
+): Replacement | null {
+  const { variationId, summary, from, to, removedIds } = revision;
   const movement = catalogue.movement(variationId);
   const steps = openSteps(variationId, catalogue, progress);
-  const knownYears = summary?.years ?? [];
-  const stored = idsToRevise(revision, summary).flatMap((id) => cached.get(id) ?? []);
-  const years = stored.filter(isYear);
+  const known = summary?.quarters.filter((quarter) => quarter >= from) ?? [];
+  const added = groupBy(revision.added, ({ startedAt }) => quarterOf(startedAt));
+  const appends = onlyAppends(revision);
 
-  const appends = onlyAppends(revision, summary);
-  const settled = new Map(appends ? stored.map((document) => [document.id, document]) : []);
-  const replayed = appends ? [] : years;
-  const kept = entriesIn(replayed).filter(({ sessionId }) => !removedIds.has(sessionId));
-  const byYear = groupBy([...kept, ...added].sort(compareEntries), (e) => yearOf(e.startedAt));
+  const closing = summary?.history ?? emptyHistory(variationId);
+  const [first] = appends ? [] : known;
+  let history = (first && cached.get(logId(variationId, first))?.opening) || closing;
+  const replacement: Replacement = { old: [], fresh: [] };
 
-  let history = replayed[0]?.opening ?? summary?.history ?? emptyHistory(variationId);
-  const fresh: CacheDocument[] = [];
-  for (const [year, unjudged] of byYear) {
+  for (const quarter of unique([...known, ...added.keys()]).sort(ascending)) {
+    const ids = { log: logId(variationId, quarter), chart: pointsId(variationId, quarter) };
+    const [log, chart] = [cached.get(ids.log), cached.get(ids.chart)];
+    if (known.includes(quarter) && !(log && chart)) return null;
+    if (quarter > to && deepEqual(log?.opening, history))
+      return withSummary(revision, closing, replacement);
+
+    const stored = log && chart ? [log, chart] : [];
+    const unjudged = entriesIn(appends ? [] : stored.filter(isLog))
+      .filter(({ sessionId }) => !removedIds.has(sessionId))
+      .concat(added.get(quarter) ?? [])
+      .sort(compareEntries);
+    replacement.old.push(...stored);
+    if (unjudged.length === 0) continue;
+
     const folded = fold(history, unjudged, movement, steps);
-    const points = folded.entries.flatMap((entry) => pointOf(entry, movement.exercise) ?? []);
-    const [logId, chartId] = [yearId(variationId, year), pointsId(variationId, year)];
-    const { opening = history, entries = [] } = settled.get(logId) ?? {};
-    const plotted = settled.get(chartId)?.points ?? [];
-    fresh.push(
-      { id: logId, year, opening, entries: [...entries, ...folded.entries.map(packEntry)] },
-      { id: chartId, year, variationId, points: [...plotted, ...points.map(packPoint)] },
+    const plotted = folded.entries.flatMap((entry) => pointOf(entry, movement.exercise) ?? []);
+    const { opening = history, entries = [], points = [] } = appends ? { ...log, ...chart } : {};
+    replacement.fresh.push(
+      { id: ids.log, quarter, opening, entries: [...entries, ...folded.entries.map(packEntry)] },
+      { id: ids.chart, quarter, variationId, points: [...points, ...plotted.map(packPoint)] },
     );
     history = folded.history;
   }
-
-  const last = history.recent.at(-1);
-  if (last) {
-    fresh.push({
-      id: summaryId(variationId),
-      history,
-      years: [...knownYears.filter((year) => year < fromYear), ...byYear.keys()],
-      trainedAt: last.startedAt,
-      recordDay: history.latestRecords.at(-1)?.day ?? '',
-    } satisfies SummaryDocument);
-  }
-  return { old: summary ? [summary, ...stored] : [], fresh };
+  return withSummary(revision, history, replacement);
 }

@@ -31,7 +31,17 @@ function baselineOf(
   return undefined;
 }
 
-/** `log` is all that the bests come from, oldest first. */
+/** Whether the start of a log already holds all that `variationRecordsOf` looks for in it. */
+export function settlesRecords(
+  start: readonly LogEntry[],
+  all: Bests,
+  movement: Movement,
+): boolean {
+  if (all.weight && !all.e1rm) return false;
+  return headlineBests(all).every(({ metric }) => baselineOf(metric, start, movement));
+}
+
+/** `log` is what the bests come from, oldest first: all of it, or a start that settles them. */
 export function variationRecordsOf(
   all: Bests,
   log: readonly LogEntry[],

@@ -34,7 +34,6 @@ export function openSteps(
 export function emptyHistory(variationId: string): VariationHistory {
   return {
     variationId,
-    sessionCount: 0,
     bests: NO_BESTS,
     recent: [],
     lastByRoutine: {},
@@ -73,7 +72,6 @@ export function fold(
   const records = [...before.latestRecords, ...entries.flatMap((entry) => entry.records)];
   const history: VariationHistory = {
     variationId: before.variationId,
-    sessionCount: before.sessionCount + entries.length,
     bests,
     recent: [...before.recent, ...entries].slice(-RECENT_ENTRIES),
     lastByRoutine,

@@ -27,7 +27,6 @@ export interface LogEntry {
 /** All that a variation's log amounts to, up to some point. Its size does not grow with the log. */
 export interface VariationHistory {
   variationId: string;
-  sessionCount: number;
   bests: Bests;
   /** The last few entries, oldest first. */
   recent: LogEntry[];
@@ -47,3 +46,5 @@ export interface Surroundings {
   /** The entries after it, which the active session seldom has. */
   later: LogEntry[];
 }
+
+export type TrainedHistories = ReadonlyMap<string, VariationHistory & { sessionCount: number }>;

@@ -1,5 +1,5 @@
 import type { Catalogue, Movement, PlacedStep } from '../catalogue/catalogue';
-import type { Histories } from '../history/types';
+import type { TrainedHistories } from '../history/types';
 import { headlineBests, type HeadlineBest } from '../records/headline';
 import type { Day } from '../time/types';
 
@@ -13,7 +13,7 @@ export interface ImportEarnings {
 /** The bests and skill steps that these sessions hold. */
 export function earningsOfImport(
   sessionIds: ReadonlySet<string>,
-  histories: Histories,
+  histories: TrainedHistories,
   catalogue: Catalogue,
 ): ImportEarnings {
   const trained = [...histories.values()].sort((a, b) => b.sessionCount - a.sessionCount);

@@ -1,5 +1,5 @@
 import type { Exercise } from '../catalogue/types';
-import type { Histories } from '../history/types';
+import type { TrainedHistories } from '../history/types';
 import { isUnloaded } from '../units/weight';
 import type { SessionPoint } from './session-point';
 
@@ -31,7 +31,7 @@ export function usefulMetric({ type }: Exercise, points: readonly SessionPoint[]
 }
 
 /** The one with most sessions, and of those the one with most new records. */
-export function usefulVariation(histories: Histories): string | null {
+export function usefulVariation(histories: TrainedHistories): string | null {
   const [staple] = [...histories.values()].sort(
     (a, b) => b.sessionCount - a.sessionCount || b.latestRecords.length - a.latestRecords.length,
   );

@@ -1,5 +1,5 @@
 import { readHistoriesBefore } from '../../actions/active-session';
-import { observeHistoriesBefore } from '../../data/history/queries';
+import { observeHistoriesBefore } from '../../data/history/surroundings';
 import { positionOf } from '../../domain/history/log-entries';
 import type { Histories, VariationHistory } from '../../domain/history/types';
 import { variationsIn } from '../../domain/sessions/sets';
