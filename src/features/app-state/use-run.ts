@@ -21,7 +21,7 @@ function askToRetry(sheets: Sheets, title: string, error: unknown): Promise<bool
       .ask({
         title,
         error: true,
-        message: `${explainFailure(error)} Everything saved before is safe.`,
+        message: explainFailure(error),
         answers: [{ label: 'Retry', value: true, kind: 'primary' }],
       })
       .then(Boolean)
