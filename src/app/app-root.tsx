@@ -23,24 +23,24 @@ export function AppRoot({ runtime }: { runtime: Runtime }): ReactNode {
             <RecoveryScreen title="Something went wrong" error={error} onRetry={retry} />
           )}
         >
-          <Launch onRetry={retry} />
+          <Launch isRetry={attempt > 0} onRetry={retry} />
         </ErrorBoundary>
       </KitProvider>
     </RuntimeProvider>
   );
 }
 
-function Launch({ onRetry }: { onRetry: () => void }): ReactNode {
+function Launch({ isRetry, onRetry }: { isRetry: boolean; onRetry: () => void }): ReactNode {
   const runtime = useRuntime();
   const [stage, setStage] = useState<'opening' | 'open' | { error: unknown }>('opening');
 
   useEffect(() => {
-    const running = startUp(runtime).subscribe({
+    const running = startUp(runtime, isRetry).subscribe({
       next: () => setStage('open'),
       error: (error: unknown) => setStage({ error }),
     });
     return () => running.unsubscribe();
-  }, [runtime]);
+  }, [runtime, isRetry]);
 
   if (stage === 'opening') {
     return (

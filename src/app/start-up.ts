@@ -1,6 +1,7 @@
 import { combineLatest, defer, distinctUntilChanged, Observable, switchMap } from 'rxjs';
+import { shallow } from 'zustand/shallow';
 import { watchRest } from '../actions/watch-rest';
-import { observeCatalogue } from '../data/catalogue';
+import { getCatalogue, observeCatalogue } from '../data/catalogue';
 import { observeGuidance, outlineOf } from '../data/guidance';
 import { observeHome } from '../data/home';
 import { observePreferences } from '../data/preferences';
@@ -32,7 +33,10 @@ function followRest(runtime: Runtime): () => void {
   return watchRest(runtime, {
     onRest: (rest) => setState({ rest }),
     onRestOver: () => setState({ bulletin: { kind: 'rest-over' } }),
-    onPermissions: (alertPermissions) => setState({ alertPermissions }),
+    onPermissions: (alertPermissions) =>
+      setState((old) =>
+        shallow(old.alertPermissions, alertPermissions) ? old : { alertPermissions },
+      ),
     onAlertFailed: () => setState({ bulletin: { kind: 'alert-failed' } }),
   });
 }
@@ -76,8 +80,9 @@ async function prepareFirstScreen({ store, state }: Runtime): Promise<void> {
 }
 
 /** Opens the database and keeps the app's state current. It emits once screens can be shown. */
-export function startUp(runtime: Runtime): Observable<void> {
-  return defer(runtime.store.open).pipe(
+export function startUp(runtime: Runtime, isRetry: boolean): Observable<void> {
+  const { store } = runtime;
+  return defer(() => (isRetry ? store.open() : store.read(getCatalogue))).pipe(
     switchMap(() => mirror(runtime)),
     distinctUntilChanged(),
     switchMap(() => prepareFirstScreen(runtime)),

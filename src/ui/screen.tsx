@@ -6,7 +6,7 @@ import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './button';
 import { useFocusOnArrival } from './focus';
-import { KeyboardRoom } from './keyboard-room';
+import { KeyboardMayCover } from './keyboard-may-cover';
 import { Row, Stack } from './layout';
 import { Page } from './page';
 import { Pinned, Text, type TextProps } from './text';
@@ -24,11 +24,11 @@ interface HeaderProps {
 }
 
 interface ScreenProps extends HeaderProps {
-  /** It has a text field outside of a sheet. Following the keyboard makes a screen slower to open. */
-  hasFields?: boolean;
+  /** Its content or footer has to stay clear of the keyboard, which makes it slower to open. */
+  avoidsKeyboard?: boolean;
   /** Stays under the header while the content scrolls, such as a search field. */
   toolbar?: ReactNode;
-  /** Stays at the bottom and above the keyboard, such as the main button. */
+  /** Stays at the bottom, such as the main button. */
   footer?: ReactNode;
   /** A `Scroll` or a `List`. */
   children: ReactNode;
@@ -36,22 +36,22 @@ interface ScreenProps extends HeaderProps {
 
 /** Every screen's frame. One with a title has a header with Back. */
 export function Screen({
-  hasFields = false,
+  avoidsKeyboard = false,
   toolbar,
   footer,
   children,
   ...header
 }: ScreenProps): ReactNode {
-  const Bottom = hasFields ? AboveKeyboard : View;
+  const Bottom = avoidsKeyboard ? AboveKeyboard : View;
   return (
     <Page role="main">
-      <KeyboardRoom value={hasFields}>
-        <Pinned>
-          {header.title !== undefined && <Header {...header} />}
-          {!!toolbar && <View style={styles.toolbar}>{toolbar}</View>}
-        </Pinned>
+      <Pinned>
+        {header.title !== undefined && <Header {...header} />}
+        {!!toolbar && <View style={styles.toolbar}>{toolbar}</View>}
+      </Pinned>
+      <KeyboardMayCover value={!avoidsKeyboard}>
         <Stack grow>{children}</Stack>
-      </KeyboardRoom>
+      </KeyboardMayCover>
       <Bottom>
         <Pinned>
           <Floating />

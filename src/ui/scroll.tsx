@@ -9,7 +9,7 @@ import {
 } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
-import { KeyboardRoom } from './keyboard-room';
+import { KeyboardMayCover } from './keyboard-may-cover';
 import { useReducedMotion } from './motion';
 import { provided } from './provided';
 import { FLOATING_CLEARANCE, space } from './tokens';
@@ -34,14 +34,14 @@ interface ScrollProps {
 
 const ROOMY_WIDTH = 385;
 
-/** A screen's scrolling content, which keeps the field in use above the keyboard. */
+/** A screen's scrolling content. */
 export function Scroll({ children, dense }: ScrollProps): ReactNode {
   const narrow = useWindowDimensions().width < ROOMY_WIDTH;
   const frame = useRef<ViewHandle>(null);
   const content = useRef<ViewHandle>(null);
   const scroller = useRef<ComponentRef<typeof KeyboardAwareScrollView>>(null);
   const animated = !useReducedMotion();
-  const Scroller = use(KeyboardRoom) ? FieldScroller : ScrollView;
+  const Scroller = use(KeyboardMayCover) ? ScrollView : FieldScroller;
 
   const reveal = useCallback<Reveal>(
     (view, headroom = space.lg) => {
@@ -94,5 +94,10 @@ const styles = StyleSheet.create({
   tight: { paddingHorizontal: 6 },
   // A column within a column has a browser lay out all of its cards again when one of them changes.
   track: { flexDirection: 'row', alignItems: 'flex-start' },
-  content: { flex: 1, gap: space.md, paddingHorizontal: space.lg, paddingBottom: FLOATING_CLEARANCE },
+  content: {
+    flex: 1,
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    paddingBottom: FLOATING_CLEARANCE,
+  },
 });

@@ -2,7 +2,7 @@ import { use, useEffect, useImperativeHandle, useRef } from 'react';
 import type { ComponentRef, ReactNode, Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import { noteFieldFocused } from './focus';
-import { KeyboardRoom } from './keyboard-room';
+import { KeyboardMayCover } from './keyboard-may-cover';
 import { Labelled } from './labelled';
 import { Row } from './layout';
 import { TypingInSheet } from './sheets/typing-in-sheet';
@@ -23,7 +23,7 @@ const SHEET_OPENING_MS = 200;
 export function Input({ ref, invalid, autoFocus, style, ...props }: InputProps): ReactNode {
   const onTyping = use(TypingInSheet);
   // The preview has no keyboard, so nothing else would show that one covers this field.
-  if (!onTyping && !use(KeyboardRoom)) throw new Error('A field needs a Screen with hasFields.');
+  if (use(KeyboardMayCover)) throw new Error('A field needs a Screen with avoidsKeyboard.');
   const input = useRef<InputHandle>(null);
   useImperativeHandle<InputHandle | null, InputHandle | null>(ref, () => input.current, []);
 

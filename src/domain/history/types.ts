@@ -47,4 +47,5 @@ export interface Surroundings {
   later: LogEntry[];
 }
 
-export type TrainedHistories = ReadonlyMap<string, VariationHistory & { sessionCount: number }>;
+export type TrainedHistory = VariationHistory & { sessionCount: number };
+export type TrainedHistories = ReadonlyMap<string, TrainedHistory>;

@@ -72,7 +72,7 @@ export function ExercisePickerScreen({
 
   return (
     <Screen
-      hasFields
+      avoidsKeyboard
       title={title}
       actions={<CreateButton onPress={create} />}
       toolbar={

@@ -20,7 +20,6 @@ export function HistoryScreen(): ReactNode {
   const searching = searchWords(search).length > 0;
   return (
     <Screen
-      hasFields
       title="History"
       actions={
         <Button

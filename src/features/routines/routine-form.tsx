@@ -65,7 +65,7 @@ export function RoutineForm({ routine, isStored, isDraft }: RoutineFormProps): R
   );
 
   return (
-    <Screen hasFields title="Routine Editor" actions={<SaveButton onPress={save} />}>
+    <Screen avoidsKeyboard title="Routine Editor" actions={<SaveButton onPress={save} />}>
       <FormProvider {...form}>
         <DraggableList
           items={list.items}

@@ -62,7 +62,7 @@ export function SessionEditor({
 
   return (
     <Screen
-      hasFields
+      avoidsKeyboard
       title={title}
       subtitle={subtitle}
       actions={mainAction}

@@ -49,7 +49,7 @@ export function SettingsScreen(): ReactNode {
   });
 
   return (
-    <Screen hasFields title="Settings">
+    <Screen avoidsKeyboard title="Settings">
       <Scroll>
         <Section title="Units and body">
           <Card>

@@ -36,7 +36,6 @@ export function SkillsScreen(): ReactNode {
 
   return (
     <Screen
-      hasFields
       title="Skills"
       actions={<CreateButton onPress={() => navigation.navigate('SkillEditor', {})} />}
       toolbar={

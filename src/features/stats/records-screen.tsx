@@ -22,7 +22,6 @@ export function RecordsScreen(): ReactNode {
   const found = query.data ? searchTrained(query.data, catalogue, search) : [];
   return (
     <Screen
-      hasFields
       title="Records"
       subtitle="Your best at each load"
       toolbar={<SearchField label="Search records" value={search} onChange={setSearch} />}

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { observeTrainedHistories } from '../../data/history/queries';
 import type { Movement } from '../../domain/catalogue/catalogue';
 import { movementName } from '../../domain/catalogue/movement-name';
-import type { VariationHistory } from '../../domain/history/types';
+import type { TrainedHistory } from '../../domain/history/types';
 import { trainedFirst } from '../../domain/stats/trained-first';
 import { factLine } from '../../domain/words';
 import { RowGroup } from '../../ui/card';
@@ -25,7 +25,6 @@ export function StatsPickerScreen(): ReactNode {
   const [search, setSearch] = useState('');
   return (
     <Screen
-      hasFields
       title="Choose exercise"
       toolbar={<SearchField label="Search exercises" value={search} onChange={setSearch} />}
     >
@@ -58,7 +57,7 @@ function Choice({
   history,
 }: {
   movement: Movement;
-  history?: VariationHistory;
+  history?: TrainedHistory;
 }): ReactNode {
   const navigation = useAppNavigation();
   const format = useFormat();

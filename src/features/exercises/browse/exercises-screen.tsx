@@ -34,7 +34,6 @@ export function ExercisesScreen(): ReactNode {
 
   return (
     <Screen
-      hasFields
       title="Exercises"
       actions={<CreateButton onPress={create} />}
       toolbar={

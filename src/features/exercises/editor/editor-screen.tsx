@@ -14,7 +14,7 @@ interface EditorScreenProps {
 export function EditorScreen({ onSave, children, ...header }: EditorScreenProps): ReactNode {
   const save = useOnceAtATime(onSave);
   return (
-    <Screen hasFields {...header} actions={<SaveButton onPress={save} />}>
+    <Screen avoidsKeyboard {...header} actions={<SaveButton onPress={save} />}>
       <Scroll>{children}</Scroll>
     </Screen>
   );

@@ -42,7 +42,7 @@ export function SkillEditorScreen({ skillId, duplicate }: SkillRoutes['SkillEdit
   const stepsError = formState.errors.steps?.message;
   return (
     <Screen
-      hasFields
+      avoidsKeyboard
       title={isNew ? 'New skill' : 'Edit skill'}
       actions={<SaveButton onPress={() => navigation.isFocused() && save()} />}
       footer={stepsError && <Notice error message={stepsError} />}
