@@ -1,7 +1,6 @@
-import { combineLatest, from, map, type Observable } from 'rxjs';
+import { combineLatest, map, type Observable } from 'rxjs';
 import { offersAfter, type Offers } from '../domain/coaching/offers';
 import type { Trainee } from '../domain/coaching/starting-targets';
-import { rememberWhileKept } from '../domain/remember';
 import type { FinishedSession } from '../domain/sessions/types';
 import type { Region } from '../domain/settings/types';
 import { dayOf } from '../domain/time/day';
@@ -43,10 +42,3 @@ export async function getOffers(
   const routine = (await getRoutines(db)).find(({ id }) => id === session.sourceRoutineId) ?? null;
   return offersAfter(session, routine, { ...trainee, defaultRestSec, newId });
 }
-
-/** The offers as a query, whose arguments have to be plain data. It answers once. */
-export const offersQuery = rememberWhileKept(
-  (services: Services) =>
-    (db: Database, session: FinishedSession): Observable<Offers> =>
-      from(getOffers(db, session, services)),
-);

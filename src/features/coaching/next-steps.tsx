@@ -1,19 +1,13 @@
-import { useState, type ReactNode } from 'react';
-import { offersQuery } from '../../data/coaching';
-import type { FinishedSession } from '../../domain/sessions/types';
+import type { ReactNode } from 'react';
+import type { Offers } from '../../domain/coaching/offers';
 import { Section } from '../../ui/section';
-import { useServices } from '../app-state/hooks';
 import { Loaded } from '../app-state/loaded';
-import { useQuery } from '../app-state/use-query';
+import type { Query } from '../app-state/query';
 import { MoveUpCard } from './move-up-card';
 import { RoutineUpdateCard } from './routine-update-card';
 
 /** Summary's offers: moving up, the skills opened, and updating the routine. */
-export function NextSteps({ session }: { session: FinishedSession }): ReactNode {
-  const latest = useQuery(offersQuery(useServices()), session);
-  // The first answer stays, so that taking one offer leaves the others where they are.
-  const [query, setQuery] = useState(latest);
-  if (query.status !== 'ready' && query.status !== latest.status) setQuery(latest);
+export function NextSteps({ query }: { query: Query<Offers> }): ReactNode {
   if (query.status === 'loading') return null;
   return (
     <Loaded query={query}>

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { loadOnDemand } from '../../ui/load-on-demand';
 import { useReducedMotion } from '../../ui/motion';
@@ -15,7 +15,8 @@ interface Props {
 
 /** The whole movement, as wide as its parent, for a `well` background. */
 export function AnimatedFigure({ figureId, label, height, paused = false }: Props): ReactElement {
-  const player = usePlayer();
+  // Working out the movement is left to a background render, so that the screen does not wait.
+  const player = useDeferredValue(usePlayer() ?? null, null);
   const reducedMotion = useReducedMotion();
   return (
     <View accessible role="img" aria-label={label} style={{ width: '100%', height }}>

@@ -4,6 +4,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { deleteSession } from '../../actions/past-sessions';
 import { observeJudgedSession } from '../../data/history/live-queries';
+import { observeEarnings } from '../../data/skills';
 import { setProgress } from '../../domain/sessions/totals';
 import type { FinishedSession } from '../../domain/sessions/types';
 import { countOf, factLine } from '../../domain/words';
@@ -24,6 +25,7 @@ import { useStartWorkout } from '../session/use-start-workout';
 import { EarnedSteps } from '../skills/earned-steps';
 import type { PastSessionRoutes } from './routes';
 import { SessionResults } from './session-results';
+import { SessionTotals } from './session-totals';
 
 export function SessionDetailScreen({ sessionId }: PastSessionRoutes['SessionDetail']): ReactNode {
   const navigation = useAppNavigation();
@@ -33,6 +35,7 @@ export function SessionDetailScreen({ sessionId }: PastSessionRoutes['SessionDet
   const sheets = useSheets();
   const start = useStartWorkout();
   const query = useQuery(observeJudgedSession, sessionId);
+  const earnings = useQuery(observeEarnings, sessionId);
   const session = query.data?.session;
 
   async function remove(doomed: FinishedSession): Promise<void> {
@@ -82,7 +85,8 @@ export function SessionDetailScreen({ sessionId }: PastSessionRoutes['SessionDet
         <Loaded query={query}>
           {(judged) =>
             judged ? (
-              <SessionResults {...judged}>
+              <>
+                <SessionTotals session={judged.session} />
                 {!!judged.session.notes && (
                   <Section title="Notes">
                     <Card>
@@ -90,8 +94,9 @@ export function SessionDetailScreen({ sessionId }: PastSessionRoutes['SessionDet
                     </Card>
                   </Section>
                 )}
-                <EarnedSteps sessionId={sessionId} />
-              </SessionResults>
+                <EarnedSteps query={earnings} />
+                <SessionResults {...judged} />
+              </>
             ) : (
               <MissingWorkout sessionId={sessionId} />
             )

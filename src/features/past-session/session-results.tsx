@@ -1,15 +1,12 @@
 import { useDeferredValue, type ReactNode } from 'react';
 import { giveSessionBodyWeight } from '../../actions/body-weight';
 import type { JudgedSession } from '../../data/history/live-queries';
-import { formatDuration, formatHoldTime } from '../../domain/format/durations';
 import { bestRecords } from '../../domain/records/headline';
 import { runsOf } from '../../domain/sessions/groups';
-import { durationSec, totalsOf } from '../../domain/sessions/totals';
-import { describeVolume } from '../../domain/stats/series';
+import { totalsOf } from '../../domain/sessions/totals';
 import { bodyWeightQuantity } from '../../domain/units/quantities';
 import { Notice } from '../../ui/notice';
 import { Section } from '../../ui/section';
-import { TotalsGrid } from '../../ui/totals-grid';
 import { useCatalogue, useFormat } from '../app-state/hooks';
 import { useRun } from '../app-state/use-run';
 import { useNumberPrompt } from '../fields/use-number-prompt';
@@ -18,21 +15,13 @@ import { useSaveAsRoutine } from '../routines/use-save-as-routine';
 import { BlockGroup } from '../session-editor/block-group';
 import { LoggedBlock } from './logged-block';
 
-/** A finished workout's totals, records and sets. `children` stand between totals and records. */
-export function SessionResults({
-  session,
-  records,
-  children,
-}: JudgedSession & { children?: ReactNode }): ReactNode {
+/** A finished workout's records and sets. */
+export function SessionResults({ session, records }: JudgedSession): ReactNode {
   const format = useFormat();
   const run = useRun();
   const saveAsRoutine = useSaveAsRoutine();
   const askNumber = useNumberPrompt();
-  const { sets, reps, holdSec, volume, lacksBodyWeight } = totalsOf(
-    session,
-    useCatalogue(),
-    format.unit,
-  );
+  const { lacksBodyWeight } = totalsOf(session, useCatalogue(), format.unit);
 
   // The sets come last on the screen, and follow the rest in a background render.
   const listed = useDeferredValue(session.blocks, []);
@@ -50,16 +39,6 @@ export function SessionResults({
 
   return (
     <>
-      <TotalsGrid
-        totals={[
-          { label: 'Duration', value: formatDuration(durationSec(session)) },
-          { label: 'Total sets', value: format.number(sets) },
-          { label: 'Volume', value: describeVolume(volume, format) },
-          { label: 'Reps', value: format.number(reps) },
-          { label: 'Hold time', value: formatHoldTime(holdSec) },
-        ]}
-      />
-      {children}
       {lacksBodyWeight && (
         <Notice
           message="This workout has no body weight, so its volume counts added weight only and bodyweight exercises get no estimated one-rep max."

@@ -1,16 +1,17 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
+import { observeJudgedSession } from '../../data/history/live-queries';
 import type { ActiveSession } from '../../domain/sessions/types';
 import { Button } from '../../ui/button';
 import { useClearToast } from '../../ui/toasts';
 import type { Runtime } from '../app-state/app-state';
 import { useAppState, useRuntime } from '../app-state/hooks';
+import { readAhead } from '../app-state/read-ahead';
 import { useOnceAtATime } from '../app-state/use-once-at-a-time';
 import { openAboveHome } from '../navigation/open-above-home';
 import { useAppNavigation } from '../navigation/routes';
 import { useSession, type EditedSession } from '../session-editor/edited-session';
 import { SessionEditor } from '../session-editor/session-editor';
-import { readSummaryAhead } from './read-summary-ahead';
 import { SessionProgress } from './session-progress';
 import { useEndWorkout } from './use-end-workout';
 import { useLiveCommands } from './use-live-commands';
@@ -29,8 +30,7 @@ export function ActiveSessionScreen(): ReactNode {
   const commands = useLiveCommands();
   const { finish, discard } = useEndWorkout();
   const clearToast = useClearToast();
-  const runtime = useRuntime();
-  const { state } = runtime;
+  const { state, store } = useRuntime();
   const [source, setSource] = useState<EditedSession | null>(null);
   const first = useAppState(({ activeSession }) => (source ? null : activeSession));
   if (first) setSource(follow(state, first));
@@ -40,7 +40,7 @@ export function ActiveSessionScreen(): ReactNode {
     if (!ended) return;
     clearToast();
     if (ended === 'discarded') return navigation.popToTop();
-    await readSummaryAhead(runtime, ended);
+    await readAhead(store, observeJudgedSession, ended.id);
     openAboveHome(navigation, { name: 'SessionSummary', params: { sessionId: ended.id } });
   });
   const onDiscard = useOnceAtATime(async () => {

@@ -1,5 +1,6 @@
-import type { ReactNode } from 'react';
-import { observeJudgedSession } from '../../data/history/live-queries';
+import { useDeferredValue, type ReactNode } from 'react';
+import { observeJudgedSession, type JudgedSession } from '../../data/history/live-queries';
+import { observeEarnings } from '../../data/skills';
 import { Button } from '../../ui/button';
 import { Stack } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
@@ -9,8 +10,10 @@ import { useFormat, useToday } from '../app-state/hooks';
 import { Loaded } from '../app-state/loaded';
 import { useQuery } from '../app-state/use-query';
 import { NextSteps } from '../coaching/next-steps';
+import { useOffers } from '../coaching/use-offers';
 import { useAppNavigation } from '../navigation/routes';
 import { SessionResults } from '../past-session/session-results';
+import { SessionTotals } from '../past-session/session-totals';
 import { EarnedSteps } from '../skills/earned-steps';
 import type { SessionRoutes } from './routes';
 
@@ -19,6 +22,8 @@ export function SessionSummaryScreen({ sessionId }: SessionRoutes['SessionSummar
   const format = useFormat();
   const today = useToday();
   const query = useQuery(observeJudgedSession, sessionId);
+  // What stands below the totals follows in a background render, while the screen slides in.
+  const isOpen = useDeferredValue(true, false);
   return (
     <Screen
       title="Session Summary"
@@ -39,16 +44,28 @@ export function SessionSummaryScreen({ sessionId }: SessionRoutes['SessionSummar
                   <Text variant="display">{judged.session.title}</Text>
                   <Text tone="muted">Saved · {format.longDay(judged.session.day, today)}</Text>
                 </Stack>
-                <SessionResults {...judged}>
-                  <EarnedSteps sessionId={sessionId} />
-                  {/* A body weight that is given here can master a weighted step. */}
-                  <NextSteps key={judged.session.bodyWeightKg} session={judged.session} />
-                </SessionResults>
+                <SessionTotals session={judged.session} />
+                {/* A body weight that is given here can master a weighted step. */}
+                {isOpen && <Outcome key={judged.session.bodyWeightKg} {...judged} />}
               </>
             )
           }
         </Loaded>
       </Scroll>
     </Screen>
+  );
+}
+
+/** It waits for all of its parts, so that none arrives late and moves the others. */
+function Outcome(judged: JudgedSession): ReactNode {
+  const earnings = useQuery(observeEarnings, judged.session.id);
+  const offers = useOffers(judged.session);
+  if (earnings.status === 'loading' || offers.status === 'loading') return null;
+  return (
+    <>
+      <EarnedSteps query={earnings} />
+      <NextSteps query={offers} />
+      <SessionResults {...judged} />
+    </>
   );
 }

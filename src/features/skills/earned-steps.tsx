@@ -1,6 +1,5 @@
 import Flag from 'lucide-react-native/icons/flag';
 import type { ReactNode } from 'react';
-import { observeEarnings } from '../../data/skills';
 import { movementName } from '../../domain/catalogue/movement-name';
 import type { Skill } from '../../domain/catalogue/types';
 import { describeEvidence } from '../../domain/skills/describe-step';
@@ -18,14 +17,13 @@ import { radius, space } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
 import { useCatalogue, useFormat } from '../app-state/hooks';
 import { Loaded } from '../app-state/loaded';
-import { useQuery } from '../app-state/use-query';
+import type { Query } from '../app-state/query';
 import { MovementThumbnail } from '../exercises/movement-thumbnail';
 import { SkillThumbnail } from './skill-thumbnail';
 import { useOpenSkill } from './use-open-skill';
 
 /** The goals that a finished workout achieved and the steps that it mastered, if any. */
-export function EarnedSteps({ sessionId }: { sessionId: string }): ReactNode {
-  const query = useQuery(observeEarnings, sessionId);
+export function EarnedSteps({ query }: { query: Query<Earnings> }): ReactNode {
   if (query.status === 'loading' || query.data?.steps.length === 0) return null;
   return (
     <Loaded query={query}>
