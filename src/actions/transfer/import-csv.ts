@@ -81,6 +81,7 @@ export function commitImport(
     if (sessions.length === 0 || known.size > 0 || imports.some(({ id }) => id === plan.id)) {
       throw new Refusal('These workouts are in your log already.');
     }
+    const before = await getHistories(db, plan.variationIds);
     await putAll(db.exercises, plan.exercises);
     await putAll(db.variations, plan.variations);
     await addManySessions(db, sessions, pace);
@@ -106,6 +107,6 @@ export function commitImport(
 
     const histories = await getHistories(db, plan.variationIds);
     const sessionIds = new Set(sessions.map(({ id }) => id));
-    return { ...done, ...earningsOfImport(sessionIds, histories, await getCatalogue(db)) };
+    return { ...done, ...earningsOfImport(sessionIds, histories, await getCatalogue(db), before) };
   });
 }

@@ -1,6 +1,7 @@
 import type { Catalogue, Movement, PlacedStep } from '../catalogue/catalogue';
-import type { TrainedHistories } from '../history/types';
-import { headlineBests, type HeadlineBest } from '../records/headline';
+import type { Histories, TrainedHistories } from '../history/types';
+import { headlineBests, headlineOf, type HeadlineBest } from '../records/headline';
+import { NO_BESTS } from '../records/replay';
 import type { Day } from '../time/types';
 
 export interface ImportEarnings {
@@ -10,19 +11,32 @@ export interface ImportEarnings {
   steps: (PlacedStep & { day: Day })[];
 }
 
-/** The bests and skill steps that these sessions hold. */
+function wasHeld(best: HeadlineBest, before = NO_BESTS): boolean {
+  const old = headlineBests(before).find(({ metric }) => metric === best.metric);
+  return old?.sessionId === best.sessionId && headlineOf([old, best]) === old;
+}
+
+/** The bests and skill steps that these sessions hold, and did not hold `before` the import. */
 export function earningsOfImport(
   sessionIds: ReadonlySet<string>,
   histories: TrainedHistories,
   catalogue: Catalogue,
+  before: Histories = new Map(),
 ): ImportEarnings {
   const trained = [...histories.values()].sort((a, b) => b.sessionCount - a.sessionCount);
   const records = trained.map(({ variationId, bests }) => ({
     movement: catalogue.movement(variationId),
-    bests: headlineBests(bests).filter(({ sessionId }) => sessionIds.has(sessionId)),
+    bests: headlineBests(bests).filter(
+      (best) => sessionIds.has(best.sessionId) && !wasHeld(best, before.get(variationId)?.bests),
+    ),
   }));
   const steps = trained
-    .flatMap(({ earned }) => Object.entries(earned))
+    .flatMap(({ variationId, earned }) =>
+      Object.entries(earned).filter(
+        ([stepId, { sessionId }]) =>
+          before.get(variationId)?.earned[stepId]?.sessionId !== sessionId,
+      ),
+    )
     .flatMap(([stepId, { sessionId, day }]) => {
       const placed = catalogue.findStep(stepId);
       return placed && !placed.skill.archived && sessionIds.has(sessionId)
