@@ -17,11 +17,16 @@ export function Pinned({ children }: { children: ReactNode }): ReactNode {
   return <PinnedContext value>{children}</PinnedContext>;
 }
 
+/** So that no line begins with the dot between two facts. */
+const withDotsBound = (words: ReactNode): ReactNode =>
+  typeof words === 'string' ? words.replaceAll(' · ', '\u00A0· ') : words;
+
 export function Text({
   variant = 'body',
   tone = 'text',
   centred,
   style,
+  children,
   ...props
 }: TextProps): ReactNode {
   const tones = useTones();
@@ -32,7 +37,9 @@ export function Text({
       maxFontSizeMultiplier={limit}
       {...props}
       style={[styles.base, styles[variant], tones[tone], centred && styles.centred, style]}
-    />
+    >
+      {withDotsBound(children)}
+    </NativeText>
   );
 }
 

@@ -2,6 +2,7 @@ import Repeat from 'lucide-react-native/icons/repeat';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { groupName } from '../../domain/sessions/groups';
+import { factLine } from '../../domain/words';
 import { Icon } from '../../ui/icon';
 import { Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
@@ -26,7 +27,7 @@ export const GroupLabel = memo(function GroupLabel({ size }: { size: number }): 
     <Row style={styles.label}>
       <Icon shape={Repeat} tone="accentInk" size={14} />
       <Text variant="caption" tone="accentInk">
-        {groupName(size)} · one set of each in turn
+        {factLine(groupName(size), 'one set of each in turn')}
       </Text>
     </Row>
   );
