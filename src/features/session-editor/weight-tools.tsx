@@ -3,7 +3,7 @@ import { useEffect, type ReactNode } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 import { WEIGHT_STEP } from '../../domain/units/weight';
 import { Button, IconButton } from '../../ui/button';
-import { Row } from '../../ui/layout';
+import { Row, useIsCramped } from '../../ui/layout';
 import { useFormat } from '../app-state/hooks';
 import type { Editor, WeightFocus } from './editor-context';
 
@@ -14,21 +14,27 @@ interface WeightToolsProps extends Pick<Editor, 'focusWeight'> {
 /** Sits above the keyboard while a weight is edited. */
 export function WeightTools({ focus, focusWeight }: WeightToolsProps): ReactNode {
   const format = useFormat();
+  const cramped = useIsCramped();
   useEffect(() => {
     const hiding = Keyboard.addListener('keyboardDidHide', () => focusWeight(null));
     return () => hiding.remove();
   }, [focusWeight]);
   return (
     <Row gap="xs" role="toolbar" aria-label="Weight">
-      {[-1, 1].map((steps) => (
-        <Button
-          key={steps}
-          small
-          style={styles.tool}
-          label={`${format.signed(steps * WEIGHT_STEP)} ${format.unit}`}
-          onPress={() => focus.step(steps)}
-        />
-      ))}
+      {[-1, 1].map((steps) => {
+        const change = format.signed(steps * WEIGHT_STEP);
+        const name = `${change} ${format.unit}`;
+        return (
+          <Button
+            key={steps}
+            small
+            style={styles.tool}
+            label={cramped ? change : name}
+            aria-label={name}
+            onPress={() => focus.step(steps)}
+          />
+        );
+      })}
       {focus.flipSign && (
         <Button small style={styles.tool} label="± Assisted" onPress={focus.flipSign} />
       )}
