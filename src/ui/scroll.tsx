@@ -12,7 +12,8 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { KeyboardMayCover } from './keyboard-may-cover';
 import { useReducedMotion } from './motion';
 import { provided } from './provided';
-import { FLOATING_CLEARANCE, space } from './tokens';
+import { clearanceAt, shiftToReveal, type Span } from './reveal';
+import { FLOATING_CLEARANCE, ROOMY_WIDTH, space } from './tokens';
 
 export type ViewHandle = ComponentRef<typeof View>;
 
@@ -32,11 +33,11 @@ interface ScrollProps {
   dense?: boolean;
 }
 
-const ROOMY_WIDTH = 385;
-
 /** A screen's scrolling content. */
 export function Scroll({ children, dense }: ScrollProps): ReactNode {
-  const narrow = useWindowDimensions().width < ROOMY_WIDTH;
+  const { width, fontScale } = useWindowDimensions();
+  const narrow = width < ROOMY_WIDTH;
+  const clearance = clearanceAt(fontScale);
   const frame = useRef<ViewHandle>(null);
   const content = useRef<ViewHandle>(null);
   const scroller = useRef<ComponentRef<typeof KeyboardAwareScrollView>>(null);
@@ -47,14 +48,12 @@ export function Scroll({ children, dense }: ScrollProps): ReactNode {
     (view, headroom = space.lg) => {
       void Promise.all([span(frame.current), span(content.current), span(view)]).then(
         ([seen, all, target]) => {
-          const above = target.top - headroom - seen.top;
-          const below = target.bottom + FLOATING_CLEARANCE - seen.bottom;
-          const shift = Math.min(above, Math.max(0, below));
+          const shift = shiftToReveal(target, seen, { headroom, clearance });
           if (shift !== 0) scroller.current?.scrollTo({ y: seen.top - all.top + shift, animated });
         },
       );
     },
-    [animated],
+    [animated, clearance],
   );
 
   return (
@@ -83,7 +82,7 @@ function FieldScroller(props: ComponentProps<typeof KeyboardAwareScrollView>): R
 }
 
 /** Never resolves for a view that has gone, which leaves nothing to scroll to. */
-function span(view: ViewHandle | null): Promise<{ top: number; bottom: number }> {
+function span(view: ViewHandle | null): Promise<Span> {
   return new Promise((resolve) =>
     view?.measureInWindow((_x, top, _width, height) => resolve({ top, bottom: top + height })),
   );

@@ -1,5 +1,5 @@
 import { createContext, use, useEffect, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { createStore, useStore, type StoreApi } from 'zustand';
 import { announce } from './announce';
 import { Button } from './button';
@@ -9,11 +9,13 @@ import { Stack } from './layout';
 import { provided } from './provided';
 import { Text } from './text';
 import { themedStyles } from './theme';
-import { radius, space } from './tokens';
+import { radius, ROOMY_WIDTH, space } from './tokens';
 
 export interface Toast {
   title: string;
   detail?: string;
+  /** Two short lines at most. Where width is scarce, they take the place of a long detail. */
+  brief?: string;
   icon?: IconShape;
   tone?: 'text' | 'record' | 'danger';
   action?: { label: string; onPress: () => unknown };
@@ -86,12 +88,7 @@ export function ToastOutlet(): ReactNode {
       {toast && (
         <Entrance style={[styles.toast, toast.tone === 'record' && styles.record]}>
           {toast.icon && <Icon shape={toast.icon} tone={toast.tone} />}
-          <Stack grow style={styles.words}>
-            <Text variant="label" tone={toast.tone}>
-              {toast.title}
-            </Text>
-            {!!toast.detail && <Text variant="detail">{toast.detail}</Text>}
-          </Stack>
+          <Words toast={toast} />
           {toast.action && (
             <Button
               small
@@ -107,6 +104,24 @@ export function ToastOutlet(): ReactNode {
         </Entrance>
       )}
     </View>
+  );
+}
+
+function Words({ toast }: { toast: Toast }): ReactNode {
+  const { width, fontScale } = useWindowDimensions();
+  const brief = width / fontScale < ROOMY_WIDTH ? toast.brief : undefined;
+  const detail = brief ?? toast.detail;
+  return (
+    <Stack grow style={useStyles().words}>
+      <Text variant="label" tone={toast.tone} numberOfLines={brief ? 1 : undefined}>
+        {toast.title}
+      </Text>
+      {!!detail && (
+        <Text variant="detail" numberOfLines={brief ? 2 : undefined}>
+          {detail}
+        </Text>
+      )}
+    </Stack>
   );
 }
 

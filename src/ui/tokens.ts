@@ -6,6 +6,9 @@ export const radius = { field: 12, button: 16, card: 18, sheet: 24, round: 999 }
 
 export const TOUCH_TARGET = 44;
 
+/** Most phones are at least this wide. */
+export const ROOMY_WIDTH = 385;
+
 /** On a tablet or in landscape, content stays in a column this wide. */
 export const CONTENT_WIDTH = 640;
 
@@ -20,7 +23,7 @@ export const typeScale = {
   caption: { fontSize: 12, lineHeight: 16, fontWeight: '500' },
 } as const satisfies Record<string, TextStyle>;
 
-/** Room at the end of scrolling content for the rest pill with a toast above it. */
+/** Room at the end of scrolling content for the rest pill with a three-line toast above it. */
 export const FLOATING_CLEARANCE = 168;
 
 /** How far text follows the phone's text size. What does not scroll has to leave room for what does. */

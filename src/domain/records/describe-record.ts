@@ -45,6 +45,8 @@ interface RecordWords extends PerformanceWords {
   was: string;
   /** All of it: "Most reps: 6 reps at +20 kg, was 5 reps". */
   sentence: string;
+  /** "Best 1RM: 112 kg". */
+  brief: string;
 }
 
 function recordName(record: PersonalRecord, { variation }: Movement): string {
@@ -65,8 +67,9 @@ export function describeRecord(
   const before = describePerformance({ ...record, ...record.beaten }, movement, format);
   const name = recordName(record, movement);
   const was = `was ${before.value}${before.load === now.load ? '' : ` ${before.load}`}`;
-  const sentence = `${name}: ${now.value}${now.load ? ` ${now.load}` : ''}, ${was}`;
-  return { ...now, name, was, sentence };
+  const result = now.load ? `${now.value} ${now.load}` : now.value;
+  const brief = `${abbreviateRecord(record)}: ${result}`;
+  return { ...now, name, was, sentence: `${name}: ${result}, ${was}`, brief };
 }
 
 /** Fits under a set's previous values. */

@@ -12,9 +12,12 @@ export function recordToast(
 ): Toast | null {
   if (!records[0]) return null;
   const movement = catalogue.movement(records[0].variationId);
+  const words = records.map((record) => describeRecord(record, movement, format));
+  const detail = words.map(({ sentence }) => sentence).join('\n');
   return {
     title: `New record · ${movementName(movement)}`,
-    detail: records.map((record) => describeRecord(record, movement, format).sentence).join('\n'),
+    detail,
+    brief: words.length > 1 ? words.map(({ brief }) => brief).join('\n') : detail,
     icon: Trophy,
     tone: 'record',
   };
