@@ -1,7 +1,6 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-
-const DOUBLE_TAP_MS = 300;
+import { DOUBLE_TAP_MS } from './second-tap';
 
 /** Covers its parent for a moment, so that a double tap cannot press what its first half brought up. */
 export function DoubleTapGuard(): ReactNode {

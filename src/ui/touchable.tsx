@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { Pressable, StyleSheet, type PressableProps, type ViewProps } from 'react-native';
 import { notePressed } from './focus';
 import type { ViewHandle } from './scroll';
+import { acceptTap } from './second-tap';
 import { TOUCH_TARGET } from './tokens';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress' | 'onPressOut'> {
@@ -26,6 +27,7 @@ export function Touchable({
       {...props}
       role={role}
       onPress={(event) => {
+        if (!acceptTap(event.nativeEvent)) return;
         notePressed(event.currentTarget as ViewHandle);
         onPress();
       }}
