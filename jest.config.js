@@ -11,6 +11,17 @@ const untranspiled = [
   'nanoid',
 ];
 
+const swc = (parser) => [
+  '@swc/jest',
+  {
+    jsc: {
+      target: 'es2022',
+      parser,
+      transform: { react: { runtime: 'automatic' }, useDefineForClassFields: false },
+    },
+  },
+];
+
 module.exports = {
   testTimeout: 600_000,
   maxWorkers: '100%',
@@ -41,7 +52,17 @@ module.exports = {
       preset: '@react-native/jest-preset',
       resolver: 'react-native-reanimated/jest/resolver',
       testMatch: ['<rootDir>/**/*.test.tsx'],
-      transformIgnorePatterns: [`node_modules/(?!(${untranspiled.join('|')})/)`],
+      // The app and React Native go through the preset's Babel, as for a phone. The other libraries
+      // would more than double its time on a cold cache.
+      transform: {
+        'node_modules/(?!@?react-native/).+\\.tsx?$': swc({ syntax: 'typescript', tsx: true }),
+        'node_modules/(?!@?react-native/).+\\.js$': swc({ syntax: 'ecmascript', jsx: true }),
+      },
+      transformIgnorePatterns: [
+        `node_modules/(?!(${untranspiled.join('|')})/)`,
+        // Already compiled, and very large.
+        'node_modules/react-native/Libraries/Renderer/implementations/',
+      ],
       moduleNameMapper: {
         '^lucide-react-native/icons/(.*)$':
           '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
