@@ -49,7 +49,7 @@ function runVictim(...args) {
   return new Promise((resolve, reject) =>
     execFile(
       process.execPath,
-      [join(BUNDLE, 'victim.cjs'), ...args],
+      [join(__dirname, 'kill/start-victim.mjs'), join(BUNDLE, 'victim.cjs'), ...args],
       { env: { TZ: process.env.TZ } },
       (error, writes) =>
         error?.signal === 'SIGKILL'

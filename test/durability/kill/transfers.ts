@@ -2,7 +2,7 @@ import { importRows } from '../../../scripts/fixtures/try-every-feature';
 import { backUp } from '../../../src/actions/transfer/back-up';
 import { openBackup, restoreBackup } from '../../../src/actions/transfer/restore';
 
-// Apart from the other scenarios, whose processes then start without the zip and CSV libraries.
+// Apart from the other scenarios, whose processes then need not run the zip and CSV libraries.
 
 export const importTwoYears = (app) =>
   importRows(app, '2023-05-06,Pull Up,20,', '2024-07-08,Tyre flip,3,90');

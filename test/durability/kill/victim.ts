@@ -7,7 +7,6 @@ import { scenarios } from './scenarios';
 // Ticks a set, and then runs a scenario until the write with the given number. It prints the
 // writes that it came to, and never closes the database.
 
-const [folder, name, fatalWrite] = process.argv.slice(2);
 let writes = null;
 
 function die() {
@@ -15,7 +14,7 @@ function die() {
   process.kill(process.pid, 'SIGKILL');
 }
 
-async function run() {
+export async function run([folder, name, fatalWrite], onceThrough) {
   const data = JSON.parse(readFileSync(join(folder, 'data.json'), 'utf8'));
   const app = folderApp(folder, (what) => {
     if (writes !== null && writes.push(what) > Number(fatalWrite)) die();
@@ -23,7 +22,6 @@ async function run() {
   if (!scenarios[name].isLaunch) await completeSet(app, data.openSetId);
   writes = [];
   await scenarios[name].act(app, data);
+  onceThrough();
   die();
 }
-
-void run();

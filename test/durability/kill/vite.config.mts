@@ -10,7 +10,7 @@ export default defineConfig({
     minify: true,
     emptyOutDir: true,
     rolldownOptions: {
-      output: { format: 'cjs', entryFileNames: 'victim.cjs', chunkFileNames: '[name].cjs' },
+      output: { format: 'cjs', entryFileNames: 'victim.cjs', codeSplitting: false },
     },
   },
 });
