@@ -4,6 +4,7 @@
   <uses-permission android:name="android.permission.SCHEDULE_EXACT_ALARM" />
   <uses-permission android:name="android.permission.VIBRATE" />
 
+  <!-- The app is in English, so a right-to-left phone must not mirror its ticks and charts. -->
   <application
     android:name=".MainApplication"
     android:label="@string/app_name"
@@ -14,7 +15,7 @@
     android:fullBackupContent="@xml/full_backup_content"
     android:theme="@style/AppTheme"
     android:usesCleartextTraffic="${usesCleartextTraffic}"
-    android:supportsRtl="true">
+    android:supportsRtl="false">
     <activity
       android:name=".MainActivity"
       android:label="@string/app_name"
