@@ -28,8 +28,8 @@ export interface Store {
   /** Opens the database, afresh if it is open. A failed query needs this to be tried again. */
   open: () => Promise<void>;
   /**
-   * A write that starts from a fresh install's data. Nothing of what was there stays in the file,
-   * damaged documents included, and all of it stays if this rejects.
+   * A write that starts from a fresh install's data. All that was there goes, damaged documents
+   * included, except a cache table too broken to drop. All of it stays if this rejects.
    */
   replace: (fill: Work<void>) => Promise<void>;
   /** Deletes the file and opens an empty one. */

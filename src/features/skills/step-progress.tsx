@@ -1,6 +1,6 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Flag from 'lucide-react-native/icons/flag';
-import type { ReactNode } from 'react';
+import { memo, useDeferredValue, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import type { PlacedStep } from '../../domain/catalogue/catalogue';
@@ -17,7 +17,6 @@ import { useAppState, useCatalogue, useFormat } from '../app-state/hooks';
 
 interface StepProgressProps {
   placed: PlacedStep;
-  block: Block;
   bodyWeightKg: number | null;
   previous: LogEntry | undefined;
 }
@@ -26,26 +25,31 @@ interface StepProgressProps {
 const ROOMY_WIDTH = 360;
 
 /** How near a live block is to mastering a skill's current step. */
-export function StepProgress({
-  placed,
-  block,
-  bodyWeightKg,
-  previous,
-}: StepProgressProps): ReactNode {
-  const styles = useStyles();
-  const { width } = useWindowDimensions();
-  const fontScale = useTextScale();
+export function StepProgress({ block, ...props }: StepProgressProps & { block: Block }): ReactNode {
   // A variation can be in the workout twice, and mastery pools its sets.
   const blocks = useAppState(
     useShallow(({ activeSession }) =>
       (activeSession?.blocks ?? [block]).filter((one) => one.variationId === block.variationId),
     ),
   );
+  // The tick that changes them is painted first.
+  return <Nearness {...props} blocks={useDeferredValue(blocks)} />;
+}
+
+const Nearness = memo(function Nearness({
+  placed,
+  blocks,
+  bodyWeightKg,
+  previous,
+}: StepProgressProps & { blocks: Block[] }): ReactNode {
+  const styles = useStyles();
+  const { width } = useWindowDimensions();
+  const fontScale = useTextScale();
   const sets = allSets({ blocks }).filter(({ done }) => done);
   const { met, lines } = describeLiveAttempt(
     { today: { sets, bodyWeightKg, endedAt: null }, previous },
     placed,
-    useCatalogue().movement(block.variationId),
+    useCatalogue().movement(placed.step.variationId),
     useFormat(),
   );
 
@@ -63,7 +67,7 @@ export function StepProgress({
       </Text>
     </Row>
   );
-}
+});
 
 const useStyles = themedStyles((colours) => ({
   lines: {
