@@ -14,7 +14,7 @@ interface ServedPreview {
 const HOST = '127.0.0.1';
 
 /** Builds the production preview into a folder of its own and serves it on a free loopback port. */
-export async function servePreview(): Promise<ServedPreview> {
+export async function servePreview({ compressed = true } = {}): Promise<ServedPreview> {
   const outDir = await mkdtemp(join(tmpdir(), 'rung-preview-'));
   const removeBuild = (): Promise<void> => rm(outDir, { recursive: true, force: true });
 
@@ -25,7 +25,11 @@ export async function servePreview(): Promise<ServedPreview> {
       configFile: false,
       appType: 'mpa',
       build: { outDir },
-      preview: { host: HOST, port: 0 },
+      preview: {
+        host: HOST,
+        port: 0,
+        headers: compressed ? {} : { 'Content-Encoding': 'identity' },
+      },
     });
     const { port } = server.httpServer.address() as AddressInfo;
     return { url: `http://${HOST}:${port}/`, close: () => server.close().finally(removeBuild) };
