@@ -1,6 +1,7 @@
 import { defineConfig } from '@playwright/test';
 import { availableParallelism } from 'node:os';
 import { chromiumOptions, PHONE } from './scripts/preview/chromium-options';
+import { LEAN_FLAGS } from './test/flows/support/lean-flags';
 
 export default defineConfig({
   testDir: 'test/flows',
@@ -17,7 +18,9 @@ export default defineConfig({
   reporter: 'list',
   use: {
     ...PHONE,
-    launchOptions: chromiumOptions(),
+    launchOptions: chromiumOptions(LEAN_FLAGS),
+    // Each tap waits for animations to end, so flows have them only where they ask.
+    contextOptions: { reducedMotion: 'reduce' },
     actionTimeout: 60_000,
     screenshot: 'only-on-failure',
   },

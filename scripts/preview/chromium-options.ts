@@ -19,8 +19,11 @@ export const PHONE = {
   locale: 'en-GB',
 } satisfies BrowserContextOptions;
 
-export function chromiumOptions(): LaunchOptions {
-  return { executablePath: process.env.CHROMIUM_PATH || findOnPath(), args: QUIET_FLAGS };
+export function chromiumOptions(flags: string[] = []): LaunchOptions {
+  return {
+    executablePath: process.env.CHROMIUM_PATH || findOnPath(),
+    args: [...QUIET_FLAGS, ...flags],
+  };
 }
 
 function findOnPath(): string {

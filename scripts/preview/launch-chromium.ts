@@ -17,15 +17,17 @@ export interface LaunchedChromium {
 interface ChromiumSettings extends BrowserContextOptions {
   /** A folder that keeps the browser's data for a later launch. By default, a temporary one. */
   profile?: string;
+  flags?: string[];
 }
 
 /** A phone-sized Chromium whose storage is on disk, where Playwright's usual one is in memory. */
 export async function launchChromium({
   profile = '',
+  flags,
   ...options
 }: ChromiumSettings = {}): Promise<LaunchedChromium> {
   const context = await chromium.launchPersistentContext(profile, {
-    ...chromiumOptions(),
+    ...chromiumOptions(flags),
     ...PHONE,
     ...options,
   });

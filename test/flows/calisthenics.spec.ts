@@ -48,7 +48,6 @@ test('three pairs and a triplet take 27 taps, one Minimise and no scrolling', as
       block(id, [reps(6), reps(6), reps(5)], { groupId: `g${index}` }),
     ),
   );
-  await page.emulateMedia({ reducedMotion: 'reduce' });
   await preview.open();
   await preview.loadSample({
     sessions: [workout(blocks, { title: 'Full body', startedAt: Date.now() - DAY })],

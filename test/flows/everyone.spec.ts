@@ -3,7 +3,7 @@ import { faultsOn, loadAxe } from './support/faults';
 import { expect, test } from './support/fixtures';
 import { TOURS } from './support/tour';
 
-test.use({ viewport: { width: 320, height: 700 }, contextOptions: { reducedMotion: 'reduce' } });
+test.use({ viewport: { width: 320, height: 700 } });
 
 for (const [subject, tour] of Object.entries(TOURS)) {
   test(`${subject}: accessible in both themes, and within 320 pt`, async ({ page, preview }) => {

@@ -114,6 +114,7 @@ test('a bundled exercise takes a variation, and its copy keeps the figures', asy
   page,
   preview,
 }) => {
+  await page.emulateMedia({ reducedMotion: 'no-preference' });
   await preview.open();
   await preview.loadSample('twelve-weeks');
   await tap(page, 'Exercises', 'Any equipment');

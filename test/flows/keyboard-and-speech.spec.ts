@@ -20,6 +20,7 @@ async function reach(target, key = 'Tab') {
 }
 
 test('a whole workout by keyboard alone', async ({ page, preview }) => {
+  await page.emulateMedia({ reducedMotion: 'no-preference' });
   const { keyboard } = page;
   async function press(target, key = 'Enter') {
     await reach(target);

@@ -2,6 +2,8 @@ import { block, DAY, reps, workout } from '../support/workouts';
 import { expect, test } from './support/fixtures';
 import { button, checkbox, heading, logSet, tap, text } from './support/steps';
 
+test.use({ contextOptions: { reducedMotion: 'no-preference' } });
+
 test.beforeEach(async ({ preview }) => {
   const earlier = workout([block('dip.standard', [reps(8)])], {
     title: 'Dips',

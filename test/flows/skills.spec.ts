@@ -16,9 +16,6 @@ import {
   text,
 } from './support/steps';
 
-// A moving figure takes the processor time that the steps need.
-test.use({ contextOptions: { reducedMotion: 'reduce' } });
-
 const ROW = 'Australian pull-up';
 const step = (page, number) => control(page, 'group', `Step ${number}`);
 const mastered = (page, number) => checkbox(page, `Step ${number} mastered`);

@@ -13,6 +13,8 @@ import {
   text,
 } from './support/steps';
 
+test.use({ contextOptions: { reducedMotion: 'no-preference' } });
+
 const NEGATIVE = 'Pull-up (negative)';
 const yesterday = (blocks) => workout(blocks, { title: 'Earlier', startedAt: Date.now() - DAY });
 

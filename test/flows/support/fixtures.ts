@@ -4,6 +4,7 @@ import { launchChromium, type LaunchedChromium } from '../../../scripts/preview/
 import { remotePreview } from '../../../scripts/preview/remote-preview';
 import type { OpenOptions, RemotePreview } from '../../../scripts/preview/remote-preview';
 import { watchForProblems } from '../../../scripts/preview/watch-for-problems';
+import { LEAN_FLAGS } from './lean-flags';
 
 interface Fixtures {
   /** Any that are left in this list fail the test. */
@@ -34,7 +35,7 @@ export const test = base.extend<Fixtures>({
     let browser: LaunchedChromium | undefined;
 
     await provide(async (options) => {
-      browser = await launchChromium({ profile });
+      browser = await launchChromium({ profile, flags: LEAN_FLAGS });
       watchForProblems(browser.context, (problem) => problems.push(problem));
       const preview = remotePreview(browser.page, baseURL);
       await preview.open(options);
