@@ -2,6 +2,7 @@ import Papa from 'papaparse';
 import type { Catalogue } from '../../catalogue/catalogue';
 import { maxBy } from '../../collections';
 import { Refusal } from '../../refusal';
+import { remember } from '../../remember';
 import { listOf } from '../../words';
 import { lacksYear, readDate } from './dates';
 import { exerciseColumns, type ExerciseColumn } from './exercise-columns';
@@ -55,10 +56,12 @@ function readHeading(cell: string, index = 0): Column {
   };
 }
 
+const nameOfSpelling = remember((spelling: string) => readHeading(spelling).name);
+
 function columnsFor({ headings }: Layout, found: readonly Column[]): Columns {
   const named = (spellings = ''): Column[] =>
     spellings.split('|').flatMap((spelling) => {
-      const { name } = readHeading(spelling);
+      const name = nameOfSpelling(spelling);
       return found.filter((column) => column.name === name);
     });
   const columns: Columns = Object.fromEntries(
