@@ -15,8 +15,12 @@ import { useSaveAsRoutine } from '../routines/use-save-as-routine';
 import { BlockGroup } from '../session-editor/block-group';
 import { LoggedBlock } from './logged-block';
 
-/** A finished workout's records and sets. */
-export function SessionResults({ session, records }: JudgedSession): ReactNode {
+/** A finished workout's records and sets, with `children` between them. */
+export function SessionResults({
+  session,
+  records,
+  children,
+}: JudgedSession & { children?: ReactNode }): ReactNode {
   const format = useFormat();
   const run = useRun();
   const saveAsRoutine = useSaveAsRoutine();
@@ -50,6 +54,7 @@ export function SessionResults({ session, records }: JudgedSession): ReactNode {
           <RecordRows records={bestRecords(records)} />
         </Section>
       )}
+      {children}
       <Section
         title="Exercises"
         action={{ label: 'Save as routine', onPress: () => saveAsRoutine(session) }}

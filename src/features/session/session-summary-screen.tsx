@@ -64,8 +64,9 @@ function Outcome(judged: JudgedSession): ReactNode {
   return (
     <>
       <EarnedSteps query={earnings} />
-      <NextSteps query={offers} />
-      <SessionResults {...judged} />
+      <SessionResults {...judged}>
+        <NextSteps query={offers} />
+      </SessionResults>
     </>
   );
 }
