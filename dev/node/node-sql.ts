@@ -5,7 +5,8 @@ import { promised } from '../stand-ins/promised';
 
 /** SQLite in this process. The path `:memory:` gives a new, empty database on each open. */
 export function createNodeSql(path: string): OpenSql {
-  return () => promised(() => createDriver(new Database(path)));
+  // better-sqlite3 turns on SQLite's defensive mode, which op-sqlite and sqlite-wasm leave off.
+  return () => promised(() => createDriver(new Database(path).unsafeMode()));
 }
 
 function createDriver(database: Database.Database): SqlDriver {

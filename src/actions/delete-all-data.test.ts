@@ -1,6 +1,4 @@
-import { readdirSync, readFileSync } from 'node:fs';
-import { dirname, join } from 'node:path';
-import { databasePath, launch, logSets } from '../../test/support/app';
+import { isOnDisk, launch, logSets } from '../../test/support/app';
 import { block, catalogue, reps, routine, workout } from '../../test/support/workouts';
 import { putAll } from '../data/documents';
 import { getPreferences } from '../data/preferences';
@@ -11,11 +9,6 @@ import { changeSettings } from './preferences';
 
 const SECRET = 'my left elbow hurts';
 const noted = () => workout([block('dip.standard', [reps(5)])], { notes: SECRET });
-
-function filesHoldSecret() {
-  const folder = dirname(databasePath());
-  return readdirSync(folder).some((name) => readFileSync(join(folder, name)).includes(SECRET));
-}
 
 test('Delete all data leaves the catalogue and nothing else', async () => {
   const app = await launch();
@@ -29,7 +22,7 @@ test('Delete all data leaves the catalogue and nothing else', async () => {
     await putAll(db.routines, [routine([])]);
     await putAll(db.progress, [{ skillId: 'dip', goal: null, decisions: {} }]);
   });
-  expect(filesHoldSecret()).toBe(true);
+  expect(isOnDisk(SECRET)).toBe(true);
 
   await deleteAllData(app);
 
@@ -41,7 +34,7 @@ test('Delete all data leaves the catalogue and nothing else', async () => {
     expect(await db.variations.count().exec()).toBe(catalogue.variations.length);
   });
   expect(await photos.list()).toEqual([]);
-  expect(filesHoldSecret()).toBe(false);
+  expect(isOnDisk(SECRET)).toBe(false);
 });
 
 test('a deleted workout leaves no text behind either', async () => {
@@ -50,5 +43,5 @@ test('a deleted workout leaves no text behind either', async () => {
   await savePastSession(app, session);
   await deleteSession(app, session.id);
   await app.store.close();
-  expect(filesHoldSecret()).toBe(false);
+  expect(isOnDisk(SECRET)).toBe(false);
 });

@@ -1,3 +1,4 @@
+import type { RxChangeEventBulk } from 'rxdb';
 import { audit, BehaviorSubject, catchError, defer, filter, map, NEVER, of } from 'rxjs';
 import { switchMap, tap, type Observable } from 'rxjs';
 import type { Unreadable } from '../domain/damage';
@@ -7,6 +8,7 @@ import { Refusal } from '../domain/refusal';
 import type { OpenSql } from '../ports/sql';
 import type { Database } from './database';
 import { openConnection, type Connection } from './opening/connection';
+import { emptyLog } from './opening/file';
 import { addToTally, talliedRowsIn } from './opening/tally';
 
 type Failure = { status: 'failed'; error: unknown };
@@ -29,7 +31,7 @@ export interface Store {
   open: () => Promise<void>;
   /**
    * A write that starts from a fresh install's data. All that was there goes, damaged documents
-   * included, except a cache table too broken to drop. All of it stays if this rejects.
+   * included. All of it stays if this rejects.
    */
   replace: (fill: Work<void>) => Promise<void>;
   /** Deletes the file and opens an empty one. */
@@ -46,6 +48,13 @@ function trusted<Result>({ damage }: Connection, result: Result): Result {
   if (damage.hasNews()) throw new Error('A stored row is damaged.');
   return result;
 }
+
+const deletesDocument = ({ collectionName, events }: RxChangeEventBulk<unknown>): boolean =>
+  collectionName !== 'cache' && events.some(({ operation }) => operation === 'DELETE');
+
+/** If this finds no room, the deletion stands all the same, and SQLite catches up later. */
+const wipeDeleted = ({ driver }: Connection): Promise<unknown> =>
+  Promise.allSettled([emptyLog(driver)]);
 
 export function createStore(openSql: OpenSql, migrations = MIGRATIONS): Store {
   const state$ = new BehaviorSubject<Outcome<Connection> | null>(null);
@@ -131,9 +140,10 @@ export function createStore(openSql: OpenSql, migrations = MIGRATIONS): Store {
 
   async function transact<Result>(connection: Connection, work: Work<Result>): Promise<Result> {
     const { driver, db } = connection;
-    let [changed, rowsAdded] = [false, 0];
+    let [changed, deleted, rowsAdded] = [false, false, 0];
     const changes = db.eventBulks$.subscribe((bulk) => {
       changed = true;
+      deleted ||= deletesDocument(bulk);
       rowsAdded += talliedRowsIn(bulk);
     });
     writing$.next(true);
@@ -143,6 +153,7 @@ export function createStore(openSql: OpenSql, migrations = MIGRATIONS): Store {
       const result = trusted(connection, await work(db));
       await addToTally(driver, rowsAdded);
       await driver.execute('COMMIT');
+      if (deleted) void wipeDeleted(connection);
       return result;
     } catch (error) {
       const isUntouched = error instanceof Refusal && !changed;
@@ -157,10 +168,7 @@ export function createStore(openSql: OpenSql, migrations = MIGRATIONS): Store {
   async function replace(replacement: Work<void>): Promise<void> {
     await disconnect();
     try {
-      const { driver } = adopt(await openConnection(openSql, { migrations, replacement }));
-      // Until a checkpoint the old pages stay in the file and its log. If this one finds no room,
-      // the data is replaced all the same, and SQLite makes its own later.
-      await Promise.allSettled([driver.execute('PRAGMA wal_checkpoint(TRUNCATE)')]);
+      await wipeDeleted(adopt(await openConnection(openSql, { migrations, replacement })));
     } catch (error) {
       await startAfresh();
       throw error;

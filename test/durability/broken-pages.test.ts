@@ -1,17 +1,32 @@
 import { finishSession } from '../../src/actions/active-session';
+import { deleteSession, savePastSession } from '../../src/actions/past-sessions';
 import { observeDamage } from '../../src/data/damage';
 import { observeMonths } from '../../src/data/history/months';
-import { launch, logSets, look, settle } from '../support/app';
+import { isOnDisk, launch, logSets, look, settle } from '../support/app';
 import { backedUp, restore, userData } from '../support/transfer';
-import { reps } from '../support/workouts';
+import { block, reps, workout } from '../support/workouts';
 import { derivedByApp, expectTrueToRules } from './support/derived';
 import { launchUsed } from './support/releases';
 import { breakPages, onFile, pagesOf, tableFor } from './support/tamper';
 import { watch } from './support/watch';
 
 const breakTable = () => breakPages(pagesOf('cache', 'table'));
+const breakRoot = () => breakPages(pagesOf('cache', 'table').slice(0, 1));
 const sessionRows = () => onFile(`SELECT * FROM ${tableFor('sessions')}`);
 const cacheIndexes = () => onFile('SELECT name FROM pragma_index_list(?)', tableFor('cache'));
+
+const SECRET = 'Saw the physio';
+
+async function launchWithSecret(tamper) {
+  const app = await launchUsed();
+  const backup = await backedUp(app);
+  // Long notes overflow onto pages of their own, which outlast a broken leaf.
+  const secret = workout([block('dip.standard', [reps(8)])], { notes: SECRET.repeat(350) });
+  await savePastSession(app, secret);
+  await app.store.close();
+  tamper?.();
+  return { app, backup, secretId: secret.id };
+}
 
 describe.each([
   ['its whole table', breakTable],
@@ -46,6 +61,41 @@ describe.each([
     await finishSession(app);
     await expectTrueToRules(await launch());
   });
+
+  test('keeps no text of a deleted workout, and leaves a sound file', async () => {
+    const { app, secretId } = await launchWithSecret(tamper);
+    await deleteSession(app, secretId);
+    await settle(app);
+    expect(isOnDisk(SECRET)).toBe(false);
+    await derivedByApp(app);
+    expect(onFile('PRAGMA integrity_check')).toEqual([{ integrity_check: 'ok' }]);
+  });
+});
+
+test('a sound file keeps no text of a deleted workout either, while the app runs on', async () => {
+  const { app, secretId } = await launchWithSecret();
+  await deleteSession(app, secretId);
+  await settle(app);
+  expect(isOnDisk(SECRET)).toBe(false);
+});
+
+test('a restore leaves none of a broken cache’s text', async () => {
+  const { app, backup } = await launchWithSecret(breakRoot);
+  await restore(app, backup);
+  expect(isOnDisk(SECRET)).toBe(false);
+});
+
+test('with no room to rewrite the file the app works, and a later launch rewrites it', async () => {
+  const { app, backup } = await launchWithSecret(breakRoot);
+  app.services.sql.failNext({ matching: 'VACUUM', times: Infinity });
+  await expectTrueToRules(app);
+  await restore(app, backup);
+  await finishSession(app);
+  const before = await userData(app);
+  expect(isOnDisk(SECRET)).toBe(true);
+
+  expect(await userData(await launch())).toEqual(before);
+  expect(isOnDisk(SECRET)).toBe(false);
 });
 
 test('a screen that meets broken pages gets the right answer by itself', async () => {

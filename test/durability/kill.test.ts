@@ -1,5 +1,5 @@
 import { execFile, execFileSync } from 'node:child_process';
-import { cpSync, rmSync, writeFileSync } from 'node:fs';
+import { cpSync, renameSync, rmSync, writeFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 import { readContents } from '../../scripts/fixtures/contents';
 import { tryEveryFeature } from '../../scripts/fixtures/try-every-feature';
@@ -14,6 +14,7 @@ import { userData } from '../support/transfer';
 import { folderApp } from './kill/folder-app';
 import { scenarios, smallScenarios } from './kill/scenarios';
 import { expectTrueToRules } from './support/derived';
+import { breakPages, pagesOf } from './support/tamper';
 
 const BUNDLE = join(__dirname, '../../.output/kill');
 const USED = join(BUNDLE, 'used');
@@ -22,7 +23,7 @@ const VITE = join(dirname(require.resolve('vite/package.json')), 'bin/vite.js');
 /** For speed, `npm test` kills once in a row of table changes, and small actions at their commit. */
 function isTried(name, writes, at) {
   if (process.env.KILL_EVERYWHERE) return true;
-  if (name in smallScenarios) return writes[at] === 'COMMIT';
+  if (name in smallScenarios) return ['COMMIT', 'VACUUM'].includes(writes[at]);
   return ![writes[at], writes[at + 1]].every((write) => /^(CREATE|DROP)/.test(write));
 }
 
@@ -66,8 +67,20 @@ async function prepare(folder, scenario) {
     const openSetId = allSets(made.sessions.at(-1)).find(({ done }) => !done).id;
     return { ...made, openSetId, ...(await scenario.prepare?.(app, made)) };
   });
+  if (scenario.breaksCache) {
+    renameSync(join(folder, 'rung.db'), databasePath());
+    breakPages(pagesOf('cache', 'index'));
+    renameSync(databasePath(), join(folder, 'rung.db'));
+  }
   writeFileSync(join(folder, 'data.json'), JSON.stringify(data));
   return data;
+}
+
+/** It also finds pages that no table owns. */
+async function checkPages({ services }) {
+  const driver = await services.openSql();
+  const [verdict] = await driver.execute('PRAGMA quick_check').finally(driver.close);
+  return verdict.quick_check;
 }
 
 /** Everything, as text. Reading the contents fails if a photo is missing. */
@@ -79,16 +92,18 @@ async function stateOf(app) {
     skills: await stored(app, 'skills'),
     cache: await stored(app, 'cache'),
     damage: await look(app, observeDamage),
+    pages: await checkPages(app),
   });
 }
 
 /** The state that is reached with no kill, which has to equal a fresh replay. */
-async function soundState(app) {
+async function soundState(app, { breaksCache }) {
   await app.store.open();
   const state = await stateOf(app);
   await expectTrueToRules(app);
   await rebuildCache(app);
-  expect(JSON.parse(state)).toEqual({ ...JSON.parse(await stateOf(app)), damage: null });
+  const damage = breaksCache ? { unreadable: [], acknowledged: false } : null;
+  expect(JSON.parse(state)).toEqual({ ...JSON.parse(await stateOf(app)), damage, pages: 'ok' });
   return state;
 }
 
@@ -105,7 +120,7 @@ test.each(Object.entries(scenarios))(
       inFolder(copy(label), async (app) => {
         if (!scenario.isLaunch) await completeSet(app, data.openSetId);
         await act?.(app, data);
-        return soundState(app);
+        return soundState(app, scenario);
       });
     const states = { old: await stateAfter('old'), new: await stateAfter('new', scenario.act) };
 

@@ -1,4 +1,4 @@
-import { mkdtempSync, rmSync } from 'node:fs';
+import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { firstValueFrom } from 'rxjs';
@@ -22,6 +22,10 @@ export function databasePath() {
   folder ??= mkdtempSync(join(tmpdir(), 'rung-'));
   return join(folder, 'rung.db');
 }
+
+/** Whether the database's file or its log holds the text, in use or not. */
+export const isOnDisk = (text) =>
+  readdirSync(folder).some((name) => readFileSync(join(folder, name)).includes(text));
 
 /** The app without screens, on a real file. A second call in one test is a restart. */
 export async function launch(options = {}) {

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
-import { copyFileSync, existsSync, readFileSync } from 'node:fs';
-import { databasePath, launch, look } from '../../../test/support/app';
+import { copyFileSync } from 'node:fs';
+import { databasePath, isOnDisk, launch, look } from '../../../test/support/app';
 import { randomUserData } from '../../../test/support/random-user-data';
 import { backedUp, check, restore, userData } from '../../../test/support/transfer';
 import { block, MONDAY_NOON, reps, workout } from '../../../test/support/workouts';
@@ -72,14 +72,9 @@ test('a restore says what it replaces, and leaves no text or photo of it behind'
   expect(backup.holds).toMatchObject({ routines: 1, goals: 1, photos: 1, workoutInProgress: true });
   expect(backup.replaces.workouts).toBe(backup.holds.workouts + 1);
 
-  const onDisk = () =>
-    [databasePath(), `${databasePath()}-wal`]
-      .filter(existsSync)
-      .map((path) => readFileSync(path, 'latin1'))
-      .join();
-  expect(onDisk().includes('sore left elbow')).toBe(true);
+  expect(isOnDisk('sore left elbow')).toBe(true);
   await restoreBackup(app, backup);
-  expect(onDisk().includes('sore left elbow')).toBe(false);
+  expect(isOnDisk('sore left elbow')).toBe(false);
   const { exercises, skills } = await userData(app);
   expect([...app.services.photos.stored]).toEqual([[exercises[0].imageUri, PHOTO]]);
   expect(skills[0].imageUri).toBe(exercises[0].imageUri);

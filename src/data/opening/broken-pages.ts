@@ -1,12 +1,8 @@
 import type { SqlDriver } from '../../ports/sql';
-import { createTableStatements, type Table } from '../storage/table';
+import { emptyLog, REWRITE_DUE } from './file';
 
 // SQLite can neither empty nor drop a table with a broken page, and such a page may lead into
-// another table's. Renaming touches only the schema, so that is how the table makes way.
-
-const SET_ASIDE = 'broken_';
-
-export const isSetAside = (table: string): boolean => table.startsWith(SET_ASIDE);
+// another table's. So the table is struck from the schema, and the file is rewritten without it.
 
 export const isBrokenPage = (error: unknown): boolean => /image is malformed/.test(String(error));
 
@@ -21,20 +17,19 @@ export async function hasBrokenPages(driver: SqlDriver, table: string): Promise<
   }
 }
 
-async function timesSetAside(driver: SqlDriver, table: string): Promise<number> {
-  const sql = 'SELECT name FROM sqlite_schema WHERE name GLOB ?';
-  return (await driver.execute(sql, [`${SET_ASIDE}${table}_*`])).length;
+/** Leaves its pages, and their text, in the file. SQLite's defensive mode would refuse this. */
+export async function abandonTable(driver: SqlDriver, table: string): Promise<void> {
+  await driver.execute('PRAGMA writable_schema = ON');
+  await driver.execute('DELETE FROM sqlite_schema WHERE tbl_name = ?', [table]);
+  await driver.execute('PRAGMA writable_schema = RESET');
+  await driver.execute(`CREATE VIEW IF NOT EXISTS ${REWRITE_DUE} AS SELECT 1`);
 }
 
-export async function setAside(driver: SqlDriver, table: string): Promise<void> {
-  const number = (await timesSetAside(driver, table)) + 1;
-  await driver.execute(`ALTER TABLE "${table}" RENAME TO "${SET_ASIDE}${table}_${number}"`);
-}
-
-/** A table that was set aside keeps its indexes' names, so the one in its place needs others. */
-export async function indexSuccessor(driver: SqlDriver, table: Table): Promise<void> {
-  const number = await timesSetAside(driver, table.plainName);
-  if (number === 0) return;
-  const numbered = { ...table, plainName: `${table.plainName}_${number}` };
-  for (const sql of createTableStatements(numbered)) await driver.execute(sql);
+/** Call it outside a transaction. If it fails, as for lack of room, the file is as it was. */
+export async function rewriteFile(driver: SqlDriver): Promise<void> {
+  // Android has no folder that SQLite would try for its working copy.
+  await driver.execute('PRAGMA temp_store = MEMORY');
+  // After a failure too, which gives back the room that the attempt took.
+  await driver.execute('VACUUM').finally(() => emptyLog(driver));
+  await driver.execute(`DROP VIEW ${REWRITE_DUE}`);
 }

@@ -4,7 +4,7 @@ import type { OpenSql, SqlDriver } from '../../ports/sql';
 import { getUnreadable } from '../damage';
 import { openDatabase, tableOf, type Database } from '../database';
 import { tableName } from '../storage/table';
-import { hasBrokenPages, indexSuccessor, isBrokenPage, setAside } from './broken-pages';
+import { abandonTable, hasBrokenPages, isBrokenPage, rewriteFile } from './broken-pages';
 import { createDamageWatch, type DamageWatch } from './damage-watch';
 import { copyToMemory, dropTables, prepareFile, takeNoDiskSpace } from './file';
 import { guardTransactions } from './guard-transactions';
@@ -65,19 +65,18 @@ async function open(
   let db: Database | undefined;
   try {
     if (readOnly) await takeNoDiskSpace(driver);
-    const stored = await prepareFile(driver, format);
+    const { format: stored, isRewriteDue } = await prepareFile(driver, format);
     if (readOnly && stored !== format) throw new Error('The file has to be written to first.');
     const isCacheBroken =
       checksCache && stored > 0 && (await hasBrokenPages(file, cacheOf(stored)));
     if (!readOnly) await driver.execute('BEGIN IMMEDIATE');
-    const setsCacheAside = isCacheBroken && !readOnly;
-    if (setsCacheAside) await setAside(driver, cacheOf(stored));
+    const abandonsCache = isCacheBroken && !readOnly;
+    if (abandonsCache) await abandonTable(driver, cacheOf(stored));
     if (stored !== format) await driver.execute(`PRAGMA user_version = ${format}`);
     if (replacement) await dropTables(driver);
     db = await openDatabase(driver, format, {
       onUnreadable: (collection, id) => damage.report({ collection, id }),
     });
-    if (setsCacheAside || replacement) await indexSuccessor(driver, tableOf(db, 'cache'));
 
     const held = replacement ? 0 : stored;
     if (held > 0 && held < format) {
@@ -90,6 +89,8 @@ async function open(
     await replacement?.(db);
     if (replacement) await resetTally(driver, db);
     if (!readOnly) await driver.execute('COMMIT');
+    // The app works without it, and the next opening tries again.
+    if (abandonsCache || (isRewriteDue && !readOnly)) await Promise.allSettled([rewriteFile(file)]);
     isOpen = true;
     return connection;
   } catch (error) {

@@ -1,20 +1,36 @@
 import { Refusal } from '../../domain/refusal';
 import type { SqlDriver } from '../../ports/sql';
 import type { Table } from '../storage/table';
-import { isSetAside } from './broken-pages';
+
+/** A view that exists for as long as the file holds the pages of an abandoned table. */
+export const REWRITE_DUE = 'rewrite_due';
+
+interface FileState {
+  /** 0 for a new file. */
+  format: number;
+  isRewriteDue: boolean;
+}
 
 export function newerFile(): Refusal {
   return new Refusal('Your log was saved by a newer version of Rung. Update the app to open it.');
 }
 
-/** Resolves to the file's format, or 0 for a new file. One from a newer release is not touched. */
-export async function prepareFile(driver: SqlDriver, newestFormat: number): Promise<number> {
-  const [row] = await driver.execute('SELECT user_version FROM pragma_user_version');
+/** A file from a newer release is not touched. */
+export async function prepareFile(driver: SqlDriver, newestFormat: number): Promise<FileState> {
+  const [row] = await driver.execute(
+    'SELECT user_version, ? IN (SELECT name FROM sqlite_schema) AS due FROM pragma_user_version',
+    [REWRITE_DUE],
+  );
   const format = Number(row?.user_version);
   if (format > newestFormat) throw newerFile();
   const pragmas = ['journal_mode = WAL', 'synchronous = FULL', 'secure_delete = ON'];
   await Promise.all(pragmas.map((pragma) => driver.execute(`PRAGMA ${pragma}`)));
-  return format;
+  return { format, isRewriteDue: row?.due === 1 };
+}
+
+/** Until this is done, the earlier versions of changed pages stay in the file and its log. */
+export async function emptyLog(driver: SqlDriver): Promise<void> {
+  await driver.execute('PRAGMA wal_checkpoint(TRUNCATE)');
 }
 
 export async function getTableNames(driver: SqlDriver): Promise<string[]> {
@@ -25,9 +41,7 @@ export async function getTableNames(driver: SqlDriver): Promise<string[]> {
 }
 
 export async function dropTables(driver: SqlDriver): Promise<void> {
-  for (const name of await getTableNames(driver)) {
-    if (!isSetAside(name)) await driver.execute(`DROP TABLE "${name}"`);
-  }
+  for (const name of await getTableNames(driver)) await driver.execute(`DROP TABLE "${name}"`);
 }
 
 /** Call it first. Otherwise even a read has SQLite make a file, for the index of its log. */

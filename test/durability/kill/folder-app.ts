@@ -3,7 +3,8 @@ import { join } from 'node:path';
 import { createNodeServices } from '../../../dev/node/node-services';
 import { createStore } from '../../../src/data/store';
 
-const CHANGES_FILE = /^(INSERT|UPDATE|DELETE|CREATE|DROP|COMMIT|PRAGMA (user_version|wal_check))/;
+const CHANGES_FILE =
+  /^(INSERT|UPDATE|DELETE|CREATE|DROP|COMMIT|VACUUM|PRAGMA (user_version|wal_check))/;
 
 /** The app with its photos on disk too. `beforeWrite` hears of each change to the folder. */
 export function folderApp(folder, beforeWrite = (what) => what) {

@@ -56,6 +56,11 @@ export const smallScenarios = {
   },
   'delete a skill': { act: (app) => deleteSkill(app, 'rope') },
   'delete a routine': { act: (app) => deleteRoutine(app, 'pull-day') },
+  'rebuild a cache with broken pages': {
+    breaksCache: true,
+    isLaunch: true,
+    act: (app) => app.store.open(),
+  },
 };
 
 /**
