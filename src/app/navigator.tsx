@@ -9,7 +9,8 @@ import { ScreenToasts } from '../features/timers/screen-toasts';
 import { useReducedMotion } from '../ui/motion';
 import { FloatingContext } from '../ui/screen';
 import { useTheme } from '../ui/theme';
-import { preloadScreens, screens } from './screens';
+import { preloadScreensAfter } from './likely-screens';
+import { screens } from './screens';
 
 const Stack = createNativeStackNavigator();
 
@@ -44,8 +45,11 @@ export function Navigator(): ReactNode {
         documentTitle={{ enabled: false }}
         onReady={() => {
           services.hideSplash();
-          void preloadScreens().then(() => sweepPhotos(runtime));
+          void preloadScreensAfter(initialState.routes.at(-1)?.name).then(() =>
+            sweepPhotos(runtime),
+          );
         }}
+        onStateChange={(stack) => void preloadScreensAfter(stack?.routes.at(-1)?.name)}
       >
         <Stack.Navigator screenOptions={{ ...SCREEN_OPTIONS, animation }}>
           <Stack.Screen name="Home" component={HomeScreen} />

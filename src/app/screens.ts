@@ -3,7 +3,6 @@ import { coachingScreens } from '../features/coaching/routes';
 import { pickerScreens } from '../features/exercise-picker/routes';
 import { exerciseScreens } from '../features/exercises/routes';
 import { historyScreens } from '../features/history/routes';
-import type { Routes } from '../features/navigation/routes';
 import { pastSessionScreens } from '../features/past-session/routes';
 import { routineScreens } from '../features/routines/routes';
 import { sessionScreens } from '../features/session/routes';
@@ -34,22 +33,3 @@ export const screens = new Map(
     lazyScreen(load as () => Promise<ComponentType<object>>),
   ]),
 );
-
-const EVERYDAY: (keyof Routes)[] = [
-  'ActiveSession',
-  'SessionSummary',
-  'History',
-  'ExercisePicker',
-  'Stats',
-  'Skills',
-  'StartWorkout',
-  'SessionDetail',
-];
-
-/** Once Home is up, loads the screens of an ordinary visit, one in each idle moment. */
-export async function preloadScreens(): Promise<void> {
-  for (const name of EVERYDAY) {
-    await new Promise((resolve) => requestIdleCallback(resolve));
-    await screens.get(name)?.preload();
-  }
-}
