@@ -1,9 +1,10 @@
+import { deepEqual } from 'rxdb';
 import { logEntriesOf } from '../../domain/history/log-entries';
 import type { FinishedSession } from '../../domain/sessions/types';
 import { getCatalogue } from '../catalogue';
 import type { Database } from '../database';
 import { getAll, getByIds, putAll, removeByIds } from '../documents';
-import { getSummaries, quarterOf, summaryId, type Replacement } from './cache-documents';
+import { getSummaries, isPoints, quarterOf, summaryId, type Replacement } from './cache-documents';
 import { reviseMonths } from './months';
 import { idsToRevise, reviseLog, type Revision, type Sources } from './variation-logs';
 
@@ -72,9 +73,11 @@ export async function refreshHistory(db: Database, change: HistoryChange): Promi
   }
   const replacements = [months, ...(await reviseLogs(db, revisions, { catalogue, progress }))];
 
-  const documents = replacements.flatMap(({ fresh }) => fresh);
-  const staleIds = new Set(replacements.flatMap(({ old }) => old.map(({ id }) => id)));
-  for (const { id } of documents) staleIds.delete(id);
-  await putAll(db.cache, documents);
-  await removeByIds(db.cache, [...staleIds]);
+  const stale = new Map(replacements.flatMap(({ old }) => old).map((one) => [one.id, one]));
+  const fresh = replacements.flatMap(({ fresh }) => fresh);
+  // A new best changes how every later log opens, but few of their charts.
+  const changed = fresh.filter((one) => !isPoints(one) || !deepEqual(one, stale.get(one.id)));
+  for (const { id } of fresh) stale.delete(id);
+  await putAll(db.cache, changed);
+  await removeByIds(db.cache, [...stale.keys()]);
 }
