@@ -43,10 +43,13 @@ function Launch({ isRetry, onRetry }: { isRetry: boolean; onRetry: () => void })
   }, [runtime, isRetry]);
 
   if (stage === 'opening') {
+    // The first attempt is hidden by the splash screen.
     return (
-      <Page>
-        <LoadingState />
-      </Page>
+      isRetry && (
+        <Page>
+          <LoadingState />
+        </Page>
+      )
     );
   }
   if (stage !== 'open') {

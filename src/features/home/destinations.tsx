@@ -5,6 +5,8 @@ import GitFork from 'lucide-react-native/icons/git-fork';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import { memo, type ReactNode } from 'react';
 import { FIRST_MONTHS, observeMonths } from '../../data/history/months';
+import { observeListedRoutines } from '../../data/routines';
+import { observeStandings } from '../../data/skills';
 import { Icon } from '../../ui/icon';
 import { Row, useIsCramped } from '../../ui/layout';
 import { Text } from '../../ui/text';
@@ -30,6 +32,8 @@ export const Destinations = memo(function Destinations(): ReactNode {
   const cramped = useIsCramped();
   const { store } = useRuntime();
   const open = useOnceAtATime(async (name: (typeof DESTINATIONS)[number]['name']) => {
+    if (name === 'Skills') await readAhead(store, observeStandings);
+    if (name === 'Routines') await readAhead(store, observeListedRoutines);
     if (name === 'History') await readAhead(store, observeMonths, FIRST_MONTHS);
     navigation.navigate(name);
   });
