@@ -4,6 +4,7 @@ import { Platform, Pressable, View } from 'react-native';
 import DraggableFlatList from 'react-native-draggable-flatlist';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useDrawnCount } from './below-the-fold';
 import { Icon } from './icon';
 import { themedStyles } from './theme';
 import { FLOATING_CLEARANCE, radius, space, TOUCH_TARGET } from './tokens';
@@ -26,9 +27,12 @@ const ACTIVATION_DISTANCE = 12;
 /** The move is reported when the row comes to rest, which the library's own spring takes 2 s to do. */
 const SETTLING = { mass: 0.2, stiffness: 400, damping: 18, energyThreshold: 1e-6 };
 
+const ROWS_IN_SIGHT = 4;
+
 /** A form's scrolling content with rows to reorder. Every row stays mounted, to be validated. */
 export function DraggableList<Item>(props: DraggableListProps<Item>): ReactNode {
   const { items, keyOf, renderItem, onMove, joinsNext, header, footer } = props;
+  const drawn = useDrawnCount(ROWS_IN_SIGHT);
   const styles = useStyles();
   return (
     <GestureHandlerRootView style={styles.fill}>
@@ -40,7 +44,7 @@ export function DraggableList<Item>(props: DraggableListProps<Item>): ReactNode 
         style={styles.fill}
       >
         <DraggableFlatList
-          data={items}
+          data={items.length > drawn ? items.slice(0, drawn) : items}
           keyExtractor={keyOf}
           initialNumToRender={Math.max(items.length, 1)}
           animationConfig={SETTLING}
@@ -53,7 +57,7 @@ export function DraggableList<Item>(props: DraggableListProps<Item>): ReactNode 
           containerStyle={styles.fill}
           contentContainerStyle={styles.content}
           ListHeaderComponent={<View style={styles.part}>{header}</View>}
-          ListFooterComponent={<View style={styles.part}>{footer}</View>}
+          ListFooterComponent={<View style={styles.part}>{items.length <= drawn && footer}</View>}
           renderItem={({ item, drag, isActive }) => {
             const index = items.indexOf(item);
             return (

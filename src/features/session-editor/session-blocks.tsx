@@ -1,5 +1,5 @@
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
-import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { observeGuidance, outlineOf, type Guidance } from '../../data/guidance';
 import { groupBy } from '../../domain/collections';
 import { recordsOfUnsaved } from '../../domain/history/unsaved';
@@ -8,6 +8,7 @@ import { nextSet } from '../../domain/sessions/next-set';
 import { previousEntry } from '../../domain/sessions/previous';
 import { occurrenceOf } from '../../domain/sessions/sets';
 import type { Block, Session } from '../../domain/sessions/types';
+import { useDrawnCount } from '../../ui/below-the-fold';
 import { useIsCramped } from '../../ui/layout';
 import { EmptyState } from '../../ui/states';
 import { useCatalogue } from '../app-state/hooks';
@@ -22,8 +23,7 @@ import { useAdvice } from './use-advice';
 import { useBlockMenu } from './use-block-menu';
 import { useSetMenu } from './use-set-menu';
 
-/** These fill a phone's screen. The others follow in a background render. */
-const FIRST_BLOCKS = 2;
+const BLOCKS_IN_SIGHT = 2;
 
 interface BlocksProps extends Pick<Editor, 'source' | 'focusWeight'> {
   commands: SessionCommands;
@@ -52,7 +52,7 @@ function Blocks({
   const { blocks } = session;
   const cramped = useIsCramped();
   const advice = useAdvice(session, guidance);
-  const shown = useDeferredValue(Infinity, FIRST_BLOCKS);
+  const shown = useDrawnCount(BLOCKS_IN_SIGHT);
   const [revealedIds, setRevealedIds] = useState<string[]>([]);
   const [firstIds] = useState(() => blocks.map(({ id }) => id));
 

@@ -1,6 +1,7 @@
-import { useDeferredValue, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { observeJudgedSession, type JudgedSession } from '../../data/history/live-queries';
 import { observeEarnings } from '../../data/skills';
+import { BelowTheFold } from '../../ui/below-the-fold';
 import { Button } from '../../ui/button';
 import { Stack } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
@@ -22,8 +23,6 @@ export function SessionSummaryScreen({ sessionId }: SessionRoutes['SessionSummar
   const format = useFormat();
   const today = useToday();
   const query = useQuery(observeJudgedSession, sessionId);
-  // What stands below the totals follows in a background render, while the screen slides in.
-  const isOpen = useDeferredValue(true, false);
   return (
     <Screen
       title="Session Summary"
@@ -45,8 +44,10 @@ export function SessionSummaryScreen({ sessionId }: SessionRoutes['SessionSummar
                   <Text tone="muted">Saved · {format.longDay(judged.session.day, today)}</Text>
                 </Stack>
                 <SessionTotals session={judged.session} />
-                {/* A body weight that is given here can master a weighted step. */}
-                {isOpen && <Outcome key={judged.session.bodyWeightKg} {...judged} />}
+                <BelowTheFold>
+                  {/* A body weight that is given here can master a weighted step. */}
+                  <Outcome key={judged.session.bodyWeightKg} {...judged} />
+                </BelowTheFold>
               </>
             )
           }

@@ -44,10 +44,11 @@ export function ExerciseDetailScreen({
       <Scroll>
         <ArchivedNotice movement={movement} />
         <VariationCard movement={movement} variations={variations} onChoose={choose} />
-        <VariationResults variationId={variation.id} />
-        <ExerciseGuide movement={movement} />
-        <SkillLinks variationId={variation.id} />
-        <VariationList movement={movement} variations={variations} onChoose={choose} />
+        <VariationResults variationId={variation.id}>
+          <ExerciseGuide movement={movement} />
+          <SkillLinks variationId={variation.id} />
+          <VariationList movement={movement} variations={variations} onChoose={choose} />
+        </VariationResults>
       </Scroll>
     </Screen>
   );

@@ -5,6 +5,7 @@ import { observeVariationReport, type VariationReport } from '../../../data/vari
 import { METRIC_NAMES } from '../../../domain/records/describe-record';
 import { capitalise, factLine, unbroken } from '../../../domain/words';
 import { Badge } from '../../../ui/badge';
+import { BelowTheFold } from '../../../ui/below-the-fold';
 import { RowGroup } from '../../../ui/card';
 import { Icon } from '../../../ui/icon';
 import { ListRow } from '../../../ui/list-row';
@@ -19,10 +20,21 @@ import { BodyWeightNotice } from '../../stats/body-weight-notice';
 import { describeBest } from './describe-best';
 import { RecentSets } from './recent-sets';
 
+interface VariationResultsProps {
+  variationId: string;
+  /** What follows the results. It waits for them, so that they never push it down. */
+  children: ReactNode;
+}
+
 /** A variation's standing bests and latest sets, the workout in progress included. */
-export function VariationResults({ variationId }: { variationId: string }): ReactNode {
-  const standing = useQuery(observeVariationReport, variationId);
-  return <Loaded query={standing}>{(data) => <Results {...data} />}</Loaded>;
+export function VariationResults({ variationId, children }: VariationResultsProps): ReactNode {
+  const report = useQuery(observeVariationReport, variationId);
+  return (
+    <>
+      <Loaded query={report}>{(data) => <Results {...data} />}</Loaded>
+      {report.status !== 'loading' && <BelowTheFold>{children}</BelowTheFold>}
+    </>
+  );
 }
 
 function Results({ movement, bests, noEstimate, recent }: VariationReport): ReactNode {
@@ -73,7 +85,9 @@ function Results({ movement, bests, noEstimate, recent }: VariationReport): Reac
         )}
       </Section>
       {recent.length > 0 && (
-        <RecentSets exercise={movement.exercise} entries={recent} onOpen={open} />
+        <BelowTheFold>
+          <RecentSets exercise={movement.exercise} entries={recent} onOpen={open} />
+        </BelowTheFold>
       )}
     </>
   );

@@ -10,6 +10,7 @@ import { stepsToImport } from '../../../domain/skills/choose-steps';
 import { describeReached } from '../../../domain/skills/describe-step';
 import { isGoal, type SkillStanding, type Standings } from '../../../domain/skills/standing';
 import { factLine } from '../../../domain/words';
+import { useDrawnCount } from '../../../ui/below-the-fold';
 import { Button } from '../../../ui/button';
 import { DoubleTapGuard } from '../../../ui/double-tap-guard';
 import { Row } from '../../../ui/layout';
@@ -31,6 +32,8 @@ import { Prerequisites } from './prerequisites';
 import { SkillPicture } from './skill-picture';
 import { StepCard } from './step-card';
 import { useMasteryCommands } from './use-mastery-commands';
+
+const STEPS_IN_SIGHT = 2;
 
 export function SkillDetailScreen({ skillId }: SkillRoutes['SkillDetail']): ReactNode {
   const skill = useCatalogue().findSkill(skillId);
@@ -67,6 +70,7 @@ function Content(props: { standing: SkillStanding; standings: Standings }): Reac
   const { skill } = standing;
   const navigation = useAppNavigation();
   const { toggle, place } = useMasteryCommands(standing, standings);
+  const steps = placedSteps(skill).slice(0, useDrawnCount(STEPS_IN_SIGHT));
   const link = (name: 'SkillPath' | 'SkillJourney') => () =>
     navigation.navigate(name, { skillId: skill.id });
   return (
@@ -93,7 +97,7 @@ function Content(props: { standing: SkillStanding; standings: Standings }): Reac
             : undefined
         }
       >
-        {placedSteps(skill).map((placed) => (
+        {steps.map((placed) => (
           <StepCard key={placed.step.id} placed={placed} standing={standing} onToggle={toggle} />
         ))}
       </Section>

@@ -4,6 +4,7 @@ import { describeCurrentStep } from '../../../domain/skills/nearness';
 import { pathTo } from '../../../domain/skills/path/path-to';
 import type { SkillStanding, Standings } from '../../../domain/skills/standing';
 import { Badge } from '../../../ui/badge';
+import { BelowTheFold } from '../../../ui/below-the-fold';
 import { Row } from '../../../ui/layout';
 import { Notice } from '../../../ui/notice';
 import { Screen } from '../../../ui/screen';
@@ -51,15 +52,17 @@ function Content({ goal, standings }: { goal: SkillStanding; standings: Standing
       <PathMap path={path} />
       {path.length === 1 && <Notice message="This skill rests on no other." />}
       {trainable.length > 0 && (
-        <Section title="To train now">
-          {trainable.map(({ id, standing }) => (
-            <SkillCard
-              key={id}
-              standing={standing}
-              detail={describeCurrentStep(standing, catalogue, format)}
-            />
-          ))}
-        </Section>
+        <BelowTheFold>
+          <Section title="To train now">
+            {trainable.map(({ id, standing }) => (
+              <SkillCard
+                key={id}
+                standing={standing}
+                detail={describeCurrentStep(standing, catalogue, format)}
+              />
+            ))}
+          </Section>
+        </BelowTheFold>
       )}
     </>
   );
