@@ -1,4 +1,4 @@
-import { checkEnd, readSchedule } from './past';
+import { checkEnd, hasForgottenSets, readSchedule } from './past';
 
 const at = (day, hour, minute) => new Date(2026, 5, day, hour, minute).getTime();
 
@@ -31,4 +31,13 @@ test.each([
   ['23:30', '0:15', undefined],
 ])('%s to %s, entered at one in the morning: %s', (start, end, message) => {
   expect(checkEnd(readSchedule('2026-06-12', start, end), at(13, 1, 0))).toBe(message);
+});
+
+test.each([
+  ['a filled set that was added', { id: 'new', reps: 5 }, true],
+  ['an empty set that was added', { id: 'new', reps: null }, false],
+  ['a set that was left at Finish', { id: 'left', reps: 5 }, false],
+])('whether an unticked set counts as forgotten: %s', (_, set, isForgotten) => {
+  const workoutOf = (one) => ({ blocks: [{ sets: [{ done: false, holdSec: null, ...one }] }] });
+  expect(hasForgottenSets(workoutOf(set), workoutOf({ id: 'left', reps: 5 }))).toBe(isForgotten);
 });

@@ -2,6 +2,7 @@ import { dateOf, dayOf, shiftDay } from '../time/day';
 import { readTimeOn } from '../time/time-of-day';
 import type { Day, Instant } from '../time/types';
 import { finish } from './finish';
+import { allSets, canBeDone } from './sets';
 import { openSession } from './start';
 import type { FinishedSession } from './types';
 
@@ -38,4 +39,10 @@ export function checkEnd({ day, startedAt, endedAt }: Schedule, now: Instant): s
   if (dayOf(endedAt) !== day && endedAt - startedAt > LONGEST_NIGHT_MS)
     return 'The end is before the start.';
   return endedAt > now ? 'This time is still to come.' : undefined;
+}
+
+/** Only sets added in the draft count, since those left unticked at Finish were left on purpose. */
+export function hasForgottenSets(draft: FinishedSession, original: FinishedSession): boolean {
+  const known = new Set(allSets(original).map(({ id }) => id));
+  return allSets(draft).some((set) => !set.done && canBeDone(set) && !known.has(set.id));
 }

@@ -38,3 +38,7 @@ export function setProgress(session: Session): { done: number; planned: number }
 export function durationSec(session: Pick<FinishedSession, 'startedAt' | 'endedAt'>): number {
   return Math.round((session.endedAt - session.startedAt) / 1000);
 }
+
+/** What deleting the workout would lose, so warm-ups count too. */
+export const tickedCount = (session: Session): number =>
+  allSets(session).filter(({ done }) => done).length;

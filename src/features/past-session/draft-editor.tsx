@@ -6,8 +6,8 @@ import { Refusal } from '../../domain/refusal';
 import type { SessionEdit } from '../../domain/sessions/edit-blocks';
 import { markDone, markNotDone } from '../../domain/sessions/edit-sets';
 import { describeOpenSets, tickOpenSets } from '../../domain/sessions/finish';
-import type { Schedule } from '../../domain/sessions/past';
-import { allSets, canBeDone } from '../../domain/sessions/sets';
+import { hasForgottenSets, type Schedule } from '../../domain/sessions/past';
+import { tickedCount } from '../../domain/sessions/totals';
 import type { FinishedSession } from '../../domain/sessions/types';
 import { RowGroup } from '../../ui/card';
 import { SaveButton } from '../../ui/header-buttons';
@@ -53,19 +53,16 @@ export function DraftEditor({ begin }: { begin: () => FinishedSession }): ReactN
   const draft = useStore(drafts);
   const allowLeaving = useUnsavedGuard(draft !== drafts.getInitialState());
 
-  /** Asks only about sets added here, since the ones left unticked at Finish were left on purpose. */
   async function settleOpenSets(): Promise<FinishedSession | null> {
-    const known = new Set(allSets(drafts.getInitialState()).map(({ id }) => id));
-    const sets = allSets(draft);
-    const anyDone = sets.some((set) => set.done);
-    const tickable = sets.filter((set) => !set.done && canBeDone(set));
-    if (anyDone && tickable.every(({ id }) => known.has(id))) return draft;
+    const anyDone = tickedCount(draft) > 0;
+    if (anyDone && !hasForgottenSets(draft, drafts.getInitialState())) return draft;
+    const allTicked = tickOpenSets(draft);
     return sheets.ask({
       title: anyDone ? 'Some sets are not ticked' : 'No set is done',
       message: ['Only ticked sets count.', ...describeOpenSets(draft, catalogue)].join('\n'),
       answers: [
-        ...(tickable.length > 0
-          ? [{ label: 'Tick them and save', value: tickOpenSets(draft), kind: 'primary' } as const]
+        ...(tickedCount(allTicked) > tickedCount(draft)
+          ? [{ label: 'Tick them and save', value: allTicked, kind: 'primary' } as const]
           : []),
         ...(anyDone ? [{ label: 'Save without them', value: draft }] : []),
       ],

@@ -1,6 +1,7 @@
 import { discardSession, finishSession, readActiveSession } from '../../actions/active-session';
 import { describeOpenSets, forgottenEnd } from '../../domain/sessions/finish';
 import { allSets, canBeDone } from '../../domain/sessions/sets';
+import { tickedCount } from '../../domain/sessions/totals';
 import type { ActiveSession, FinishedSession } from '../../domain/sessions/types';
 import { dayOf } from '../../domain/time/day';
 import type { Instant } from '../../domain/time/types';
@@ -83,7 +84,7 @@ export function useEndWorkout(): EndWorkout {
     },
 
     async discard(session) {
-      const done = allSets(session).filter((set) => set.done).length;
+      const done = tickedCount(session);
       const confirmed = await sheets.confirm({
         title: `Discard ${session.title}?`,
         message: `This deletes the workout${done > 0 ? ` and its ${countOf(done, 'done set')}` : ''}. It cannot be undone.`,

@@ -1,6 +1,6 @@
 import { startSession, type SessionSource } from '../../actions/start-session';
 import { observeGuidance, outlineOf } from '../../data/guidance';
-import { setProgress } from '../../domain/sessions/totals';
+import { tickedCount } from '../../domain/sessions/totals';
 import type { ActiveSession } from '../../domain/sessions/types';
 import { countOf } from '../../domain/words';
 import { ignoreSecondTap } from '../../ui/second-tap';
@@ -24,7 +24,7 @@ export function useStartWorkout(): (source: SessionSource) => Promise<void> {
   async function makeWay(active: ActiveSession): ReturnType<typeof finish> {
     const answer = await sheets.ask({
       title: 'A workout is in progress',
-      message: `${active.title} has ${countOf(setProgress(active).done, 'done set')}. Only one workout can run at a time.`,
+      message: `${active.title} has ${countOf(tickedCount(active), 'done set')}. Only one workout can run at a time.`,
       answers: [
         { label: 'Resume', value: 'resume', kind: 'primary' },
         { label: 'Finish it first', value: 'finish' },
