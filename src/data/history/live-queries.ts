@@ -6,6 +6,7 @@ import type { Histories } from '../../domain/history/types';
 import type { PersonalRecord } from '../../domain/records/types';
 import { variationsIn } from '../../domain/sessions/sets';
 import type { FinishedSession } from '../../domain/sessions/types';
+import { byDay } from '../../domain/time/day';
 import type { Day } from '../../domain/time/types';
 import { observeCatalogue } from '../catalogue';
 import type { Database } from '../database';
@@ -68,7 +69,7 @@ export function observeNewRecords(db: Database, today: Day): Observable<Personal
       [...histories.values()]
         .flatMap((history) => history.latestRecords)
         .filter((record) => record.day >= since)
-        .sort((a, b) => Number(a.day < b.day) - Number(a.day > b.day)),
+        .sort((a, b) => byDay(b, a)),
     ),
     distinctByValue(),
   );

@@ -1,5 +1,5 @@
 import type { FilledMangoQuery } from 'rxdb';
-import { isAmong, joinFragments, translateSelector, type Fragment } from './selector-sql';
+import { allOf, isAmong, translateSelector, type Fragment } from './selector-sql';
 import type { Table } from './table';
 
 interface QueryStatement extends Fragment {
@@ -44,6 +44,6 @@ function matchingRows(table: Table, selector: object, exceptIds: string[]): Quer
     const excepted = isAmong(table.key, exceptIds);
     conditions.push({ ...excepted, sql: `NOT (${excepted.sql})` });
   }
-  const { sql, params } = joinFragments(conditions, 'AND');
+  const { sql, params } = allOf(conditions);
   return { sql: `FROM ${table.name} WHERE ${sql}`, params, exact };
 }

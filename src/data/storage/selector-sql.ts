@@ -12,16 +12,17 @@ interface Translation {
   exact: boolean;
 }
 
-const EQUALITIES: Record<string, string> = { $eq: '=', $ne: 'IS NOT' };
-const COMPARISONS: Record<string, string> = { $gt: '>', $gte: '>=', $lt: '<', $lte: '<=' };
-const JOINERS: Record<string, 'AND' | 'OR'> = { $and: 'AND', $or: 'OR' };
+const COMPARISONS: Record<string, string> = {
+  $eq: '=',
+  $gt: '>',
+  $gte: '>=',
+  $lt: '<',
+  $lte: '<=',
+};
 
 /** Turns as much of a Mango selector into SQL as is sure to mean the same there. */
 export function translateSelector(table: Table, selector: object): Translation {
   const parts = Object.entries(selector).flatMap(([field, test]: [string, unknown]) => {
-    const joiner = JOINERS[field];
-    if (joiner) return [translateBranches(table, test as object[], joiner)];
-
     const column = table.columns.get(field);
     if (!column || typeof test !== 'object' || test === null) return [null];
     return Object.entries(test).map(([operator, operand]) => compare(column, operator, operand));
@@ -30,10 +31,9 @@ export function translateSelector(table: Table, selector: object): Translation {
   return { conditions, exact: conditions.length === parts.length };
 }
 
-export function joinFragments(fragments: Fragment[], joiner: 'AND' | 'OR'): Fragment {
-  if (fragments.length === 0) return { sql: joiner === 'AND' ? 'TRUE' : 'FALSE', params: [] };
+export function allOf(fragments: Fragment[]): Fragment {
   return {
-    sql: `(${fragments.map(({ sql }) => sql).join(` ${joiner} `)})`,
+    sql: fragments.map(({ sql }) => sql).join(' AND ') || 'TRUE',
     params: fragments.flatMap(({ params }) => params),
   };
 }
@@ -45,19 +45,6 @@ export function isAmong(column: string, values: readonly SqlValue[]): Fragment {
     : { sql: `${column} IN (SELECT value FROM json_each(?))`, params: [JSON.stringify(values)] };
 }
 
-function translateBranches(
-  table: Table,
-  branches: object[],
-  joiner: 'AND' | 'OR',
-): Fragment | null {
-  const translations = branches.map((branch) => translateSelector(table, branch));
-  if (!translations.every(({ exact }) => exact)) return null;
-  return joinFragments(
-    translations.map(({ conditions }) => joinFragments(conditions, 'AND')),
-    joiner,
-  );
-}
-
 function compare({ name, type }: Column, operator: string, operand: unknown): Fragment | null {
   // SQLite orders values of different types, where Mango matches none of them.
   const fits = (value: unknown): value is string | number =>
@@ -66,11 +53,9 @@ function compare({ name, type }: Column, operator: string, operand: unknown): Fr
   if (operator === '$in') {
     return Array.isArray(operand) && operand.every(fits) ? isAmong(name, operand) : null;
   }
-  if (operand === null && operator in EQUALITIES) {
-    return { sql: `${name} ${operator === '$eq' ? 'IS' : 'IS NOT'} NULL`, params: [] };
-  }
+  if (operand === null && operator === '$eq') return { sql: `${name} IS NULL`, params: [] };
 
-  const symbol = EQUALITIES[operator] ?? COMPARISONS[operator];
+  const symbol = COMPARISONS[operator];
   if (!symbol) return null;
   if (typeof operand === 'boolean' && type === 'boolean') {
     // Written out, so that SQLite sees that an index `WHERE _deleted = 0` applies.
