@@ -4,8 +4,9 @@ import { measure } from '../../src/domain/figures/goals';
 import { type Moment, positionsThrough, solveMotion } from '../../src/domain/figures/motion';
 import { SIDES } from '../../src/domain/figures/parts';
 import type { Skeleton } from '../../src/domain/figures/skeleton';
-import { distanceTo, type Solid } from '../../src/domain/figures/solids';
+import type { Solid } from '../../src/domain/figures/solids';
 import { DEGREE, dot } from '../../src/domain/figures/space';
+import { distanceTo } from './distance';
 
 /** What is wrong, and by how many units or degrees. */
 type Fault = [what: string, by: number];

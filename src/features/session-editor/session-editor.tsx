@@ -13,7 +13,7 @@ import { DetailsFields } from './details-fields';
 import type { EditedSession } from './edited-session';
 import type { SessionCommands, WeightFocus } from './editor-context';
 import { SessionBlocks } from './session-blocks';
-import { useReadHistoryBefore } from './use-histories-before';
+import { useReadHistoryBefore } from './use-read-history-before';
 import { WeightTools } from './weight-tools';
 
 interface SessionEditorProps {

@@ -14,7 +14,7 @@ import { useExercisePicker } from '../exercise-picker/use-exercise-picker';
 import { arrangingMenu } from '../routines/arranging-menu';
 import type { SessionCommands } from './editor-context';
 import { useBlockSettings, type RevealedMeasures } from './use-block-settings';
-import { useReadHistoryBefore } from './use-histories-before';
+import { useReadHistoryBefore } from './use-read-history-before';
 import { useUndoableRemoval } from './use-undoable-removal';
 
 export function useBlockMenu(

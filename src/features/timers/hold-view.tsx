@@ -15,7 +15,7 @@ import { space } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
 import { useCatalogue, useServices, useSettings } from '../app-state/hooks';
 import { useNow } from '../app-state/use-now';
-import { useHistoriesBefore } from '../session-editor/use-histories-before';
+import { useHistoriesBefore } from './use-histories-before';
 import { useStopHold } from './use-stop-hold';
 
 interface HoldViewProps {

@@ -10,7 +10,7 @@ import { ListRow } from '../../ui/list-row';
 import { Section } from '../../ui/section';
 import { useCatalogue, useFormat } from '../app-state/hooks';
 import { MovementThumbnail } from '../exercises/movement-thumbnail';
-import { useHistoriesBefore } from '../session-editor/use-histories-before';
+import { useHistoriesBefore } from './use-histories-before';
 
 export function UpNext({ session }: { session: ActiveSession }): ReactNode {
   const catalogue = useCatalogue();
