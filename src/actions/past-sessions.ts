@@ -1,5 +1,6 @@
 import { getBodyWeightOn } from '../data/body-weights';
 import { putFinishedSessions, removeFinishedSessions } from '../data/history/finished-sessions';
+import { rememberDeletion } from '../data/imports';
 import type { Schedule } from '../domain/sessions/past';
 import type { FinishedSession } from '../domain/sessions/types';
 import type { AppContext } from './context';
@@ -10,7 +11,10 @@ export function savePastSession({ store }: AppContext, draft: FinishedSession): 
 }
 
 export function deleteSession({ store }: AppContext, sessionId: string): Promise<void> {
-  return store.write((db) => removeFinishedSessions(db, [sessionId]));
+  return store.write(async (db) => {
+    await rememberDeletion(db, sessionId);
+    await removeFinishedSessions(db, [sessionId]);
+  });
 }
 
 /** The draft at its new time. A body weight that came from the log follows it to the new date. */

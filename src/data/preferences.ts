@@ -10,6 +10,7 @@ import type { Documents } from './schemas';
 interface Bookkeeping {
   installed: { catalogue: number; cache: number };
   imports: PastImport[];
+  deletedWorkouts: string[];
   damage: Damage;
 }
 
@@ -21,7 +22,7 @@ function valuesOf(documents: readonly Documents['keyed'][]): StoredValues {
 }
 
 function withDefaults(
-  { installed, imports, damage, ...stored }: StoredValues,
+  { installed, imports, deletedWorkouts, damage, ...stored }: StoredValues,
   defaults: Preferences,
 ): Preferences {
   return { ...defaults, ...stored };

@@ -109,7 +109,7 @@ export const schemas: { [Name in CollectionName]: RxJsonSchema<Documents[Name]> 
       timers: object,
       importKey: id,
       importId: id,
-      importedSets: object,
+      importMarks: object,
       beforeImports: list,
     },
     [

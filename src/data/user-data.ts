@@ -8,7 +8,7 @@ import { addManySessions, countFinishedSessions, getEverySession } from './bulk-
 import { getCatalogue } from './catalogue';
 import type { Database } from './database';
 import { getAll, putAll } from './documents';
-import { getPastImports } from './imports';
+import { getDeletedWorkouts, getPastImports } from './imports';
 import { getPreferences, putStoredValues } from './preferences';
 import type { CollectionName, Documents } from './schemas';
 import { isFinished, observeRecentSessions, getActiveSession } from './sessions';
@@ -29,6 +29,7 @@ async function getLibrary(db: Database, region: Region): Promise<Library & Every
     weights: await getAll(db.weights),
     preferences: await getPreferences(db, region),
     imports: await getPastImports(db),
+    deletedWorkouts: await getDeletedWorkouts(db),
   };
 }
 
@@ -54,7 +55,8 @@ export async function putUserData(db: Database, data: UserData, pace: Pace): Pro
   await putAll(db.routines, data.routines);
   await putAll(db.progress, data.progress);
   await putAll(db.weights, data.weights);
-  await putStoredValues(db, { ...data.preferences, imports: data.imports });
+  const { preferences, imports, deletedWorkouts } = data;
+  await putStoredValues(db, { ...preferences, imports, deletedWorkouts });
   const active = data.sessions.filter((session) => !isFinished(session));
   await putAll(db.sessions, active);
   await addManySessions(db, data.sessions.filter(isFinished), pace);

@@ -114,6 +114,7 @@ export const randomUserData = fc
         seenHints: ['a hint'],
       },
       imports: [],
+      deletedWorkouts: ['2025-01-14T07:00/gone'],
       sessions: [...sessions.map(toWorkout), activeWorkout([block('own.standard', [])])],
     };
   })

@@ -24,6 +24,7 @@ export async function planFor(text, choices = {}, known = {}) {
   const context = {
     catalogue,
     knownSessions: new Map(),
+    deletedKeys: new Set(),
     remembered: [],
     bodyWeights: [],
     ...known,

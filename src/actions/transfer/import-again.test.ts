@@ -89,6 +89,8 @@ describe('a corrected row', () => {
       days: ['2026-03-02'],
       added: 1,
       gone: 1,
+      addedLines: [],
+      goneLines: [],
     });
     expect(await preview(app, corrected, { differences: 'keep' })).toMatchObject(NOTHING_NEW);
 
@@ -126,10 +128,46 @@ test('an export that is older than the log brings a set back only when told to',
   expect(await userData(app)).toEqual(before);
 });
 
-test('a workout deleted in the app is offered as a new one', async () => {
-  const app = await launchWith(sheet('Dip,8'));
-  await deleteSession(app, (await userData(app)).sessions[0].id);
-  expect(outline(await preview(app, sheet('Dip,8/7')))).toEqual(['dip.standard: 8, 7']);
+describe('a workout deleted in the app', () => {
+  const file = `${sheet('Dip,8')}2026-03-04,Keg toss,3\n`;
+  const days = async (app) => (await userData(app)).sessions.map(({ day }) => day);
+
+  async function deleteAll(app) {
+    for (const { id } of (await userData(app)).sessions) await deleteSession(app, id);
+  }
+
+  test('stays deleted, also after a restore, and the preview lists it', async () => {
+    const app = await launchWith(file);
+    await deleteAll(app);
+    await restore(app, await backedUp(app));
+    const later = `${file}2026-03-04,Keg toss,2\n2026-03-06,Dip,9`;
+    expect(await preview(app, later)).toMatchObject({
+      deleted: ['2026-03-02', '2026-03-04'].map((day) => ({ workout: { day }, isBack: false })),
+      names: [{ name: { text: 'Dip' } }],
+      alreadyThere: 0,
+    });
+    await importCsv(app, later);
+    expect(await days(app)).toEqual(['2026-03-06']);
+  });
+
+  test('comes back alone when it is chosen, until that import is undone', async () => {
+    const app = await launchWith(file);
+    await deleteAll(app);
+    const { importKey } = (await preview(app, file)).deleted[1].workout;
+    const { id } = await importCsv(app, file, { broughtBack: [importKey] });
+    expect(await days(app)).toEqual(['2026-03-04']);
+    expect(await preview(app, file)).toMatchObject({ ...NOTHING_NEW, deleted: [{}] });
+    await undoImport(app, id);
+    expect(await preview(app, file)).toMatchObject({ sessions: [], deleted: [{}, {}] });
+  });
+
+  test('is not brought back by the app’s own export either', async () => {
+    const app = await launch();
+    await savePastSession(app, workout([block('dip.standard', [reps(8)])]));
+    const older = await exported(app);
+    await deleteAll(app);
+    expect(await preview(app, older)).toMatchObject({ sessions: [], deleted: [{ isBack: false }] });
+  });
 });
 
 test('updates are undone latest first, also from a backup', async () => {

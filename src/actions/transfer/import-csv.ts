@@ -2,7 +2,7 @@ import { addManySessions } from '../../data/bulk-sessions';
 import { getCatalogue } from '../../data/catalogue';
 import { getAll, putAll } from '../../data/documents';
 import { getHistories } from '../../data/history/queries';
-import { getKnownSessions, getPastImports } from '../../data/imports';
+import { getDeletedWorkouts, getKnownSessions, getPastImports } from '../../data/imports';
 import { getPreferences, putStoredValues } from '../../data/preferences';
 import { unique } from '../../domain/collections';
 import { createFormat } from '../../domain/format/format';
@@ -58,6 +58,7 @@ export async function previewImport(
   const context = await store.read(async (db): Promise<ImportContext> => ({
     catalogue: await getCatalogue(db),
     knownSessions: await getKnownSessions(db, keys),
+    deletedKeys: new Set(await getDeletedWorkouts(db)),
     remembered: (await getPreferences(db, services.region)).importMatches,
     bodyWeights: await getAll(db.weights, { sort: [{ day: 'asc' }] }),
     newId: services.newId,

@@ -10,15 +10,22 @@ export function migrateList(
   return (list as StoredDocument[]).map((document) => migrate(document, collection));
 }
 
-/** Hands each part to the migration as the database would: preferences and imports by their key. */
+function migrateKeyed(values: object, migrate: Migration): Record<string, unknown> {
+  const documents = Object.entries(values).map(([key, value]: [string, unknown]) =>
+    migrate({ key, value }, 'keyed'),
+  );
+  return Object.fromEntries(documents.map(({ key, value }) => [String(key), value]));
+}
+
+/** Hands each part to the migration as the database would, which keeps the small ones by key. */
 export function migrateLibrary(library: unknown, migrate: Migration): object {
-  const { preferences: old, imports: oldImports, ...lists } = library as Record<string, object>;
-  const keyed = Object.entries({ ...old, imports: oldImports })
-    .map(([key, value]) => migrate({ key, value }, 'keyed'))
-    .map(({ key, value }) => [String(key), value] as const);
-  const { imports, ...preferences } = Object.fromEntries(keyed);
+  const { preferences, imports, deletedWorkouts, ...lists } = library as Record<string, object>;
   const migrated = Object.entries(lists)
     .filter(([, list]) => Array.isArray(list))
     .map(([name, list]) => [name, migrateList(list, name, migrate)] as const);
-  return { ...Object.fromEntries(migrated), preferences, imports };
+  return {
+    ...Object.fromEntries(migrated),
+    ...migrateKeyed({ imports, deletedWorkouts }, migrate),
+    preferences: migrateKeyed({ ...preferences }, migrate),
+  };
 }

@@ -16,6 +16,8 @@ export interface Library {
   weights: BodyWeightEntry[];
   preferences: Preferences;
   imports: PastImport[];
+  /** Their import keys, so that no file brings one back unasked. */
+  deletedWorkouts: string[];
 }
 
 export interface UserData extends Library {

@@ -6,8 +6,10 @@ import { tidyGroups } from '../sessions/groups';
 import { defaultTitle } from '../sessions/start';
 import type { Block, SetEntry } from '../sessions/types';
 import type { Unit } from '../units/types';
+import type { DatedWorkout } from './date-workouts';
 import { clip } from './read/text';
 import type { Marker } from './repeat/marks';
+import { linesOf } from './repeat/notes';
 import type { SettledName, SettledWorkout } from './settle';
 import type { ImportedSession, SkippedRow, SourceBlock, SourceName, SourceSet } from './types';
 import { addedKg, toKg } from './weights';
@@ -28,8 +30,23 @@ export interface Building {
 const byNumber = (a: { number: number | null }, b: { number: number | null }): number =>
   (a.number ?? 0) - (b.number ?? 0);
 
-const joinNotes = (notes: readonly string[]): string =>
-  notes.length === 0 ? '' : clip(unique(notes).join('\n'), MAX_NOTES_LENGTH);
+/** Lists notes that are too long, at the first line of these blocks. */
+export function longNotes(blocks: readonly SourceBlock[], outcome: string): SkippedRow {
+  const line = blocks.flatMap(({ sets }) => sets)[0]?.line ?? 1;
+  return {
+    line,
+    name: 'Notes',
+    reason: `A note can have ${MAX_NOTES_LENGTH} characters. ${outcome}`,
+  };
+}
+
+function joinNotes(notes: readonly string[], blocks: SourceBlock[], { skip }: Building): string {
+  if (notes.length === 0) return '';
+  const whole = unique(notes).join('\n');
+  const kept = clip(whole, MAX_NOTES_LENGTH);
+  if (kept !== whole) skip(longNotes(blocks, 'Only the rest of this one is left out.'));
+  return kept;
+}
 
 /** The weight to store, or the reason why it cannot be. */
 function weigh(
@@ -72,7 +89,7 @@ function buildBlocks(workout: SettledWorkout, building: Building): Block[] {
         block = newBlock(variationId, [], newId);
         block.restSec = source.restSec;
         block.groupId = source.group && `g${source.group}`;
-        block.note = blocks.length === 0 ? joinNotes(source.notes) : '';
+        block.note = blocks.length === 0 ? joinNotes(source.notes, [source], building) : '';
         blocks.push(block);
       }
       const entry: SetEntry = { id: newId(), weightKg, ...set.values };
@@ -90,21 +107,27 @@ function buildBlocks(workout: SettledWorkout, building: Building): Block[] {
   return tidyGroups([...runs.values()].flat().flatMap(build));
 }
 
+export function titleOf({ title, start, startedAt }: DatedWorkout): string {
+  if (title) return clip(title, MAX_NAME_LENGTH);
+  return start.secondOfDay === null ? 'Workout' : defaultTitle(startedAt);
+}
+
 export function buildSession(
   id: string,
   workout: SettledWorkout,
   building: Building,
 ): ImportedSession {
-  const { title, start, startedAt, notes } = workout;
-  const untitled = (): string => (start.secondOfDay === null ? 'Workout' : defaultTitle(startedAt));
-  const shortTitle = clip(title, MAX_NAME_LENGTH);
+  const { title, startedAt } = workout;
   const blocks = buildBlocks(workout, building);
+  const written =
+    clip(title, MAX_NAME_LENGTH) === title ? workout.notes : [title, ...workout.notes];
+  const notes = joinNotes(written, workout.blocks, building);
   const { importId, marker } = building;
   return {
     id,
     status: 'finished',
-    title: shortTitle || untitled(),
-    notes: joinNotes(shortTitle === title ? notes : [title, ...notes]),
+    title: titleOf(workout),
+    notes,
     startedAt,
     endedAt: workout.endedAt,
     day: workout.day,
@@ -113,7 +136,11 @@ export function buildSession(
     clonedFromSessionId: null,
     importKey: workout.importKey,
     importId,
-    importedSets: { digest: marker.written(workout), marks: marker.stored(blocks) },
+    importMarks: {
+      digest: marker.written(workout),
+      sets: marker.stored(blocks),
+      notes: [...linesOf({ notes, blocks }).keys()],
+    },
     blocks,
   };
 }

@@ -2,26 +2,27 @@ import type { Exercise, Variation } from '../catalogue/types';
 import { sumBy, unique } from '../collections';
 import type { NewId } from '../new-id';
 import type { Pace } from '../pace';
-import type { FinishedSession, Session } from '../sessions/types';
+import type { FinishedSession } from '../sessions/types';
 import type { Instant } from '../time/types';
-import { buildSession, type Building } from './build-session';
+import { buildSession, longNotes, type Building } from './build-session';
 import type { DatedWorkout } from './date-workouts';
 import { createMovementMaker } from './match/new-movements';
 import type { Question } from './questions';
 import { compare, type Comparison } from './repeat/compare';
 import { createMarker } from './repeat/marks';
+import { notesFit } from './repeat/notes';
+import { sift, type DeletedWorkout, type Sifted, type Seen } from './repeat/sift';
 import { planUpdates, type Update } from './repeat/updates';
 import { settle, type Known, type SettledName } from './settle';
 import type { RememberedMatch } from '../settings/types';
 import type { ImportChoices, SkippedRow, SourceLog } from './types';
 
 const WORKOUTS_BETWEEN_PAUSES = 100;
+const NO_ROOM = 'With your own, this workout’s would have more, so it stays as it is.';
 
 type DatedLog = Omit<SourceLog, 'workouts'> & { workouts: DatedWorkout[] };
 
-export interface ImportContext extends Known {
-  /** The file's workouts that are in the log already, by their keys. */
-  knownSessions: ReadonlyMap<string, Session>;
+export interface ImportContext extends Known, Seen {
   newId: NewId;
   now: Instant;
 }
@@ -36,6 +37,7 @@ export interface ImportPlan {
   sets: number;
   /** The file's workouts that are in the log already, and stay as they are. */
   alreadyThere: number;
+  deleted: DeletedWorkout[];
   names: SettledName[];
   skipped: SkippedRow[];
   /** Every variation that the sessions use. */
@@ -53,7 +55,7 @@ function listOnce(skipped: readonly SkippedRow[]): SkippedRow[] {
 }
 
 async function planFor(
-  { fresh, ...log }: DatedLog & { fresh: DatedWorkout[] },
+  { fresh, ...log }: DatedLog & Sifted,
   choices: ImportChoices,
   context: ImportContext,
   pace: Pace,
@@ -94,14 +96,26 @@ async function planFor(
     if (index % WORKOUTS_BETWEEN_PAUSES === 0) await pace(index / workouts.length);
   }
 
-  const updates = planUpdates(comparisons, { ...choices, exact: log.exact }, newId);
-  if ('about' in updates) return updates;
+  const wanted = planUpdates(comparisons, { ...choices, exact: log.exact }, newId);
+  if ('about' in wanted) return wanted;
+  const updates = wanted.filter(({ session }) => notesFit(session));
   // Workouts that turn out to stay as they are must not bring names or exercises into the plan.
   if (updates.length < comparisons.length) {
     const staying = new Set(comparisons.map(({ incoming }) => incoming.importKey));
     for (const { importKey } of updates) staying.delete(importKey);
     const others = fresh.filter(({ importKey }) => !staying.has(importKey));
-    return planFor({ ...log, fresh: others }, choices, context, pace);
+    const unfit = new Set(
+      wanted.map(({ importKey }) => importKey).filter((key) => staying.has(key)),
+    );
+    const listed = fresh
+      .filter(({ importKey }) => unfit.has(importKey))
+      .map(({ blocks }) => longNotes(blocks, NO_ROOM));
+    return planFor(
+      { ...log, fresh: others, skipped: [...log.skipped, ...listed] },
+      choices,
+      context,
+      pace,
+    );
   }
 
   const variations = [...used.keys()].filter(({ id }) => !catalogue.findMovement(id));
@@ -112,7 +126,9 @@ async function planFor(
     sets:
       sumBy(sessions, ({ blocks }) => sumBy(blocks, ({ sets }) => sets.length)) +
       sumBy(updates, ({ added }) => added),
-    alreadyThere: log.workouts.length - fresh.length,
+    alreadyThere:
+      log.workouts.length - fresh.length - log.deleted.filter(({ isBack }) => !isBack).length,
+    deleted: log.deleted,
     names,
     skipped: listOnce(skipped),
     variationIds: [...used.keys()].map(({ id }) => id),
@@ -137,11 +153,5 @@ export function planImport(
   context: ImportContext,
   pace: Pace,
 ): Promise<ImportPlan | Question> {
-  const marker = createMarker();
-  const fresh = log.workouts.filter((workout) => {
-    const stored = context.knownSessions.get(workout.importKey);
-    if (stored?.status !== 'finished') return !stored;
-    return stored.importedSets?.digest !== marker.written(workout);
-  });
-  return planFor({ ...log, fresh }, choices, context, pace);
+  return planFor({ ...log, ...sift(log.workouts, choices, context) }, choices, context, pace);
 }

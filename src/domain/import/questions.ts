@@ -10,12 +10,22 @@ export type Question =
   | { about: 'unit'; name: string; value: number }
   | { about: 'weightsIncludeBody'; names: string[] }
   | { about: 'bodyWeightKg' }
-  | { about: 'differences'; days: Day[]; added: number; gone: number };
+  | Differences;
+
+/** How many sets, and which lines of notes, the file has more and less than the log. */
+interface Differences {
+  about: 'differences';
+  days: Day[];
+  added: number;
+  gone: number;
+  addedLines: string[];
+  goneLines: string[];
+}
 
 type Answer = [label: string, answer: ImportChoices];
 
 const DAYS_NAMED = 3;
-const DIFFERENCES = { follow: 'follow the file', add: 'only add sets', keep: 'keep your log' };
+const DIFFERENCES = { follow: 'follow the file', add: 'only add', keep: 'keep your log' };
 
 export function describeQuestion(
   question: Question,
@@ -42,25 +52,41 @@ export function describeQuestion(
         title: 'What was your body weight then?',
         message: 'It is taken off the weights that include it, which leaves what you added.',
       };
-    case 'differences': {
-      const days = question.days.slice(0, DAYS_NAMED).map((day) => format.day(day));
-      const more = question.days.length - days.length;
-      if (more > 0) days.push(`in ${format.count(more, 'more workout')}`);
+    case 'differences':
       return {
         title: 'Is the file right, or your log?',
-        message: `They have different sets on ${listOf(days)}.`,
+        message: describeDifferences(question, format),
       };
-    }
   }
 }
 
-function answersToDifferences(added: number, gone: number, format: Format): Answer[] {
-  const adding = added > 0 ? [`add ${format.count(added, 'set')}`] : [];
-  const removing = gone > 0 ? [`remove ${format.count(gone, 'set')}`] : [];
+function describeDifferences(question: Differences, format: Format): string {
+  const { added, gone, addedLines, goneLines } = question;
+  const days = question.days
+    .slice(0, DAYS_NAMED)
+    .map((day) => format.day(day).replaceAll(' ', '\u00a0'));
+  const more = question.days.length - days.length;
+  if (more > 0) days.push(`in ${format.count(more, 'more workout')}`);
+  const parts = [
+    ...(added + gone > 0 ? ['sets'] : []),
+    ...(addedLines.length + goneLines.length > 0 ? ['notes'] : []),
+  ];
+  return `They have different ${listOf(parts)} on ${listOf(days)}.`;
+}
+
+function answersToDifferences(question: Differences, format: Format): Answer[] {
+  const counted = (count: number, noun: string): string[] =>
+    count > 0 ? [format.count(count, noun)] : [];
+  function change(verb: string, sets: number, lines: string[]): string[] {
+    const things = [...counted(sets, 'set'), ...counted(lines.length, 'note')];
+    return things.length > 0 ? [`${verb} ${listOf(things)}`] : [];
+  }
+  const adding = change('add', question.added, question.addedLines);
+  const removing = change('remove', question.gone, question.goneLines);
   const both = adding.map((add): Answer => [`Both: only ${add}`, { differences: 'add' }]);
   return [
     [`The file: ${[...adding, ...removing].join(', ')}`, { differences: 'follow' }],
-    ...(gone > 0 ? both : []),
+    ...(removing.length > 0 ? both : []),
     ['My log: leave it as it is', { differences: 'keep' }],
   ];
 }
@@ -86,7 +112,7 @@ export function answersTo(
         ['They are added weight', { weightsIncludeBody: false }],
       ];
     case 'differences':
-      return answersToDifferences(question.added, question.gone, format);
+      return answersToDifferences(question, format);
   }
 }
 

@@ -108,14 +108,16 @@ export interface ImportChoices {
   unit?: Unit;
   weightsIncludeBody?: boolean;
   bodyWeightKg?: number;
-  /** For workouts that the file and the log both have, with different sets. */
+  /** For workouts that the file and the log both have, with different sets or notes. */
   differences?: 'follow' | 'add' | 'keep';
+  /** The keys of deleted workouts that are to be imported again. */
+  broughtBack?: readonly string[];
   /** By the key of the name. */
   matches?: ReadonlyMap<string, Match>;
 }
 
 export type ImportedSession = FinishedSession &
-  Required<Pick<FinishedSession, 'importKey' | 'importId' | 'importedSets'>>;
+  Required<Pick<FinishedSession, 'importKey' | 'importId' | 'importMarks'>>;
 
 /** An import that can still be undone. */
 export interface PastImport {

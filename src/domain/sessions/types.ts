@@ -106,21 +106,20 @@ export interface FinishedSession extends SessionBase {
   importKey?: string;
   /** The import that brought it in or last updated it, for undoing that import. */
   importId?: string;
-  importedSets?: ImportedSets;
+  importMarks?: ImportMarks;
   /** What it was before each import that updated it, latest first. */
   beforeImports?: EarlierVersion[];
 }
 
-/** What a file said of a workout's sets, so that a later file shows what has changed. */
-export interface ImportedSets {
+/** What a file said of a workout, so that a later file shows what has changed. */
+export interface ImportMarks {
   digest: string;
   /** By set id. */
-  marks: Record<string, string>;
+  sets: Record<string, string>;
+  /** One for each line. */
+  notes: string[];
 }
 
-export type EarlierVersion = Pick<
-  FinishedSession,
-  'notes' | 'blocks' | 'importId' | 'importedSets'
->;
+export type EarlierVersion = Pick<FinishedSession, 'notes' | 'blocks' | 'importId' | 'importMarks'>;
 
 export type Session = ActiveSession | FinishedSession;

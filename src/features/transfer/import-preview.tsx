@@ -1,7 +1,6 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { isUnspecified } from '../../domain/import/match/unspecified';
 import type { ImportPlan } from '../../domain/import/plan';
 import { describeAnswers } from '../../domain/import/questions';
 import type { SettledName } from '../../domain/import/settle';
@@ -10,22 +9,32 @@ import { RowGroup } from '../../ui/card';
 import { Stack } from '../../ui/layout';
 import { List } from '../../ui/list';
 import { ListRow } from '../../ui/list-row';
-import { Notice } from '../../ui/notice';
 import { Scroll } from '../../ui/scroll';
 import { Segmented } from '../../ui/segmented';
 import { EmptyState } from '../../ui/states';
 import { Text } from '../../ui/text';
 import { space } from '../../ui/tokens';
-import { TotalsGrid } from '../../ui/totals-grid';
 import { useFormat } from '../app-state/hooks';
 import { PreviewRow, type PreviewItem } from './preview-row';
+import { PreviewSummary } from './preview-summary';
 import { useMatchEditor } from './use-match-editor';
 
 const HINTS = {
   names: 'Tap a name to change what it becomes. Your choice is remembered.',
   workouts: 'Each can be edited in History afterwards.',
+  deleted: 'Switch on any that you want back. The others stay deleted.',
   skipped: 'These rows are left out. To keep one, correct it in the file before you import.',
 };
+
+type Part = keyof typeof HINTS;
+
+function firstPart({ sessions, updates, deleted }: ImportPlan): Part {
+  // Bringing one back can raise a question, after which the preview starts afresh.
+  if (deleted.some(({ isBack }) => isBack)) return 'deleted';
+  if (sessions.length > 0) return 'names';
+  if (updates.length > 0) return 'workouts';
+  return deleted.length > 0 ? 'deleted' : 'skipped';
+}
 
 interface ImportPreviewProps {
   plan: ImportPlan;
@@ -34,12 +43,18 @@ interface ImportPreviewProps {
 }
 
 export function ImportPreview({ plan, choices, onChoose }: ImportPreviewProps): ReactNode {
-  const { sessions, updates, names, skipped, alreadyThere } = plan;
+  const { sessions, updates, names, skipped } = plan;
   const workouts = [...sessions, ...updates].reverse();
-  const parts = { names, workouts, skipped };
+  const deleted = [...plan.deleted].reverse();
+  const parts = { names, workouts, deleted, skipped };
   const format = useFormat();
   const editMatch = useMatchEditor();
-  const [part, setPart] = useState<keyof typeof HINTS>(workouts.length > 0 ? 'names' : 'skipped');
+  const [part, setPart] = useState(() => firstPart(plan));
+
+  function bringBack(key: string, isBack: boolean): Promise<void> {
+    const others = (choices.broughtBack ?? []).filter((one) => one !== key);
+    return onChoose({ ...choices, broughtBack: isBack ? [...others, key] : others });
+  }
 
   async function change(name: SettledName): Promise<void> {
     const match = await editMatch(name);
@@ -47,7 +62,7 @@ export function ImportPreview({ plan, choices, onChoose }: ImportPreviewProps): 
     await onChoose({ ...choices, matches: new Map(choices.matches).set(name.name.key, match) });
   }
 
-  if (workouts.length === 0 && skipped.length === 0) {
+  if (workouts.length + deleted.length + skipped.length === 0) {
     return (
       <Scroll>
         <EmptyState
@@ -60,52 +75,28 @@ export function ImportPreview({ plan, choices, onChoose }: ImportPreviewProps): 
   }
 
   const answers = describeAnswers(choices, format);
-  const days = [...sessions, ...updates.map(({ session }) => session)].map(({ day }) => day).sort();
-  const [first, last] = [days[0], days.at(-1)];
   const header = (
     <Stack gap="md" style={styles.header}>
-      {first && last ? (
-        <TotalsGrid
-          totals={[
-            { label: 'New workouts', value: format.number(sessions.length) },
-            { label: 'New sets', value: format.number(plan.sets) },
-            { label: 'First', value: format.day(first) },
-            { label: 'Last', value: format.day(last) },
-          ]}
-        />
-      ) : (
-        <Notice error message="No new set can be imported. The skipped rows say why." />
-      )}
-      {updates.length > 0 && (
-        <Notice
-          message={`This updates ${format.count(updates.length, 'workout')} in your log. See Workouts for the changes.`}
-        />
-      )}
-      {alreadyThere > 0 && (
-        <Notice
-          message={`Left out: ${format.count(alreadyThere, 'workout')} already in your log.`}
-        />
-      )}
-      {names.some(({ movement }) => isUnspecified(movement.variation)) && (
-        <Notice message="Sets marked “Which step?” count towards no skill unless you choose their step." />
-      )}
+      <PreviewSummary plan={plan} />
       {!!answers && (
         <RowGroup>
           <ListRow
             title="Change your answers"
             detail={answers}
-            onPress={() => onChoose({ matches: choices.matches })}
+            onPress={() => onChoose({ matches: choices.matches, broughtBack: choices.broughtBack })}
           />
         </RowGroup>
       )}
-      <Segmented
+      <Segmented<Part>
         label="Preview"
         value={part}
         onChange={setPart}
         options={[
           { value: 'names', label: 'Exercises' },
           { value: 'workouts', label: 'Workouts' },
-          { value: 'skipped', label: `${format.number(skipped.length)} skipped` },
+          ...(['deleted', 'skipped'] as const)
+            .filter((value) => value === part || parts[value].length > 0)
+            .map((value) => ({ value, label: `${format.number(parts[value].length)} ${value}` })),
         ]}
       />
       <Text variant="detail" tone="muted">
@@ -119,7 +110,9 @@ export function ImportPreview({ plan, choices, onChoose }: ImportPreviewProps): 
       data={parts[part]}
       getItemType={() => part}
       ListHeaderComponent={header}
-      renderItem={({ item }) => <PreviewRow item={item} onChange={change} />}
+      renderItem={({ item }) => (
+        <PreviewRow item={item} onChange={change} onBringBack={bringBack} />
+      )}
     />
   );
 }

@@ -5,9 +5,13 @@ import type { ImportChoices } from '../../domain/import/types';
 import { bodyWeightQuantity } from '../../domain/units/quantities';
 import { useAnnouncement } from '../../ui/announce';
 import { Button } from '../../ui/button';
+import { Card } from '../../ui/card';
 import { EmptyState } from '../../ui/states';
 import { useFormat } from '../app-state/hooks';
 import { useNumberPrompt } from '../fields/use-number-prompt';
+import { NoteLines } from './note-lines';
+
+const LINES_SHOWN = 3;
 
 interface ImportQuestionProps {
   question: Question;
@@ -32,6 +36,13 @@ export function ImportQuestion({ question, onAnswer }: ImportQuestionProps): Rea
 
   return (
     <EmptyState icon={CircleQuestionMark} {...words}>
+      {question.about === 'differences' &&
+        question.addedLines.length + question.goneLines.length > 0 && (
+          <Card>
+            <NoteLines label="Only in the file" lines={question.addedLines} most={LINES_SHOWN} />
+            <NoteLines label="Only in your log" lines={question.goneLines} most={LINES_SHOWN} />
+          </Card>
+        )}
       {question.about === 'bodyWeightKg' ? (
         <Button label="Enter body weight" kind="primary" onPress={enterBodyWeight} />
       ) : (

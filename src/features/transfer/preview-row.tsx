@@ -1,7 +1,11 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { EXERCISE_TYPE_LABELS } from '../../domain/catalogue/labels';
 import { movementName } from '../../domain/catalogue/movement-name';
+import { sumBy } from '../../domain/collections';
+import { titleOf } from '../../domain/import/build-session';
 import { isUnspecified } from '../../domain/import/match/unspecified';
+import type { DeletedWorkout } from '../../domain/import/repeat/sift';
 import type { Update } from '../../domain/import/repeat/updates';
 import type { SettledName } from '../../domain/import/settle';
 import type { SkippedRow, WeightMeaning } from '../../domain/import/types';
@@ -10,12 +14,15 @@ import type { FinishedSession } from '../../domain/sessions/types';
 import { factLine } from '../../domain/words';
 import { Badge } from '../../ui/badge';
 import { RowGroup } from '../../ui/card';
-import { Row } from '../../ui/layout';
+import { Row, Stack } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
+import { SwitchRow } from '../../ui/switch-row';
+import { space } from '../../ui/tokens';
 import { useFormat } from '../app-state/hooks';
 import { MovementThumbnail } from '../exercises/movement-thumbnail';
+import { NoteLines } from './note-lines';
 
-export type PreviewItem = SettledName | FinishedSession | Update | SkippedRow;
+export type PreviewItem = SettledName | FinishedSession | Update | DeletedWorkout | SkippedRow;
 
 const WEIGHT_BADGES: Record<WeightMeaning, string | null> = {
   added: null,
@@ -26,14 +33,16 @@ const WEIGHT_BADGES: Record<WeightMeaning, string | null> = {
 interface PreviewRowProps {
   item: PreviewItem;
   onChange: (name: SettledName) => unknown;
+  onBringBack: (key: string, isBack: boolean) => unknown;
 }
 
-export function PreviewRow({ item, onChange }: PreviewRowProps): ReactNode {
+export function PreviewRow({ item, onChange, onBringBack }: PreviewRowProps): ReactNode {
   return (
     <RowGroup>
       {'movement' in item && <NameRow matched={item} onPress={() => onChange(item)} />}
-      {'blocks' in item && <WorkoutRow session={item} added={0} removed={0} />}
-      {'session' in item && <WorkoutRow {...item} />}
+      {'blocks' in item && <WorkoutRow session={item} />}
+      {'session' in item && <UpdateRow {...item} />}
+      {'isBack' in item && <DeletedRow {...item} onBringBack={onBringBack} />}
       {'reason' in item && (
         <ListRow title={factLine(`Line ${item.line}`, item.name)} detail={item.reason} />
       )}
@@ -41,7 +50,13 @@ export function PreviewRow({ item, onChange }: PreviewRowProps): ReactNode {
   );
 }
 
-function WorkoutRow({ session, added, removed }: Omit<Update, 'importKey'>): ReactNode {
+function WorkoutRow({
+  session,
+  children,
+}: {
+  session: FinishedSession;
+  children?: ReactNode;
+}): ReactNode {
   const format = useFormat();
   return (
     <ListRow
@@ -52,13 +67,43 @@ function WorkoutRow({ session, added, removed }: Omit<Update, 'importKey'>): Rea
         format.count(allSets(session).length, 'set'),
       )}
     >
-      {added + removed > 0 && (
-        <Row wrap gap="xs">
-          {added > 0 && <Badge label={`${format.count(added, 'set')} added`} tone="accentInk" />}
-          {removed > 0 && <Badge label={`${format.count(removed, 'set')} removed`} />}
-        </Row>
-      )}
+      {children}
     </ListRow>
+  );
+}
+
+function UpdateRow({ session, added, removed, addedLines, removedLines }: Update): ReactNode {
+  const format = useFormat();
+  return (
+    <WorkoutRow session={session}>
+      <Stack gap="sm" style={styles.changes}>
+        {added + removed > 0 && (
+          <Row wrap gap="xs">
+            {added > 0 && <Badge label={`${format.count(added, 'set')} added`} tone="accentInk" />}
+            {removed > 0 && <Badge label={`${format.count(removed, 'set')} removed`} />}
+          </Row>
+        )}
+        <NoteLines label="Added to its notes" lines={addedLines} />
+        <NoteLines label="Removed from its notes" lines={removedLines} />
+      </Stack>
+    </WorkoutRow>
+  );
+}
+
+function DeletedRow({
+  workout,
+  isBack,
+  onBringBack,
+}: DeletedWorkout & Pick<PreviewRowProps, 'onBringBack'>): ReactNode {
+  const format = useFormat();
+  const count = sumBy(workout.blocks, ({ sets }) => sets.length);
+  return (
+    <SwitchRow
+      title={titleOf(workout)}
+      detail={factLine(format.day(workout.day), format.count(count, 'set'))}
+      value={isBack}
+      onChange={(value) => onBringBack(workout.importKey, value)}
+    />
   );
 }
 
@@ -93,3 +138,5 @@ function NameRow({
     </ListRow>
   );
 }
+
+const styles = StyleSheet.create({ changes: { marginTop: space.xs } });

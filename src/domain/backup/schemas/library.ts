@@ -16,7 +16,7 @@ import type { MasteryDecision, SkillProgress } from '../../skills/types';
 import { UNITS } from '../../units/types';
 import type { Library } from '../types';
 import { exercise, skill, variation } from './catalogue';
-import { amount, day, id, instant, shapeOf, text, within } from './parts';
+import { amount, day, id, importKey, instant, shapeOf, text, within } from './parts';
 import { setValueFields, targetFields } from './sessions';
 
 const routineItem = shapeOf<RoutineItem>({
@@ -102,4 +102,5 @@ export const librarySchema = shapeOf<Library>({
   weights: z.array(shapeOf<BodyWeightEntry>({ day, weightKg: within(LIMITS.bodyWeightKg) })),
   preferences,
   imports: z.array(pastImport),
+  deletedWorkouts: z.array(importKey),
 });

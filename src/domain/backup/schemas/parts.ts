@@ -15,6 +15,7 @@ export const wholeWithin = (range: Range): z.ZodNumber => within(range).int();
 export const id = z
   .string()
   .refine((text) => /^[\w./:-]{1,120}$/.test(text) && !(text in Object.prototype));
+export const importKey = z.string().regex(/^[!-~]{1,160}$/);
 export const text = z.string().max(100_000);
 /** Well inside the years that have four digits. */
 export const instant = wholeWithin({ min: -3e13, max: 1e14 });

@@ -2,10 +2,10 @@ import { z } from 'zod';
 import { LIMITS } from '../../limits';
 import { SET_KINDS } from '../../sessions/types';
 import type { ActiveSession, Block, FinishedSession, HoldRun, Rest } from '../../sessions/types';
-import type { EarlierVersion, ImportedSets } from '../../sessions/types';
+import type { EarlierVersion, ImportMarks } from '../../sessions/types';
 import type { SessionTimers, SetEntry, SetValues, Sides, Targets } from '../../sessions/types';
 import { BAND_COLOURS } from '../../settings/types';
-import { amount, day, id, instant, shapeOf, text, wholeWithin, within } from './parts';
+import { amount, day, id, importKey, instant, shapeOf, text, wholeWithin, within } from './parts';
 
 const weightKg = within(LIMITS.weightKg).nullable();
 
@@ -74,7 +74,11 @@ const sessionFields = {
 
 const importFields = {
   importId: id.optional(),
-  importedSets: shapeOf<ImportedSets>({ digest: id, marks: z.record(z.string(), id) }).optional(),
+  importMarks: shapeOf<ImportMarks>({
+    digest: id,
+    sets: z.record(z.string(), id),
+    notes: z.array(id),
+  }).optional(),
 };
 
 const earlierVersion = shapeOf<EarlierVersion>({
@@ -89,10 +93,7 @@ export const sessionsSchema = z.array(
       ...sessionFields,
       status: z.literal('finished'),
       endedAt: instant,
-      importKey: z
-        .string()
-        .regex(/^[!-~]{1,160}$/)
-        .optional(),
+      importKey: importKey.optional(),
       ...importFields,
       beforeImports: z.array(earlierVersion).optional(),
     }),

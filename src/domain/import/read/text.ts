@@ -16,9 +16,11 @@ export function keyword(text: string): string {
   return plainWords(text).join('');
 }
 
+export const printable = (text: string): string => text.normalize('NFC').replace(UNPRINTABLE, '');
+
 export function readText(cell: string, layout: Layout): string {
   const guarded = layout.exact && cell.startsWith("'") && FORMULA.test(cell);
-  const text = (guarded ? cell.slice(1) : cell).normalize('NFC').replace(UNPRINTABLE, '');
+  const text = printable(guarded ? cell.slice(1) : cell);
   return (layout.escapesNewlines ? text.replaceAll('\\n', '\n') : text).trim();
 }
 

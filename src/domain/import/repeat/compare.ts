@@ -2,9 +2,10 @@ import { groupBy } from '../../collections';
 import type { FinishedSession } from '../../sessions/types';
 import type { ImportedSession } from '../types';
 import type { Marker } from './marks';
+import { compareNotes, type NoteChanges } from './notes';
 
 /** A workout as the log has it and as a later file has it. */
-export interface Comparison {
+export interface Comparison extends NoteChanges {
   stored: FinishedSession;
   incoming: ImportedSession;
   /** The log's id for each of the file's sets that it has, or had until the trainee deleted it. */
@@ -15,7 +16,8 @@ export interface Comparison {
   goneIds: Set<string>;
 }
 
-export const countChanges = ({ added, goneIds }: Comparison): number => added + goneIds.size;
+export const countChanges = ({ added, goneIds, newLines, goneLines }: Comparison): number =>
+  added + goneIds.size + newLines.size + goneLines.size;
 
 type Marked = [id: string, mark: string];
 
@@ -37,14 +39,15 @@ export function compare(
   marker: Marker,
 ): Comparison {
   const now = marker.stored(stored.blocks);
-  const imported = Object.entries(stored.importedSets?.marks ?? now);
-  const inFile = Object.entries(incoming.importedSets.marks);
+  const imported = Object.entries(stored.importMarks?.sets ?? now);
+  const inFile = Object.entries(incoming.importMarks.sets);
   const untouched = imported.filter(([id, mark]) => now[id] === mark);
+  const notes = compareNotes(stored, incoming);
   const comparing = (candidates: Marked[]): Comparison => {
     const knownIds = pair(inFile, [...untouched, ...candidates]);
     const paired = new Set(knownIds.values());
     const goneIds = new Set(imported.flatMap(([id]) => (id in now && !paired.has(id) ? id : [])));
-    return { stored, incoming, knownIds, added: inFile.length - knownIds.size, goneIds };
+    return { stored, incoming, knownIds, added: inFile.length - knownIds.size, goneIds, ...notes };
   };
   const asImported = comparing([...imported, ...Object.entries(now)]);
   // The file may have the app's edits too, as an export does.

@@ -6,7 +6,7 @@ import type { SourceSet, SourceWorkout } from '../types';
 
 /** Gives sets short marks, which are equal where the sets are. */
 export interface Marker {
-  /** One for all of a workout's sets as the file writes them, which needs no question answered. */
+  /** One for a workout's sets and notes as the file writes them, which needs no question answered. */
   written: (workout: SourceWorkout) => string;
   /** One for each set, by its id. */
   stored: (blocks: readonly Block[]) => Record<string, string>;
@@ -19,9 +19,10 @@ export function createMarker(): Marker {
   const mark = (name: string, set: SetEntry | SourceSet['values'], weight: string): string =>
     digest(`${name} ${set.kind} ${set.reps} ${set.holdSec} ${weight} ${set.rpe} ${set.done}`);
   return {
-    written({ blocks }) {
-      let marks = '';
-      for (const { name, sets } of blocks) {
+    written(workout) {
+      let marks = workout.notes.join('\n');
+      for (const { name, notes, sets } of workout.blocks) {
+        marks += notes.join('\n');
         for (const { values, weight } of sets) {
           marks += mark(name.key, values, `${weight?.value} ${weight?.unit}`);
         }

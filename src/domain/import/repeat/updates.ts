@@ -6,17 +6,19 @@ import type { ImportChoices } from '../types';
 import { countChanges, type Comparison } from './compare';
 import { merge } from './merge';
 
-/** A workout of the log as an import would leave it, and how many sets it gains and loses. */
+/** A workout of the log as an import would leave it, with the sets and notes that it gains and loses. */
 export interface Update {
   importKey: string;
   session: FinishedSession;
   added: number;
   removed: number;
+  addedLines: string[];
+  removedLines: string[];
 }
 
 /**
- * Sets that were only added need no question. A set that is gone may have been corrected, or be
- * in another sheet for the same day. And the app's own export may be older than the log.
+ * What was only added needs no question. A set or note that is gone may have been corrected, or
+ * be in another sheet for the same day. And the app's own export may be older than the log.
  */
 export function planUpdates(
   comparisons: readonly Comparison[],
@@ -24,7 +26,8 @@ export function planUpdates(
   newId: NewId,
 ): Update[] | Question {
   const differing = comparisons.filter((comparison) => countChanges(comparison) > 0);
-  const isDoubtful = ({ goneIds }: Comparison): boolean => exact || goneIds.size > 0;
+  const isDoubtful = ({ goneIds, goneLines }: Comparison): boolean =>
+    exact || goneIds.size + goneLines.size > 0;
   const doubtful = differing.filter(isDoubtful);
   if (doubtful.length > 0 && !differences) {
     return {
@@ -32,13 +35,24 @@ export function planUpdates(
       days: doubtful.map(({ stored }) => stored.day),
       added: sumBy(doubtful, ({ added }) => added),
       gone: sumBy(doubtful, ({ goneIds }) => goneIds.size),
+      addedLines: doubtful.flatMap(({ newLines }) => [...newLines.values()]),
+      goneLines: doubtful.flatMap(({ goneLines }) => [...goneLines.values()]),
     };
   }
   return differing.flatMap((comparison) => {
-    const { added, incoming } = comparison;
-    const goneIds = differences === 'follow' ? comparison.goneIds : new Set<string>();
-    if (added + goneIds.size === 0 || (differences === 'keep' && isDoubtful(comparison))) return [];
-    const session = merge({ ...comparison, goneIds }, newId);
-    return { importKey: incoming.importKey, session, added, removed: goneIds.size };
+    if (differences === 'keep' && isDoubtful(comparison)) return [];
+    const applied: Comparison =
+      differences === 'follow'
+        ? comparison
+        : { ...comparison, goneIds: new Set(), goneLines: new Map() };
+    if (countChanges(applied) === 0) return [];
+    return {
+      importKey: applied.incoming.importKey,
+      session: merge(applied, newId),
+      added: applied.added,
+      removed: applied.goneIds.size,
+      addedLines: [...applied.newLines.values()],
+      removedLines: [...applied.goneLines.values()],
+    };
   });
 }
