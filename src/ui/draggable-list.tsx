@@ -27,7 +27,7 @@ const ACTIVATION_DISTANCE = 12;
 /** The move is reported when the row comes to rest, which the library's own spring takes 2 s to do. */
 const SETTLING = { mass: 0.2, stiffness: 400, damping: 18, energyThreshold: 1e-6 };
 
-const ROWS_IN_SIGHT = 4;
+const ROWS_IN_SIGHT = 3;
 
 /** A form's scrolling content with rows to reorder. Every row stays mounted, to be validated. */
 export function DraggableList<Item>(props: DraggableListProps<Item>): ReactNode {

@@ -6,6 +6,8 @@ import { TextList } from '../../ui/text-list';
 import { useFormat } from '../app-state/hooks';
 import { WorkoutRow, type ListedWorkout } from './workout-row';
 
+const ROWS_IN_SIGHT = 8;
+
 interface WorkoutListProps {
   /** Newest first. */
   workouts: readonly ListedWorkout[];
@@ -29,6 +31,7 @@ export function WorkoutList({ workouts, header, empty, ...list }: WorkoutListPro
     <TextList
       {...list}
       data={rows}
+      initialNumToRender={ROWS_IN_SIGHT}
       keyExtractor={(row) => (typeof row === 'string' ? monthOf(row) : row.id)}
       renderItem={({ item }) =>
         typeof item === 'string' ? (
