@@ -64,6 +64,7 @@ export function createClock(source: TimeSource, presence: AppPresence): ClockSta
 
   return {
     now,
+    wallTime: (moment) => new Date(moment),
     advance,
     offsetMs: () => offsetMs,
     after: (delayMs, callback) => add({ dueAt: now() + delayMs, isAlarm: false, callback }),

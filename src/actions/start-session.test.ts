@@ -130,3 +130,15 @@ describe('a routine', () => {
     expect(rowsOf(session)).toEqual([[row, row]]);
   });
 });
+
+test("a workout takes its day and title from the phone's clock, also after a flight", async () => {
+  const app = await launch();
+  app.services.clock.wallTime = () => new Date(2027, 0, 9, 7);
+  const { session } = await startSession(app, { from: 'empty' });
+  expect(session).toMatchObject({
+    day: '2027-01-09',
+    title: 'Morning workout',
+    startedAt: app.services.clock.now(),
+  });
+  expect(session).not.toHaveProperty('wallTime');
+});

@@ -38,11 +38,12 @@ export function startSession(
     if (active) return { started: false, session: active };
 
     const startedAt = services.clock.now();
+    const wallTime = services.clock.wallTime(startedAt);
     const [bodyWeightKg, plan] = await Promise.all([
-      getBodyWeightOn(db, dayOf(startedAt)),
+      getBodyWeightOn(db, dayOf(wallTime)),
       planFrom(db, source, services.newId),
     ]);
-    const session = openSession({ id: services.newId(), startedAt, bodyWeightKg }, plan);
+    const session = openSession({ id: services.newId(), startedAt, wallTime, bodyWeightKg }, plan);
     await putAll(db.sessions, [session]);
     return { started: true, session };
   });

@@ -15,10 +15,11 @@ import { screens } from './screens';
 function followCalendar({ services: { clock, presence }, state }: Runtime): () => void {
   let cancelTimer: (() => void) | undefined;
   function turnDay(): void {
-    const today = dayOf(clock.now());
+    const wallTime = clock.wallTime(clock.now());
+    const today = dayOf(wallTime);
     state.setState({ today });
     cancelTimer?.();
-    cancelTimer = clock.after(dateOf(shiftDay(today, 1)).getTime() - clock.now(), turnDay);
+    cancelTimer = clock.after(dateOf(shiftDay(today, 1)).getTime() - wallTime.getTime(), turnDay);
   }
   turnDay();
   const stopListening = presence.onChange(turnDay);

@@ -24,6 +24,18 @@ test('ids are ten letters and digits, and do not repeat', () => {
   expect(new Set(ids).size).toBe(1000);
 });
 
+test.each([
+  ['Pacific/Kiritimati', new Date(2027, 0, 9, 0, 30, 15)],
+  ['Pacific/Pago_Pago', new Date(2027, 0, 7, 23, 30, 15)],
+])('the wall time follows the phone to %s', (timeZone, shown) => {
+  const moment = Date.parse('2027-01-08T10:30:15Z');
+  const phone = createPhone('android');
+  const { clock } = phone.startServices();
+  expect(clock.wallTime(moment)).toEqual(new Date(moment));
+  phone.timeZone = timeZone;
+  expect(clock.wallTime(moment)).toEqual(shown);
+});
+
 test('an inactive iOS app is still in the foreground', async () => {
   const phone = createPhone('ios');
   const changes = [];

@@ -48,6 +48,7 @@ export function createPhone(os, { apiLevel = 36 } = {}) {
     },
     RNBootSplash: { hide: async () => (phone.splashShowing = false) },
     RNLocalize: {
+      getTimeZone: () => phone.timeZone,
       getCountry: () => phone.region.country,
       getNumberFormatSettings: () => phone.region.separators,
       uses24HourClock: () => phone.region.uses24HourClock,
@@ -89,6 +90,7 @@ export function createPhone(os, { apiLevel = 36 } = {}) {
     vibrator: { vibrate: jest.fn(), vibrateByPattern: jest.fn() },
     keptAwake: false,
     splashShowing: false,
+    timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
     region: {
       country: 'GB',
       separators: { decimalSeparator: '.', groupingSeparator: ',' },

@@ -12,22 +12,25 @@ export type SessionPlan = Partial<
 interface Opening {
   id: string;
   startedAt: Instant;
+  /** The start as the phone's clock showed it. */
+  wallTime?: Date;
   bodyWeightKg: number | null;
 }
 
-export function defaultTitle(startedAt: Instant): string {
+export function defaultTitle(startedAt: Instant | Date): string {
   const hour = new Date(startedAt).getHours();
   if (hour < 4 || hour >= 17) return 'Evening workout';
   return hour < 12 ? 'Morning workout' : 'Afternoon workout';
 }
 
 export function openSession(opening: Opening, plan: SessionPlan = {}): ActiveSession {
+  const { wallTime = opening.startedAt, ...stored } = opening;
   return {
-    ...opening,
+    ...stored,
     status: 'active',
-    title: defaultTitle(opening.startedAt),
+    title: defaultTitle(wallTime),
     notes: '',
-    day: dayOf(opening.startedAt),
+    day: dayOf(wallTime),
     endedAt: null,
     sourceRoutineId: null,
     clonedFromSessionId: null,
