@@ -19,7 +19,14 @@ export function createDisk(os) {
     return { path, size: stats.size, type: stats.isDirectory() ? '1' : '0' };
   };
 
+  let isFull = false;
+  const writing = (write) => async (path, base64) => {
+    if (isFull) throw new Error(os === 'ios' ? 'ENOENT: no such file or directory' : 'ENOSPC');
+    write(path, base64, 'base64');
+  };
+
   return {
+    fill: () => void (isFull = true),
     caches,
     temporary,
     databases: folder('databases'),
@@ -49,8 +56,9 @@ export function createDisk(os) {
         fs.readdirSync(path).map((name) => ({ name, ...describe(join(path, name)) })),
       unlink: async (path) => fs.rmSync(path, { recursive: true }),
       copyFile: async (from, to) => fs.copyFileSync(from, to, fs.constants.COPYFILE_EXCL),
-      writeFile: async (path, base64) => fs.writeFileSync(path, base64, 'base64'),
-      appendFile: async (path, base64) => fs.appendFileSync(path, base64, 'base64'),
+      writeFile: writing(fs.writeFileSync),
+      appendFile: writing(fs.appendFileSync),
+      getFSInfo: async () => ({ freeSpace: isFull ? 0 : 1e9 }),
       readFile: async (path) => fs.readFileSync(path, 'base64'),
       async read(path, length, position) {
         const rest = fs.readFileSync(path).subarray(position);

@@ -1,4 +1,4 @@
-import { exists, readDir, unlink } from '@dr.pogodin/react-native-fs';
+import { exists, getFSInfo, readDir, unlink } from '@dr.pogodin/react-native-fs';
 
 /** The pickers percent-encode their addresses, and the file library does not decode them. */
 export function pathOf(uri: string): string {
@@ -16,4 +16,13 @@ export async function removeIfPresent(path: string): Promise<void> {
 export async function removeMatching(folder: string, pattern: RegExp): Promise<void> {
   const matches = (await readDir(folder)).filter(({ name }) => pattern.test(name));
   await Promise.all(matches.map(({ path }) => unlink(path)));
+}
+
+/** Phones refuse writes somewhat before their last byte is used. */
+const LEAST_ROOM_BYTES = 20 * 1024 * 1024;
+
+/** For a failed write, since on iOS the library's error never says that the disk is full. */
+export async function blameFullDisk(cause: unknown): Promise<never> {
+  const { freeSpace } = await getFSInfo();
+  throw freeSpace < LEAST_ROOM_BYTES ? new Error('No space is left.', { cause }) : cause;
 }

@@ -82,6 +82,11 @@ describe.each(PLATFORMS)('on %s', (os) => {
     await expect(pick()).rejects.toThrow('No space left');
   });
 
+  test('a full disk is named as the cause', async () => {
+    disk.fill();
+    await expect(files.save(backup)).rejects.toThrow('No space');
+  });
+
   test('a file that fails halfway is neither offered nor kept', async () => {
     const produce = (append) =>
       backup.produce(append).then(() => Promise.reject(new Error('Unreadable photo')));

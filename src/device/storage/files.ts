@@ -10,7 +10,7 @@ import {
 import { Platform } from 'react-native';
 import type { Files, FileToSave, PickedFile } from '../../ports/files';
 import { fromBase64, toBase64 } from './base64';
-import { pathOf, removeIfPresent, uriOf } from './file-system';
+import { blameFullDisk, pathOf, removeIfPresent, uriOf } from './file-system';
 import { exportsFolder } from './leftovers';
 
 /**
@@ -69,8 +69,8 @@ async function saveFile(file: FileToSave): Promise<'saved'> {
   const path = `${exportsFolder()}/${file.name}`;
   await mkdir(exportsFolder());
   try {
-    await writeFile(path, '');
-    await file.produce((bytes) => appendFile(path, toBase64(bytes), 'base64'));
+    await writeFile(path, '').catch(blameFullDisk);
+    await file.produce((bytes) => appendFile(path, toBase64(bytes), 'base64').catch(blameFullDisk));
     const [{ error }] = await saveDocuments({
       sourceUris: [uriOf(path)],
       fileName: file.name,

@@ -11,7 +11,7 @@ import {
 import { launchImageLibrary } from 'react-native-image-picker';
 import type { PhotoPick, Photos } from '../../ports/photos';
 import { fromBase64, toBase64 } from './base64';
-import { pathOf, removeIfPresent, uriOf } from './file-system';
+import { blameFullDisk, pathOf, removeIfPresent, uriOf } from './file-system';
 import { removeLeftovers, removePickedPhotos } from './leftovers';
 
 /** Android's backup rules name this folder too. */
@@ -54,7 +54,7 @@ async function pickInto(id: string): Promise<PhotoPick> {
   if (!uri || width <= 0 || !(await exists(pathOf(uri)))) return { outcome: 'unreadable' };
 
   const name = `${FOLDER}/${id}.${/\.(png|gif|webp)$/.exec(uri)?.[1] ?? 'jpg'}`;
-  await copyFile(pathOf(uri), await unusedPath(name));
+  await copyFile(pathOf(uri), await unusedPath(name)).catch(blameFullDisk);
   return { outcome: 'picked', name };
 }
 
@@ -84,7 +84,7 @@ export function createPhotos(): Photos {
       return fromBase64(await readFile(photoPath(name), 'base64'));
     },
     async write(name, bytes) {
-      await writeFile(await unusedPath(name), toBase64(bytes), 'base64');
+      await writeFile(await unusedPath(name), toBase64(bytes), 'base64').catch(blameFullDisk);
     },
     async remove(name) {
       await unlink(photoPath(name));
