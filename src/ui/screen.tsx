@@ -1,7 +1,7 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { createContext, use, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './button';
@@ -49,22 +49,25 @@ export function Screen({
         {header.title !== undefined && <Header {...header} />}
         {!!toolbar && <View style={styles.toolbar}>{toolbar}</View>}
       </Pinned>
-      <KeyboardMayCover value={!avoidsKeyboard}>
-        <Stack grow>{children}</Stack>
-      </KeyboardMayCover>
-      <Bottom>
-        <Pinned>
+      <Stack grow>
+        <KeyboardMayCover value={!avoidsKeyboard}>{children}</KeyboardMayCover>
+        {/* Within the content's bounds, as Android sends a touch outside them to what lies beneath. */}
+        <Bottom style={styles.floating}>
           <Floating />
-          {!!footer && <Footer>{footer}</Footer>}
-        </Pinned>
-      </Bottom>
+        </Bottom>
+      </Stack>
+      {!!footer && (
+        <Bottom>
+          <Footer>{footer}</Footer>
+        </Bottom>
+      )}
     </Page>
   );
 }
 
-function AboveKeyboard({ children }: { children: ReactNode }): ReactNode {
+function AboveKeyboard(props: ViewProps): ReactNode {
   const { bottom } = useSafeAreaInsets();
-  return <KeyboardStickyView offset={{ opened: bottom }}>{children}</KeyboardStickyView>;
+  return <KeyboardStickyView {...props} offset={{ opened: bottom }} />;
 }
 
 function Header({ title, subtitle, actions }: HeaderProps): ReactNode {
@@ -98,12 +101,16 @@ export function ScreenTitle(props: TextProps): ReactNode {
 
 function Floating(): ReactNode {
   const floating = use(FloatingContext);
-  return useIsFocused() && <View style={styles.floating}>{floating}</View>;
+  return useIsFocused() && <Pinned>{floating}</Pinned>;
 }
 
 function Footer({ children }: { children: ReactNode }): ReactNode {
   const { colours } = useTheme();
-  return <View style={[styles.footer, { backgroundColor: colours.ground }]}>{children}</View>;
+  return (
+    <View style={[styles.footer, { backgroundColor: colours.ground }]}>
+      <Pinned>{children}</Pinned>
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({
@@ -116,7 +123,7 @@ const styles = StyleSheet.create({
   toolbar: { gap: space.xs, paddingHorizontal: space.lg, paddingBottom: space.sm },
   floating: {
     position: 'absolute',
-    bottom: '100%',
+    bottom: 0,
     left: 0,
     right: 0,
     alignItems: 'center',
