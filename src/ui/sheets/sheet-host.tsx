@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -15,13 +15,29 @@ import { CONTENT_WIDTH, radius, space, TOUCH_TARGET } from '../tokens';
 import { useSheets, type OpenSheet } from './sheets';
 import { TypingInSheet } from './typing-in-sheet';
 
-/** One `Modal` holds every sheet, because iOS drops one that opens while another is closing. */
+const MODAL_CLOSING_MS = 50;
+
+/** iOS drops a modal that opens while another is closing, so one that has just closed has to wait. */
+function useMayShow(isWanted: boolean): boolean {
+  const [phase, setPhase] = useState<'closed' | 'open' | 'closing'>('closed');
+  if (phase === 'closed' && isWanted) setPhase('open');
+  if (phase === 'open' && !isWanted) setPhase('closing');
+  useEffect(() => {
+    if (phase !== 'closing') return;
+    const timer = setTimeout(() => setPhase('closed'), MODAL_CLOSING_MS);
+    return () => clearTimeout(timer);
+  }, [phase]);
+  return phase === 'open';
+}
+
+/** One `Modal` holds every sheet. */
 export function SheetHost(): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const stack = useStore(useSheets().stack);
   const top = stack.at(-1);
-  if (!top) return null;
+  const mayShow = useMayShow(top !== undefined);
+  if (!top || !mayShow) return null;
   return (
     <Modal {...FULL_WINDOW} aria-label={top.title} onRequestClose={top.dismiss}>
       <View style={styles.scrim}>
