@@ -1,5 +1,5 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { Keyboard, StatusBar, useColorScheme } from 'react-native';
+import { Keyboard, Platform, StatusBar, useColorScheme } from 'react-native';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { MotionProvider } from './motion';
@@ -13,6 +13,7 @@ export function KitProvider({ children }: { children: ReactNode }): ReactNode {
   const [sheets] = useState(createSheets);
   // Android's Back hides the keyboard and leaves its field focused, still showing a draft.
   useEffect(() => {
+    if (Platform.OS !== 'android') return;
     const hiding = Keyboard.addListener('keyboardDidHide', () => Keyboard.dismiss());
     return () => hiding.remove();
   }, []);

@@ -40,6 +40,7 @@ export function Input({ ref, invalid, autoFocus, style, ...props }: InputProps):
     <TextInput
       maxFontSizeMultiplier={TEXT_SCALE_LIMIT.content}
       placeholderTextColor={colours.muted}
+      disableFullscreenUI
       keyboardAppearance={dark ? 'dark' : 'light'}
       {...props}
       ref={input}

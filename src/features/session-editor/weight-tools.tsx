@@ -1,6 +1,6 @@
 import X from 'lucide-react-native/icons/x';
 import { useEffect, type ReactNode } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet, TextInput } from 'react-native';
 import { WEIGHT_STEP } from '../../domain/units/weight';
 import { Button, IconButton } from '../../ui/button';
 import { Row, useIsCramped } from '../../ui/layout';
@@ -16,7 +16,10 @@ export function WeightTools({ focus, focusWeight }: WeightToolsProps): ReactNode
   const format = useFormat();
   const cramped = useIsCramped();
   useEffect(() => {
-    const hiding = Keyboard.addListener('keyboardDidHide', () => focusWeight(null));
+    const hiding = Keyboard.addListener('keyboardDidHide', () => {
+      // iOS also hides the keyboard for a moment while the phone turns.
+      if (!TextInput.State.currentlyFocusedInput()) focusWeight(null);
+    });
     return () => hiding.remove();
   }, [focusWeight]);
   return (
