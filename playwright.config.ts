@@ -1,7 +1,6 @@
 import { defineConfig } from '@playwright/test';
 import { availableParallelism } from 'node:os';
-import { chromiumOptions, PHONE } from './scripts/preview/chromium-options';
-import { LEAN_FLAGS } from './test/flows/support/lean-flags';
+import { PHONE } from './scripts/preview/chromium-options';
 
 export default defineConfig({
   testDir: 'test/flows',
@@ -18,7 +17,6 @@ export default defineConfig({
   reporter: 'list',
   use: {
     ...PHONE,
-    launchOptions: chromiumOptions(LEAN_FLAGS),
     // Each tap waits for animations to end, so flows have them only where they ask.
     contextOptions: { reducedMotion: 'reduce' },
     actionTimeout: 60_000,

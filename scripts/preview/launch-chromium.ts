@@ -18,6 +18,7 @@ interface ChromiumSettings extends BrowserContextOptions {
   /** A folder that keeps the browser's data for a later launch. By default, a temporary one. */
   profile?: string;
   flags?: string[];
+  headless?: boolean;
 }
 
 /** A phone-sized Chromium whose storage is on disk, where Playwright's usual one is in memory. */

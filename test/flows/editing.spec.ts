@@ -33,9 +33,13 @@ test.beforeEach(async ({ preview }) => {
 async function holdWrites(page) {
   await page.evaluate(() => {
     const { postMessage } = Worker.prototype;
-    const released = new Promise((release) => (window.releaseWrites = release));
+    const held = [];
     Worker.prototype.postMessage = function (...message) {
-      void released.then(() => postMessage.apply(this, message));
+      held.push(() => postMessage.apply(this, message));
+    };
+    window.releaseWrites = () => {
+      Worker.prototype.postMessage = postMessage;
+      for (const send of held) send();
     };
   });
   return () => page.evaluate(() => window.releaseWrites());

@@ -3,7 +3,9 @@ import { faultsOn, loadAxe } from './support/faults';
 import { expect, test } from './support/fixtures';
 import { TOURS } from './support/tour';
 
-test.use({ viewport: { width: 320, height: 700 } });
+const NARROW = { width: 320, height: 700 };
+
+test.use({ viewport: NARROW });
 
 for (const [subject, tour] of Object.entries(TOURS)) {
   test(`${subject}: accessible in both themes, and within 320 pt`, async ({ page, preview }) => {
@@ -30,8 +32,10 @@ test('the tours pass every route', () => {
 });
 
 test('the checks find a nameless button, faint text in one theme and overflow', async ({
-  page,
+  context,
 }) => {
+  const page = await context.newPage();
+  await page.setViewportSize(NARROW);
   await page.setContent(`<html lang="en" style="color-scheme: light dark"><title>Faulty</title>
     <main style="background: white"><button></button><p style="width: 400px; color: light-dark(black, #eee)">Wide`);
   await loadAxe(page);

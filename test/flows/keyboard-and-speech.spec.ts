@@ -1,5 +1,5 @@
 import { block, DAY, reps, workout } from '../support/workouts';
-import { expect, test } from './support/fixtures';
+import { expect, loadModulesAnew, test } from './support/fixtures';
 import { button, checkbox, field, heading, logSet, tap, text } from './support/steps';
 
 /** Tabs to the control. Each stop on the way has to show that it has the focus. */
@@ -27,6 +27,8 @@ test('a whole workout by keyboard alone', async ({ page, preview }) => {
     await keyboard.press(key);
   }
 
+  // Screens take the focus only once something has been pressed.
+  await loadModulesAnew(page);
   await preview.open();
   await press(button(page, 'Start Workout'));
   await expect(heading(page, 'Start Workout')).toBeFocused();
@@ -77,11 +79,9 @@ function listen() {
     }
   }
   look();
-  new MutationObserver(look).observe(document.body, {
-    subtree: true,
-    childList: true,
-    characterData: true,
-  });
+  const observer = new MutationObserver(look);
+  observer.observe(document.body, { subtree: true, childList: true, characterData: true });
+  return observer;
 }
 
 test('a record and the end of a rest are spoken, and the countdown is not', async ({
@@ -95,7 +95,7 @@ test('a record and the end of a rest are spoken, and the countdown is not', asyn
     sessions: [workout(sets, { title: 'Earlier', startedAt: Date.now() - DAY })],
   });
   await tap(page, 'Repeat Earlier');
-  await page.evaluate(listen);
+  const listener = await page.evaluateHandle(listen);
 
   await logSet(page, 'Set 1', { reps: 6 });
   await expect(page.getByRole('dialog').getByRole('status')).toContainText('New record');
@@ -113,4 +113,5 @@ test('a record and the end of a rest are spoken, and the countdown is not', asyn
   await tap(page, 'Finish');
   await expect(heading(page, 'Session Summary')).toBeVisible();
   expect(await page.getByRole('status').textContent()).toBe('');
+  await listener.evaluate((observer) => observer.disconnect());
 });

@@ -1,5 +1,5 @@
-import AxeBuilder from '@axe-core/playwright';
 import { block, DAY, MINUTE, MONDAY_NOON, reps, workout } from '../support/workouts';
+import { loadAxe } from './support/faults';
 import { expect, test } from './support/fixtures';
 import {
   addExercise,
@@ -12,6 +12,7 @@ import {
   sheet,
   tap,
   text,
+  visit,
 } from './support/steps';
 
 const chart = (page) => page.getByRole('img', { name: /chart of/ });
@@ -26,8 +27,13 @@ async function openWith(preview, sample) {
   await preview.loadSample(sample);
 }
 
+/** The whole page, down to axe's minor findings. */
 async function expectAccessible(page) {
-  expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
+  await loadAxe(page);
+  const violations = await page.evaluate(
+    async () => (await window.axe.run({ resultTypes: ['violations'] })).violations,
+  );
+  expect(violations).toEqual([]);
 }
 
 test('check 10: two sessions of a variation are two points of best reps', async ({
@@ -99,7 +105,7 @@ test('History is searched, and its calendar opens and logs workouts', async ({ p
     { day: '2026-06-14', weightKg: 80 },
   ];
   await openWith(preview, { sessions, bodyWeights });
-  await tap(page, 'History');
+  await visit(page, 'History');
   const rows = button(page, /^(Park|Garage) /);
   for (const [query, found] of [
     ['pullups', [/Park/]],
@@ -126,7 +132,7 @@ test('History scrolls back to the first workout', async ({ page, preview }) => {
     done(`Workout ${20 - at}`, (1 + at * 31) * DAY, 'dip.standard', [reps(8)]),
   );
   await openWith(preview, { sessions });
-  await tap(page, 'History');
+  await visit(page, 'History');
   await button(page, /^Workout 20 /).hover();
   await expect(async () => {
     await page.mouse.wheel(0, 3000);

@@ -11,6 +11,7 @@ import {
   sheet,
   tap,
   text,
+  visit,
 } from './support/steps';
 
 test.use({ contextOptions: { reducedMotion: 'no-preference' } });
@@ -28,8 +29,7 @@ test('check 1: a fresh install shows the empty states', async ({ page, preview }
   await expect(heading(page, 'No workouts yet')).toBeVisible();
   await expect(button(page, 'Start Workout')).toBeVisible();
   await expect(button(page, 'Browse Skills')).toBeVisible();
-  await tap(page, 'History');
-  await expect(heading(page, 'History')).toBeVisible();
+  await visit(page, 'History');
   await expect(heading(page, /^No workouts/)).toBeVisible();
   await tap(page, 'Back', 'Stats');
   await expect(text(page, 'Log at least two sessions with this exercise')).toBeVisible();
@@ -92,7 +92,9 @@ test('check 6: records are kept for each variation', async ({ page, preview }) =
 
 test('check 7: deleting the session takes its record back', async ({ page, preview }) => {
   await beatFiveNegatives({ page, preview });
-  await tap(page, 'Finish', 'Done', 'History', /workout Today/, 'Delete');
+  await tap(page, 'Finish', 'Done');
+  await visit(page, 'History');
+  await tap(page, /workout Today/, 'Delete');
   await tap(sheet(page), 'Delete');
   await expect(heading(page, 'History')).toBeVisible();
   await tap(page, 'Back');
@@ -115,7 +117,8 @@ test('check 8: a clone has the same exercises and set counts, none done', async 
   ];
   await preview.open();
   await preview.loadSample({ sessions: [yesterday(blocks)] });
-  await tap(page, 'History', /^Earlier/, 'Clone');
+  await visit(page, 'History');
+  await tap(page, /^Earlier/, 'Clone');
   for (const [name, count] of Object.entries({ 'Pull-up': 3, Dip: 2, 'Push-up': 1 })) {
     await expect(exercise(page, name).getByRole('checkbox')).toHaveCount(count);
   }
@@ -124,6 +127,7 @@ test('check 8: a clone has the same exercises and set counts, none done', async 
 
 test('check 12: a session resumes after the browser is killed', async ({ launchKillable }) => {
   const first = await launchKillable();
+  await first.preview.open();
   const negatives = await startWithNegatives(first.page);
   await logSet(negatives, 'Set 1', { reps: 5 });
   await tap(first.page, 'Minimise', 'Add set');
@@ -131,7 +135,8 @@ test('check 12: a session resumes after the browser is killed', async ({ launchK
   await expect(checkbox(negatives, 'Set 2 done')).toBeChecked();
   await first.kill();
 
-  const { page } = await launchKillable();
+  const { page, preview } = await launchKillable();
+  await preview.open();
   await expect(page.getByRole('checkbox', { checked: true })).toHaveCount(2);
   await expect(field(page, 'Set 1 reps')).toHaveValue('5');
   await expect(field(page, 'Set 2 reps')).toHaveValue('4');

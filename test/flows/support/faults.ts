@@ -2,6 +2,7 @@ import AxeBuilder from '@axe-core/playwright';
 
 /** Once for each page. `analyze` would send all of axe again, and open a tab, for every screen. */
 export async function loadAxe(page) {
+  if (await page.evaluate(() => 'axe' in window)) return;
   await new AxeBuilder({ page }).setLegacyMode().withRules('html-has-lang').analyze();
 }
 

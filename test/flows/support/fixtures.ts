@@ -1,45 +1,92 @@
-import { test as base, expect } from '@playwright/test';
+import { test as base, expect, type BrowserContext } from '@playwright/test';
 import { rm } from 'node:fs/promises';
 import { launchChromium, type LaunchedChromium } from '../../../scripts/preview/launch-chromium';
-import { remotePreview } from '../../../scripts/preview/remote-preview';
-import type { OpenOptions, RemotePreview } from '../../../scripts/preview/remote-preview';
+import { addressFor, remotePreview } from '../../../scripts/preview/remote-preview';
+import type { RemotePreview } from '../../../scripts/preview/remote-preview';
 import { watchForProblems } from '../../../scripts/preview/watch-for-problems';
 import { LEAN_FLAGS } from './lean-flags';
 
 interface Fixtures {
   /** Any that are left in this list fail the test. */
   problems: string[];
-  /** Steers the phone behind `page`. Start with `await preview.open()`. */
+  /**
+   * Steers the phone behind `page`. Start with `await preview.open()`, which is a fresh install.
+   * A later call, like a reload, launches the app in a new document.
+   */
   preview: RemotePreview;
-  /** Opens the app in a browser that can be killed. Each call in a test reopens the same profile. */
-  launchKillable: (options?: OpenOptions) => Promise<LaunchedChromium & { preview: RemotePreview }>;
+  /** Starts a browser that can be killed. Each call in a test reopens the same profile. */
+  launchKillable: () => Promise<LaunchedChromium & { preview: RemotePreview }>;
 }
 
-export const test = base.extend<Fixtures>({
-  baseURL: process.env.PREVIEW_URL,
+interface WorkerFixtures {
+  /**
+   * A worker's flows take turns in one page, so each has to undo what it patches there. Loading the
+   * app and warming it up in a new context would be more work than the flow itself.
+   */
+  shared: { context: BrowserContext; problems: string[] };
+}
 
-  problems: [
-    async ({ context }, provide) => {
+const baseURL = process.env.PREVIEW_URL;
+
+/** Call it before `preview.open()` in a flow that depends on what a module remembers. */
+export const loadModulesAnew = (page) => page.goto('reinstall.html');
+
+export const test = base.extend<Fixtures, WorkerFixtures>({
+  shared: [
+    async ({ headless }, provide) => {
+      const { context, close } = await launchChromium({ baseURL, headless, flags: LEAN_FLAGS });
       const problems: string[] = [];
       watchForProblems(context, (problem) => problems.push(problem));
+      await provide({ context, problems });
+      await close();
+    },
+    { scope: 'worker' },
+  ],
+
+  problems: [
+    async ({ shared: { problems } }, provide) => {
       await provide(problems);
-      expect(problems).toEqual([]);
+      expect(problems.splice(0)).toEqual([]);
     },
     { auto: true },
   ],
 
-  preview: ({ page, baseURL }, provide) => provide(remotePreview(page, baseURL)),
+  context: async ({ shared: { context } }, provide) => {
+    await provide(context);
+    const [kept, ...others] = context.pages();
+    for (const page of others) await page.close();
+    const stopped = await kept.evaluate(() => window.installer?.stop().then(() => true));
+    if (!stopped) await loadModulesAnew(kept);
+  },
 
-  launchKillable: async ({ baseURL, problems }, provide, testInfo) => {
+  page: async ({ context, viewport, contextOptions: { reducedMotion } }, provide) => {
+    const [page] = context.pages();
+    if (page.url() === 'about:blank') await loadModulesAnew(page);
+    await page.setViewportSize(viewport);
+    await page.emulateMedia({ colorScheme: 'light', reducedMotion });
+    await provide(page);
+  },
+
+  preview: async ({ page, locale }, provide) => {
+    const remote = remotePreview(page, baseURL);
+    let isInstalled = false;
+    async function open(options = {}) {
+      if (isInstalled) return remote.open(options);
+      isInstalled = true;
+      const address = addressFor(baseURL, options);
+      await page.evaluate((given) => window.installer.install(...given), [address, locale]);
+    }
+    await provide(Object.create(remote, { open: { value: open } }));
+  },
+
+  launchKillable: async ({ headless, problems }, provide, testInfo) => {
     const profile = testInfo.outputPath('profile');
     let browser: LaunchedChromium | undefined;
 
-    await provide(async (options) => {
-      browser = await launchChromium({ profile, flags: LEAN_FLAGS });
+    await provide(async () => {
+      browser = await launchChromium({ profile, headless, flags: LEAN_FLAGS });
       watchForProblems(browser.context, (problem) => problems.push(problem));
-      const preview = remotePreview(browser.page, baseURL);
-      await preview.open(options);
-      return { ...browser, preview };
+      return { ...browser, preview: remotePreview(browser.page, baseURL) };
     });
 
     await browser?.close();

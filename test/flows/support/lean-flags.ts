@@ -1,5 +1,4 @@
-// Each flow gets a new window. Even headless, Chromium would load the pages of that window's address
-// bar and start a spare renderer, which is a fifth of a short flow's processor time.
+// Even headless, Chromium would load the pages of each window's address bar, and keep a spare renderer.
 const UNUSED = [
   'WebUIOmniboxPopup',
   'WebUIOmniboxAimPopup',
@@ -22,8 +21,4 @@ const OFF_IN_PLAYWRIGHT = [
 ];
 
 /** For flows only: the benchmark times Chromium as it comes. */
-export const LEAN_FLAGS = [
-  `--disable-features=${[...UNUSED, ...OFF_IN_PLAYWRIGHT].join()}`,
-  // A flow is over before optimised code pays for its compiling.
-  '--js-flags=--disable-optimizing-compilers',
-];
+export const LEAN_FLAGS = [`--disable-features=${[...UNUSED, ...OFF_IN_PLAYWRIGHT].join()}`];

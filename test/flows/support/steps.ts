@@ -18,6 +18,12 @@ export async function tap(scope, ...names) {
   for (const name of names) await button(scope, name).click();
 }
 
+/** From Home, which stays up while the screen's data is read, and has rows of the same names. */
+export async function visit(page, screen) {
+  await tap(page, screen);
+  await expect(heading(page, screen)).toBeVisible();
+}
+
 export const startingWith = (words) => new RegExp(`^${words.replace(/[()+.]/g, '\\$&')}`);
 
 export async function pickExercise(page, name) {

@@ -11,6 +11,7 @@ import {
   sheet,
   tap,
   text,
+  visit,
 } from './steps';
 
 const first = (page, name) => button(page, name).first().click();
@@ -45,7 +46,7 @@ export const TOURS = {
   },
 
   async 'history and stats'(page, look) {
-    await tap(page, 'History');
+    await visit(page, 'History');
     await look('History', button(page, /^Pull day/));
     await tap(page, 'Calendar');
     await look('Calendar', button(page, 'Previous month'));
