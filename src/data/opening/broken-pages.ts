@@ -27,8 +27,6 @@ export async function abandonTable(driver: SqlDriver, table: string): Promise<vo
 
 /** Call it outside a transaction. If it fails, as for lack of room, the file is as it was. */
 export async function rewriteFile(driver: SqlDriver): Promise<void> {
-  // Android has no folder that SQLite would try for its working copy.
-  await driver.execute('PRAGMA temp_store = MEMORY');
   // After a failure too, which gives back the room that the attempt took.
   await driver.execute('VACUUM').finally(() => emptyLog(driver));
   await driver.execute(`DROP VIEW ${REWRITE_DUE}`);

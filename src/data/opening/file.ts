@@ -5,6 +5,16 @@ import type { Table } from '../storage/table';
 /** A view that exists for as long as the file holds the pages of an abandoned table. */
 export const REWRITE_DUE = 'rewrite_due';
 
+const PRAGMAS = [
+  'journal_mode = WAL',
+  'synchronous = FULL',
+  'secure_delete = ON',
+  // Android 12 and older have no folder for the temporary file that a large statement would need.
+  'temp_store = MEMORY',
+  // Just above its usual size. It would otherwise stay as large as an import made it.
+  'journal_size_limit = 4500000',
+];
+
 interface FileState {
   /** 0 for a new file. */
   format: number;
@@ -23,8 +33,7 @@ export async function prepareFile(driver: SqlDriver, newestFormat: number): Prom
   );
   const format = Number(row?.user_version);
   if (format > newestFormat) throw newerFile();
-  const pragmas = ['journal_mode = WAL', 'synchronous = FULL', 'secure_delete = ON'];
-  await Promise.all(pragmas.map((pragma) => driver.execute(`PRAGMA ${pragma}`)));
+  await Promise.all(PRAGMAS.map((pragma) => driver.execute(`PRAGMA ${pragma}`)));
   return { format, isRewriteDue: row?.due === 1 };
 }
 
@@ -47,7 +56,6 @@ export async function dropTables(driver: SqlDriver): Promise<void> {
 /** Call it first. Otherwise even a read has SQLite make a file, for the index of its log. */
 export async function takeNoDiskSpace(driver: SqlDriver): Promise<void> {
   await driver.execute('PRAGMA locking_mode = EXCLUSIVE');
-  await driver.execute('PRAGMA temp_store = MEMORY');
 }
 
 /** A temporary table hides the file's table of the same name, for this connection only. */
