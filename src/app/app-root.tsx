@@ -3,6 +3,7 @@ import type { Runtime } from '../features/app-state/app-state';
 import { useRuntime } from '../features/app-state/hooks';
 import { RuntimeProvider } from '../features/app-state/runtime-provider';
 import { TimerOverlay } from '../features/timers/timer-overlay';
+import { DoubleTapGuard } from '../ui/double-tap-guard';
 import { KitProvider } from '../ui/kit-provider';
 import { Page } from '../ui/page';
 import { SheetHost } from '../ui/sheets/sheet-host';
@@ -63,6 +64,7 @@ function Launch({ isRetry, onRetry }: { isRetry: boolean; onRetry: () => void })
       <TimerOverlay>
         <SheetHost />
       </TimerOverlay>
+      <DoubleTapGuard />
     </>
   );
 }

@@ -25,6 +25,7 @@ export function Checkbox({
   return (
     <Touchable
       role="checkbox"
+      tapKind="tick"
       aria-label={label}
       aria-checked={checked}
       onPress={onToggle}

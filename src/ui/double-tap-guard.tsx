@@ -1,15 +1,25 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { DOUBLE_TAP_MS } from './second-tap';
+import { useStore } from 'zustand';
+import { coveredSpot } from './second-tap';
+import { TOUCH_TARGET } from './tokens';
 
-/** Covers its parent for a moment, so that a double tap cannot press what its first half brought up. */
+/**
+ * Covers the spot of the last tap for a moment, since a text field takes a tap without asking.
+ * It goes last in the app's window and in each `Modal`.
+ */
 export function DoubleTapGuard(): ReactNode {
-  const [guarding, setGuarding] = useState(true);
-  useEffect(() => {
-    const timer = setTimeout(() => setGuarding(false), DOUBLE_TAP_MS);
-    return () => clearTimeout(timer);
-  }, []);
-  return guarding && <View collapsable={false} style={[StyleSheet.absoluteFill, styles.guard]} />;
+  const spot = useStore(coveredSpot);
+  if (!spot) return null;
+  const place = { left: spot.pageX - TOUCH_TARGET / 2, top: spot.pageY - TOUCH_TARGET / 2 };
+  return (
+    <View style={[StyleSheet.absoluteFill, styles.window]}>
+      <View collapsable={false} style={[styles.cover, place]} />
+    </View>
+  );
 }
 
-const styles = StyleSheet.create({ guard: { zIndex: 2 } });
+const styles = StyleSheet.create({
+  window: { overflow: 'hidden', pointerEvents: 'box-none' },
+  cover: { position: 'absolute', width: TOUCH_TARGET, height: TOUCH_TARGET },
+});

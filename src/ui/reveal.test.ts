@@ -18,3 +18,13 @@ test.each([
 test('the clearance grows as far as a toast’s text does', () => {
   expect([0.8, 1, 1.4, 3].map(clearanceAt).map(Math.round)).toEqual([168, 168, 191, 191]);
 });
+
+test('a row is not scrolled to the spot of the last tap, but may stay there', () => {
+  const shiftFor = (top) =>
+    shiftToReveal(
+      { top, bottom: top + 44 },
+      { top: 0, bottom: 800 },
+      { headroom: 0, clearance: 100, fingerY: 678 },
+    );
+  expect([706, 656].map(shiftFor)).toEqual([94, 0]);
+});

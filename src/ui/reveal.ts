@@ -1,4 +1,4 @@
-import { FLOATING_CLEARANCE, TEXT_SCALE_LIMIT, typeScale } from './tokens';
+import { FLOATING_CLEARANCE, TEXT_SCALE_LIMIT, TOUCH_TARGET, typeScale } from './tokens';
 
 export interface Span {
   top: number;
@@ -17,9 +17,13 @@ export function clearanceAt(fontScale: number): number {
 export function shiftToReveal(
   target: Span,
   seen: Span,
-  { headroom, clearance }: { headroom: number; clearance: number },
+  { headroom, clearance, fingerY = -1 }: { headroom: number; clearance: number; fingerY?: number },
 ): number {
   const toTop = target.top - seen.top;
   const toClear = target.bottom + clearance - seen.bottom;
-  return Math.min(toTop, Math.max(toClear, Math.min(0, toTop - headroom)));
+  const shift = Math.max(toClear, Math.min(0, toTop - headroom));
+  // On the spot of the last tap, a quick tap on it would be taken for half of a double tap.
+  const meetsFinger =
+    shift !== 0 && target.top < fingerY + shift && fingerY + shift < target.bottom;
+  return Math.min(toTop, meetsFinger ? shift + TOUCH_TARGET : shift);
 }

@@ -13,6 +13,7 @@ import { KeyboardMayCover } from './keyboard-may-cover';
 import { useReducedMotion } from './motion';
 import { provided } from './provided';
 import { clearanceAt, shiftToReveal, type Span } from './reveal';
+import { lastTapY } from './second-tap';
 import { FLOATING_CLEARANCE, ROOMY_WIDTH, space } from './tokens';
 
 export type ViewHandle = ComponentRef<typeof View>;
@@ -48,7 +49,7 @@ export function Scroll({ children, dense }: ScrollProps): ReactNode {
     (view, headroom = space.lg) => {
       void Promise.all([span(frame.current), span(content.current), span(view)]).then(
         ([seen, all, target]) => {
-          const shift = shiftToReveal(target, seen, { headroom, clearance });
+          const shift = shiftToReveal(target, seen, { headroom, clearance, fingerY: lastTapY() });
           if (shift !== 0) scroller.current?.scrollTo({ y: seen.top - all.top + shift, animated });
         },
       );

@@ -2,13 +2,14 @@ import { useState, type ReactNode } from 'react';
 import { Pressable, StyleSheet, type PressableProps, type ViewProps } from 'react-native';
 import { notePressed } from './focus';
 import type { ViewHandle } from './scroll';
-import { acceptTap } from './second-tap';
+import { acceptTap, noteTouch, type TapKind } from './second-tap';
 import { TOUCH_TARGET } from './tokens';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress' | 'onPressOut'> {
   style?: ViewProps['style'];
   /** May be asynchronous. It reports its own failure, as `useRun` does. */
   onPress: () => unknown;
+  tapKind?: TapKind;
 }
 
 const TOGGLES = ['checkbox', 'radio', 'switch', 'tab'];
@@ -17,6 +18,7 @@ const TOGGLES = ['checkbox', 'radio', 'switch', 'tab'];
 export function Touchable({
   style,
   onPress,
+  tapKind,
   role = 'button',
   ...props
 }: TouchableProps): ReactNode {
@@ -27,11 +29,12 @@ export function Touchable({
       {...props}
       role={role}
       onPress={(event) => {
-        if (!acceptTap(event.nativeEvent)) return;
+        if (!acceptTap(event, tapKind)) return;
         notePressed(event.currentTarget as ViewHandle);
         onPress();
       }}
       onPressIn={(event) => {
+        noteTouch(event);
         setPressed(true);
         props.onPressIn?.(event);
       }}

@@ -68,6 +68,7 @@ export function MonthCalendar({ month, onTurn, marked, onSelect }: MonthCalendar
       <Row>
         <IconButton
           label="Previous month"
+          tapKind="step"
           icon={ChevronLeft}
           onPress={() => onTurn(dayOf(addMonths(first, -1)))}
         />
@@ -76,6 +77,7 @@ export function MonthCalendar({ month, onTurn, marked, onSelect }: MonthCalendar
         </Text>
         <IconButton
           label="Next month"
+          tapKind="step"
           icon={ChevronRight}
           disabled={next > today}
           onPress={() => onTurn(next)}

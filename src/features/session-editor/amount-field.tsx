@@ -63,6 +63,7 @@ export const AmountField = memo(function AmountField({
     !set.done && (
       <Touchable
         aria-label={`${steps > 0 ? more : less}, ${owner.toLowerCase()}`}
+        tapKind="step"
         style={styles.stepper}
         onPress={() => {
           draft.drop();

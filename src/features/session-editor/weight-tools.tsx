@@ -30,6 +30,7 @@ export function WeightTools({ focus, focusWeight }: WeightToolsProps): ReactNode
         return (
           <Button
             key={steps}
+            tapKind="step"
             small
             style={styles.tool}
             label={cramped ? change : name}

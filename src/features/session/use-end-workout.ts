@@ -6,7 +6,6 @@ import type { ActiveSession, FinishedSession } from '../../domain/sessions/types
 import { dayOf } from '../../domain/time/day';
 import type { Instant } from '../../domain/time/types';
 import { countOf } from '../../domain/words';
-import { ignoreSecondTap } from '../../ui/second-tap';
 import { useSheets } from '../../ui/sheets/sheets';
 import { useRuntime } from '../app-state/hooks';
 import { useRun } from '../app-state/use-run';
@@ -77,7 +76,6 @@ export function useEndWorkout(): EndWorkout {
       if (openSets === 'discard') return (await run(discardSession)).ok ? 'discarded' : null;
       const endedAt = await askForEnd(session);
       if (endedAt === null) return null;
-      ignoreSecondTap();
       return (
         (await run(finishSession, { endedAt, tickOpenSets: openSets === 'tick' })).value ?? null
       );

@@ -3,7 +3,6 @@ import { observeGuidance, outlineOf } from '../../data/guidance';
 import { tickedCount } from '../../domain/sessions/totals';
 import type { ActiveSession } from '../../domain/sessions/types';
 import { countOf } from '../../domain/words';
-import { ignoreSecondTap } from '../../ui/second-tap';
 import { useSheets } from '../../ui/sheets/sheets';
 import { useRuntime } from '../app-state/hooks';
 import { readAhead } from '../app-state/read-ahead';
@@ -38,7 +37,6 @@ export function useStartWorkout(): (source: SessionSource) => Promise<void> {
 
   /** The summary of a workout that was finished to make way opens on top of the new one. */
   async function start(source: SessionSource, ...onTop: Destination[]): Promise<void> {
-    ignoreSecondTap();
     state.setState({ isStartingWorkout: true });
     const { value } = await run(startSession, source);
     if (value?.started) {

@@ -57,7 +57,7 @@ const Adjust = memo(function Adjust({ bySec }: { bySec: number }): ReactNode {
   const styles = useStyles();
   const run = useRun();
   return (
-    <Touchable style={styles.part} onPress={() => run(adjustRest, bySec)}>
+    <Touchable tapKind="step" style={styles.part} onPress={() => run(adjustRest, bySec)}>
       <Text variant="label">{`${useFormat().signed(bySec)} s`}</Text>
     </Touchable>
   );

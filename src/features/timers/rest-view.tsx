@@ -5,7 +5,6 @@ import { adjustRest, skipRest } from '../../actions/active-session';
 import type { ActiveSession, Rest } from '../../domain/sessions/types';
 import { REST_ADJUSTMENT_SEC } from '../../domain/timers/rest';
 import { Button } from '../../ui/button';
-import { DoubleTapGuard } from '../../ui/double-tap-guard';
 import { Row } from '../../ui/layout';
 import { Page } from '../../ui/page';
 import { Pinned } from '../../ui/text';
@@ -45,11 +44,11 @@ export function RestView({ session, rest, onMinimise }: RestViewProps): ReactNod
             <Button
               key={bySec}
               grow
+              tapKind="step"
               label={`${format.signed(bySec)} s`}
               onPress={() => run(adjustRest, bySec)}
             />
           ))}
-          <DoubleTapGuard />
         </Row>
         <UpNext session={session} />
         <AlertHint />

@@ -2,6 +2,7 @@ import { useDeferredValue, type ReactNode } from 'react';
 import { Modal } from 'react-native';
 import { editActiveSession, minimiseRest } from '../../actions/active-session';
 import { cancelHold } from '../../domain/timers/hold';
+import { DoubleTapGuard } from '../../ui/double-tap-guard';
 import { FULL_WINDOW } from '../../ui/full-window';
 import { useAppState, useRuntime } from '../app-state/hooks';
 import { useRun } from '../app-state/use-run';
@@ -47,6 +48,7 @@ function TimerModal({
       {session && hold && <HoldView session={session} run={hold} onCancel={leave} />}
       {session && !hold && rest && <RestView session={session} rest={rest} onMinimise={leave} />}
       {children}
+      <DoubleTapGuard />
     </Modal>
   );
 }

@@ -9,6 +9,7 @@ import { DoubleTapGuard } from '../double-tap-guard';
 import { Entrance } from '../entrance';
 import { FULL_WINDOW } from '../full-window';
 import { Row, Stack } from '../layout';
+import { acceptTap, noteTouch } from '../second-tap';
 import { Pinned, Text } from '../text';
 import { themedStyles } from '../theme';
 import { CONTENT_WIDTH, radius, space, TOUCH_TARGET } from '../tokens';
@@ -52,11 +53,12 @@ export function SheetHost(): ReactNode {
         <Pressable
           aria-hidden
           tabIndex={-1}
-          onPress={top.dismiss}
+          onPressIn={noteTouch}
+          onPress={(event) => acceptTap(event) && top.dismiss()}
           style={StyleSheet.absoluteFill}
         />
-        {top.bare && <DoubleTapGuard key={top.key} />}
       </View>
+      <DoubleTapGuard />
     </Modal>
   );
 }

@@ -50,6 +50,7 @@ export function VariationHeading({ movement, variations, onChoose }: VariationCh
     <Row gap="xs" style={styles.row}>
       <IconButton
         label="Previous variation"
+        tapKind="step"
         icon={ChevronLeft}
         tone="text"
         onPress={() => step(-1)}
@@ -63,7 +64,13 @@ export function VariationHeading({ movement, variations, onChoose }: VariationCh
           <Icon shape={ChevronDown} tone="muted" size={14} />
         </Row>
       </Touchable>
-      <IconButton label="Next variation" icon={ChevronRight} tone="text" onPress={() => step(1)} />
+      <IconButton
+        label="Next variation"
+        tapKind="step"
+        icon={ChevronRight}
+        tone="text"
+        onPress={() => step(1)}
+      />
     </Row>
   );
 }

@@ -12,7 +12,6 @@ import { isGoal, type SkillStanding, type Standings } from '../../../domain/skil
 import { factLine } from '../../../domain/words';
 import { useDrawnCount } from '../../../ui/below-the-fold';
 import { Button } from '../../../ui/button';
-import { DoubleTapGuard } from '../../../ui/double-tap-guard';
 import { Row } from '../../../ui/layout';
 import { Notice } from '../../../ui/notice';
 import { Screen } from '../../../ui/screen';
@@ -126,7 +125,6 @@ function MainButtons({ standing }: { standing: SkillStanding }): ReactNode {
         style={styles.button}
         onPress={() => importIntoRoutine(skill, stepsToImport(standing))}
       />
-      {!offersGoal && <DoubleTapGuard />}
     </Row>
   );
 }
