@@ -2,43 +2,50 @@ import './browser/report-react-native-version';
 import { createRoot } from 'react-dom/client';
 import { createApp } from '../src/app/create-app';
 import { regionOf } from './browser/browser-region';
-import { createBrowserServices } from './browser/browser-services';
+import { createBrowserServices, type BrowserServices } from './browser/browser-services';
 import { createPreviewControls } from './browser/preview-controls';
 import { startBrowserSql } from './browser/sql/browser-sql';
 import { lendSql } from './browser/sql/lend-sql';
 
-// The flows' entry point. It installs the app again and again in one page, whose code stays loaded.
+// The flows' entry point, which can install the app afresh while its code stays loaded.
 
 declare global {
   interface Window {
-    installer?: { install: typeof install; stop: () => Promise<void> };
+    installer: { reinstall: typeof reinstall; stop: () => Promise<void> };
   }
 }
 
 const openSql = startBrowserSql();
-let stop = (): Promise<void> => Promise.resolve();
+let running = launch(navigator.language);
 
-/** A fresh install, up to its first screen. A reload then launches the preview at `address`. */
-async function install(address: string, language: string): Promise<void> {
-  localStorage.clear();
-  history.replaceState(null, '', address);
+function launch(language: string): { services: BrowserServices; stop: () => Promise<void> } {
   const sql = lendSql(openSql);
   const services = createBrowserServices({ openSql: sql.open, region: regionOf(language) });
-  await Promise.all([(await openSql()).destroy(), services.photos.removeAll()]);
-
-  const root = createRoot(document.getElementById('root') as HTMLElement);
-  stop = () => {
-    root.unmount();
-    return sql.takeBack();
-  };
   const app = createApp(services);
+  const root = createRoot(document.getElementById('root') as HTMLElement);
   root.render(<app.Root />);
   window.preview = createPreviewControls(app, services);
+  return {
+    services,
+    stop() {
+      root.unmount();
+      return sql.takeBack();
+    },
+  };
+}
 
-  const { log } = services;
+/** Resolves at the first screen. `address` holds the launch's conditions. */
+async function reinstall(address: string, language: string): Promise<void> {
+  await running.stop();
+  await Promise.all([(await openSql()).destroy(), running.services.photos.removeAll()]);
+  localStorage.clear();
+  history.replaceState(null, '', address);
+
+  running = launch(language);
+  const { log } = running.services;
   await new Promise<void>((shown) =>
     log.store.subscribe(() => log.ofType('splash-hidden').length > 0 && shown()),
   );
 }
 
-window.installer = { install, stop: () => stop() };
+window.installer = { reinstall, stop: () => running.stop() };

@@ -1,5 +1,5 @@
 import { block, DAY, reps, workout } from '../support/workouts';
-import { expect, loadModulesAnew, test } from './support/fixtures';
+import { expect, test } from './support/fixtures';
 import { button, checkbox, field, heading, logSet, tap, text } from './support/steps';
 
 /** Tabs to the control. Each stop on the way has to show that it has the focus. */
@@ -27,8 +27,8 @@ test('a whole workout by keyboard alone', async ({ page, preview }) => {
     await keyboard.press(key);
   }
 
-  // Screens take the focus only once something has been pressed.
-  await loadModulesAnew(page);
+  // After an earlier flow's presses, Home's title would take the focus at launch.
+  await page.reload();
   await preview.open();
   await press(button(page, 'Start Workout'));
   await expect(heading(page, 'Start Workout')).toBeFocused();

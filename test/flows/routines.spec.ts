@@ -1,5 +1,5 @@
 import { block, DAY, reps, routine, workout } from '../support/workouts';
-import { expect, loadModulesAnew, test } from './support/fixtures';
+import { expect, test } from './support/fixtures';
 import {
   addExercise,
   checkbox,
@@ -72,7 +72,7 @@ test('a new routine is two taps from launch to its first logged set', async ({ p
 test('a pointer drags an item of a scrolled list into a pair', async ({ page, preview }) => {
   await page.emulateMedia({ reducedMotion: 'no-preference' });
   // Reanimated reads that as it loads.
-  await loadModulesAnew(page);
+  await page.reload();
   const dragged = [...Array(4).fill('Crunch'), 'Dip', 'Pull-up', 'Lunge'];
   await editPullDay({ page, preview }, [...Array(4).fill('crunch.standard'), ...PULL_DAY]);
   await chooseFromMenu(exercise(page, 'Dip'), 'Dip', 'Pair with next');

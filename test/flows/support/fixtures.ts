@@ -27,9 +27,7 @@ interface WorkerFixtures {
 }
 
 const baseURL = process.env.PREVIEW_URL;
-
-/** Call it before `preview.open()` in a flow that depends on what a module remembers. */
-export const loadModulesAnew = (page) => page.goto('reinstall.html');
+const SHARED_PAGE = `${baseURL}reinstall.html`;
 
 export const test = base.extend<Fixtures, WorkerFixtures>({
   shared: [
@@ -55,26 +53,25 @@ export const test = base.extend<Fixtures, WorkerFixtures>({
     await provide(context);
     const [kept, ...others] = context.pages();
     for (const page of others) await page.close();
-    const stopped = await kept.evaluate(() => window.installer?.stop().then(() => true));
-    if (!stopped) await loadModulesAnew(kept);
+    await kept.evaluate(() => window.installer?.stop());
   },
 
   page: async ({ context, viewport, contextOptions: { reducedMotion } }, provide) => {
     const [page] = context.pages();
-    if (page.url() === 'about:blank') await loadModulesAnew(page);
+    if (page.url() !== SHARED_PAGE) await page.goto(SHARED_PAGE);
     await page.setViewportSize(viewport);
     await page.emulateMedia({ colorScheme: 'light', reducedMotion });
     await provide(page);
   },
 
   preview: async ({ page, locale }, provide) => {
-    const remote = remotePreview(page, baseURL);
+    const remote = remotePreview(page, SHARED_PAGE);
     let isInstalled = false;
     async function open(options = {}) {
       if (isInstalled) return remote.open(options);
       isInstalled = true;
-      const address = addressFor(baseURL, options);
-      await page.evaluate((given) => window.installer.install(...given), [address, locale]);
+      const address = addressFor(SHARED_PAGE, options);
+      await page.evaluate((given) => window.installer.reinstall(...given), [address, locale]);
     }
     await provide(Object.create(remote, { open: { value: open } }));
   },
