@@ -20,12 +20,16 @@ const BUNDLE = join(__dirname, '../../.output/kill');
 const USED = join(BUNDLE, 'used');
 const VITE = join(dirname(require.resolve('vite/package.json')), 'bin/vite.js');
 
-/** For speed, `npm test` kills once in a row of table changes, and small actions at their commit. */
+/** For speed, `npm test` tries one of a row of table changes, and small actions at their commit. */
 function isTried(name, writes, at) {
   if (process.env.KILL_EVERYWHERE) return true;
   if (name in smallScenarios) return ['COMMIT', 'VACUUM'].includes(writes[at]);
   return ![writes[at], writes[at + 1]].every((write) => /^(CREATE|DROP)/.test(write));
 }
+
+/** Elsewhere it opens a copy of the files from that moment, which spares starting a process. */
+const isKilled = (name, write) =>
+  process.env.KILL_EVERYWHERE || (write === 'COMMIT' && !(name in smallScenarios));
 
 beforeAll(async () => {
   rmSync(BUNDLE, { recursive: true, force: true });
@@ -34,16 +38,9 @@ beforeAll(async () => {
   await inFolder(USED, tryEveryFeature);
 });
 
-let lastVisit = Promise.resolve();
-
-/** One at a time, since RxDB allows a process only so many collections. */
 function inFolder(folder, work) {
-  const visit = lastVisit.then(() => {
-    const app = folderApp(folder);
-    return work(app).finally(app.store.close);
-  });
-  lastVisit = Promise.allSettled([visit]);
-  return visit;
+  const app = folderApp(folder);
+  return work(app).finally(app.store.close);
 }
 
 function runVictim(...args) {
@@ -107,6 +104,9 @@ async function soundState(app, { breaksCache }) {
   return state;
 }
 
+/** The old state of each scenario that changes nothing beforehand. */
+let usualOld;
+
 test.each(Object.entries(scenarios))(
   '%s: a kill before a write leaves the data wholly old or wholly new',
   async (name, scenario) => {
@@ -122,23 +122,25 @@ test.each(Object.entries(scenarios))(
         await act?.(app, data);
         return soundState(app, scenario);
       });
-    const states = { old: await stateAfter('old'), new: await stateAfter('new', scenario.act) };
+    const isUsual = !scenario.prepare && !scenario.isLaunch;
+    const old = await (isUsual ? (usualOld ??= stateAfter('old')) : stateAfter('old'));
+    const states = { old, new: await stateAfter('new', scenario.act) };
 
-    async function killAt(write) {
-      const folder = copy(write);
-      const writes = await runVictim(folder, name, write);
+    async function labelOf(folder, when) {
       const state = await inFolder(folder, stateOf);
-      const label = ['new', 'old'].find((one) => states[one] === state);
-      return { writes, label: label ?? `mixed at ${writes.at(-1)}` };
+      return ['new', 'old'].find((one) => states[one] === state) ?? `mixed at ${when}`;
     }
 
-    const { writes, label: onceAcknowledged } = await killAt(Infinity);
-    const waiting = [...writes.keys()].filter((at) => isTried(name, writes, at)).entries();
+    const through = copy('through');
+    const writes = await runVictim(through, name, 'none');
     const found = [];
-    const killers = Array.from({ length: 2 }, async () => {
-      for (const [turn, write] of waiting) found[turn] = (await killAt(write)).label;
-    });
-    await Promise.all(killers);
+    for (const [at, write] of writes.entries()) {
+      if (!isTried(name, writes, at)) continue;
+      const folder = isKilled(name, write) ? copy(at) : `${through}-${at}`;
+      if (isKilled(name, write)) await runVictim(folder, name, at);
+      found.push(await labelOf(folder, write));
+    }
+    const onceAcknowledged = await labelOf(through, 'the end');
     // The next launch finishes what an interrupted launch began.
     const course = scenario.isLaunch ? /^(new )+new$/ : /^(old )+(new )*new$/;
     expect([...found, onceAcknowledged].join(' ')).toMatch(course);

@@ -1,7 +1,7 @@
 import { join } from 'node:path';
 import { defineConfig } from 'vite';
 
-// A bundle starts several times faster than the sources, and it is started hundreds of times.
+// A bundle starts several times faster than the sources, and a full run starts hundreds.
 export default defineConfig({
   logLevel: 'error',
   ssr: { noExternal: true, external: ['better-sqlite3'] },
