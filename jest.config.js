@@ -25,6 +25,10 @@ const swc = (parser) => [
 module.exports = {
   testTimeout: 600_000,
   maxWorkers: '100%',
+  // Node frees a finished file's sandbox late. Unchecked, a worker grows to a gigabyte, which a slow
+  // machine cannot hand back in the half second that Jest gives it to exit.
+  workerIdleMemoryLimit: '250MB',
+  testSequencer: '<rootDir>/test/support/longest-first.js',
   projects: [
     {
       // Rules, data and actions need no React Native, whose preset is slow to start.
@@ -33,19 +37,26 @@ module.exports = {
       // Jest's sandbox makes each look-up of a global slow.
       sandboxInjectedGlobals: [
         'Array',
+        'Boolean',
         'Date',
+        'Infinity',
         'JSON',
         'Map',
         'Math',
         'Number',
         'Object',
         'Promise',
+        'RegExp',
         'Set',
         'String',
+        'Symbol',
       ],
       testMatch: ['<rootDir>/**/*.test.ts'],
       transform: { '\\.ts$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
-      setupFilesAfterEnv: ['<rootDir>/test/support/fail-on-console-error.ts'],
+      setupFilesAfterEnv: [
+        '<rootDir>/test/support/prompt-timers.ts',
+        '<rootDir>/test/support/fail-on-console-error.ts',
+      ],
     },
     {
       displayName: 'native',

@@ -1,8 +1,9 @@
-import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
+import { existsSync, mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { firstValueFrom } from 'rxjs';
 import { createNodeServices } from '../../dev/node/node-services';
+import { createNodeSql } from '../../dev/node/node-sql';
 import { completeSet, editActiveSession } from '../../src/actions/active-session';
 import { startSession } from '../../src/actions/start-session';
 import { getActiveSession } from '../../src/data/sessions';
@@ -11,6 +12,7 @@ import { block } from './workouts';
 
 let folder;
 let running;
+let freshFile;
 
 afterEach(async () => {
   await running?.store.close();
@@ -27,10 +29,20 @@ export function databasePath() {
 export const isOnDisk = (text) =>
   readdirSync(folder).some((name) => readFileSync(join(folder, name)).includes(text));
 
+/** Only the first test of a file waits for the catalogue to be written. The others get a copy. */
+async function install(path) {
+  if (freshFile) return writeFileSync(path, freshFile);
+  const store = createStore(createNodeSql(path));
+  await store.open();
+  await store.close();
+  freshFile = readFileSync(path);
+}
+
 /** The app without screens, on a real file. A second call in one test is a restart. */
 export async function launch(options = {}) {
   const now = running?.services.clock.now();
   await running?.store.close();
+  if (!options.path && !existsSync(databasePath())) await install(databasePath());
   const services = createNodeServices({ path: databasePath(), now, ...options });
   running = { services, store: createStore(services.openSql) };
   await running.store.open();

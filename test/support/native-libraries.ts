@@ -1,8 +1,5 @@
 import 'react-native-gesture-handler/jestSetup';
 import '@shopify/flash-list/jestSetup';
-import { setUpTests } from 'react-native-reanimated';
-
-setUpTests();
 
 jest.mock(
   'react-native-safe-area-context',
