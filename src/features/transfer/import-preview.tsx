@@ -22,7 +22,7 @@ import { useMatchEditor } from './use-match-editor';
 const HINTS = {
   names: 'Tap a name to change what it becomes. Your choice is remembered.',
   workouts: 'Each can be edited in History afterwards.',
-  deleted: 'Switch on any that you want back. The others stay deleted.',
+  deleted: 'Switch on any that you want back.',
   skipped: 'These rows are left out. To keep one, correct it in the file before you import.',
 };
 

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import type { Imported } from '../../actions/transfer/import-csv';
 import { groupBy } from '../../domain/collections';
 import { describeImport } from '../../domain/import/describe-import';
-import { factLine } from '../../domain/words';
+import { capitalise, factLine } from '../../domain/words';
 import { useAnnouncement } from '../../ui/announce';
 import { Button } from '../../ui/button';
 import { Row, Stack } from '../../ui/layout';
@@ -60,10 +60,12 @@ export function ImportResult({ imported, progress }: ImportResultProps): ReactNo
           <Stack style={styles.header}>
             <Text variant="display">{headline}</Text>
             <Text tone="muted">
-              {factLine(
-                sets > 0 && format.count(sets, 'set'),
-                steps.length > 0 && format.count(steps.length, 'skill step'),
-                items.length === 0 && 'your records stand as they were',
+              {capitalise(
+                factLine(
+                  sets > 0 && format.count(sets, 'set'),
+                  steps.length > 0 && format.count(steps.length, 'skill step'),
+                  items.length === 0 && 'your records stand as they were',
+                ),
               )}
             </Text>
           </Stack>

@@ -16,7 +16,8 @@ export function PreviewSummary({ plan }: { plan: ImportPlan }): ReactNode {
   const facts = [
     updates.length > 0 && `This updates ${workouts(updates.length)} in your log.`,
     alreadyThere > 0 && `Left out: ${workouts(alreadyThere)} already in your log.`,
-    deleted.length > 0 && `The file has ${workouts(deleted.length)} that you deleted.`,
+    deleted.length > 0 &&
+      `Left out unless you choose: ${format.count(deleted.length, 'deleted workout')}.`,
   ].filter(Boolean);
   return (
     <>
