@@ -1,6 +1,7 @@
 import react from '@vitejs/plugin-react';
 import { defineConfig } from 'vite';
 import { compileOnLoad } from './compile-on-load-plugin.mts';
+import { preloadApp } from './preload-app-plugin.mts';
 import { worklets } from './worklets-plugin.mts';
 
 // Libraries keep their browser code in `.web.*` files. The app has none.
@@ -12,7 +13,7 @@ export default defineConfig(({ mode }) => {
   return {
     root: import.meta.dirname,
     base: './',
-    plugins: [worklets(), react(), compileOnLoad()],
+    plugins: [worklets(), react(), compileOnLoad(), preloadApp()],
     define,
     resolve: { extensions, alias: [{ find: /^react-native$/, replacement: 'react-native-web' }] },
     optimizeDeps: {
