@@ -9,6 +9,7 @@ export function preloadApp(): Plugin {
         .flatMap((file) =>
           file.type === 'chunk' && file.name === 'main' ? [file.fileName, ...file.imports] : [],
         )
+        .filter((fileName) => fileName in bundle)
         .map((fileName) => ({
           tag: 'link',
           injectTo: 'head',
