@@ -21,4 +21,8 @@ const OFF_IN_PLAYWRIGHT = [
 ];
 
 /** For flows only: the benchmark times Chromium as it comes. */
-export const LEAN_FLAGS = [`--disable-features=${[...UNUSED, ...OFF_IN_PLAYWRIGHT].join()}`];
+export const LEAN_FLAGS = [
+  `--disable-features=${[...UNUSED, ...OFF_IN_PLAYWRIGHT].join()}`,
+  // No page lives long enough for the last tier of optimising to pay.
+  '--js-flags=--no-turbofan',
+];
