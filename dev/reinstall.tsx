@@ -1,11 +1,11 @@
 import './browser/report-react-native-version';
 import { createRoot } from 'react-dom/client';
 import { createApp } from '../src/app/create-app';
+import type { SqlDriver } from '../src/ports/sql';
 import { regionOf } from './browser/browser-region';
 import { createBrowserServices, type BrowserServices } from './browser/browser-services';
 import { createPreviewControls } from './browser/preview-controls';
 import { startBrowserSql } from './browser/sql/browser-sql';
-import { lendSql } from './browser/sql/lend-sql';
 
 // The flows' entry point, which can install the app afresh while its code stays loaded.
 
@@ -19,18 +19,29 @@ const openSql = startBrowserSql();
 let running = launch(navigator.language);
 
 function launch(language: string): { services: BrowserServices; stop: () => Promise<void> } {
-  const sql = lendSql(openSql);
-  const services = createBrowserServices({ openSql: sql.open, region: regionOf(language) });
+  let stopping: Promise<void> | undefined;
+  let onClosed: (() => void) | undefined;
+
+  /** Work that outlives the app waits for ever. A store closes the file before it opens it anew. */
+  function openUntilStopped(): Promise<SqlDriver> {
+    if (!onClosed) return openSql();
+    onClosed();
+    return new Promise(() => {});
+  }
+
+  const services = createBrowserServices({ openSql: openUntilStopped, region: regionOf(language) });
   const app = createApp(services);
   const root = createRoot(document.getElementById('root') as HTMLElement);
   root.render(<app.Root />);
   window.preview = createPreviewControls(app, services);
   return {
     services,
-    stop() {
-      root.unmount();
-      return sql.takeBack();
-    },
+    stop: () =>
+      (stopping ??= new Promise((resolve, reject) => {
+        onClosed = resolve;
+        root.unmount();
+        app.context.store.close().then(resolve, reject);
+      })),
   };
 }
 

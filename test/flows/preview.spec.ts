@@ -99,6 +99,26 @@ test('a second tab is told of the first, and opens once that closes', async ({ p
   await expect(second.getByText('No workouts yet')).toBeVisible();
 });
 
+test('a flow that ends in the middle of a write leaves nothing to the next', async ({
+  page,
+  preview,
+}) => {
+  await preview.open();
+  await page.evaluate(async () => {
+    const { postMessage } = Worker.prototype;
+    await new Promise((writing) => {
+      Worker.prototype.postMessage = function (request) {
+        if (/^INSERT INTO "sessions/.test(request.sql)) writing();
+        postMessage.call(this, request);
+      };
+      void window.preview.loadSample('twelve-weeks');
+    });
+    Worker.prototype.postMessage = postMessage;
+    await window.installer.reinstall(location.href, 'en-GB');
+  });
+  await expect(page.getByText('No workouts yet')).toBeVisible();
+});
+
 test('console errors and uncaught errors count as problems', async ({ page, problems }) => {
   await page.addScriptTag({ content: 'console.error("Logged"); throw new Error("Thrown");' });
   await expect.poll(() => problems.length).toBe(2);
