@@ -129,7 +129,7 @@ test('a bare skill name takes a step, and a corrected sheet updates its workout'
   await tap(page, 'The file: add 2 sets, remove 1 set');
   await control(page, 'radio', 'Workouts').click();
   await expect(text(page, '1 set removed')).toBeVisible();
-  await tap(page, 'Import 1 workout');
+  await tap(page, 'Update 1 workout');
   await expect(button(page, /^Front lever Step 1 of 5/)).toBeVisible();
   await tap(page, 'Undo import');
   await tap(page, 'Undo its changes');

@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { commitImport, previewImport, type Imported } from '../../actions/transfer/import-csv';
+import type { ImportPlan } from '../../domain/import/plan';
 import type { ImportChoices } from '../../domain/import/types';
 import { Button } from '../../ui/button';
 import { Screen } from '../../ui/screen';
@@ -58,11 +59,7 @@ export function ImportScreen(): ReactNode {
       subtitle={`From ${file.source}`}
       footer={
         <WorkProgress progress={progress}>
-          <ImportButton
-            workouts={preview.sessions.length + preview.updates.length}
-            edited={!!choices.matches}
-            onPress={commit}
-          />
+          <ImportButton plan={preview} edited={!!choices.matches} onPress={commit} />
         </WorkProgress>
       }
     >
@@ -72,19 +69,24 @@ export function ImportScreen(): ReactNode {
 }
 
 interface ImportButtonProps {
-  workouts: number;
+  plan: ImportPlan;
   /** Matches were changed, and only importing keeps them. */
   edited: boolean;
   onPress: () => Promise<void>;
 }
 
-function ImportButton({ workouts, edited, onPress }: ImportButtonProps): ReactNode {
+function ImportButton({
+  plan: { sessions, updates },
+  edited,
+  onPress,
+}: ImportButtonProps): ReactNode {
   const navigation = useAppNavigation();
   const format = useFormat();
   useUnsavedGuard(edited);
+  const workouts = sessions.length + updates.length;
   return workouts > 0 ? (
     <Button
-      label={`Import ${format.count(workouts, 'workout')}`}
+      label={`${sessions.length > 0 ? 'Import' : 'Update'} ${format.count(workouts, 'workout')}`}
       kind="primary"
       onPress={onPress}
     />
