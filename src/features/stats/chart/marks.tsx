@@ -13,12 +13,26 @@ type Marked = Pick<Datum, (typeof MARKS)[number]>;
 const NAMES = { record: 'Record', assisted: 'Assisted', milestone: 'Step mastered' };
 const SIZE = 9;
 
+interface MarkProps extends Marked {
+  /** Its centre in the plot. */
+  at?: { left: number; top: number };
+  scale?: number;
+}
+
 /** A diamond for an achievement, and hollow for an assisted set, so that no colour is needed. */
-function Mark({ record, assisted, milestone }: Marked): ReactNode {
+function Mark({ record, assisted, milestone, at, scale = 1 }: MarkProps): ReactNode {
   const styles = useStyles();
+  const isDiamond = record || milestone;
+  const transform = [{ scale }, { rotate: isDiamond ? '45deg' : '0deg' }];
   return (
     <View
-      style={[styles.mark, (record || milestone) && styles.diamond, assisted && styles.hollow]}
+      style={[
+        styles.mark,
+        isDiamond && styles.diamond,
+        assisted && styles.hollow,
+        at && styles.placed,
+        { ...at, transform },
+      ]}
     />
   );
 }
@@ -29,18 +43,20 @@ export const PlottedMarks = memo(function PlottedMarks({
   layout: ChartLayout;
 }): ReactNode {
   const styles = useStyles();
-  const transform = [{ scale: layout.smallestGap < SIZE ? 0.7 : 1 }];
+  const isCrowded = layout.smallestGap < SIZE;
   const zero = yOf(0, layout);
   const topOf = (y: number): number => (layout.kind === 'bar' ? Math.min(y, zero) - SIZE : y);
   return layout.points
     .filter(({ datum }) => MARKS.some((mark) => datum[mark]))
     .map(({ x, y, datum: { key, record, assisted, milestone } }) => (
-      <View
+      <Mark
         key={key}
-        style={[styles.placed, { left: x, top: topOf(y) }, !milestone && { transform }]}
-      >
-        <Mark record={record} assisted={assisted} milestone={milestone} />
-      </View>
+        record={record}
+        assisted={assisted}
+        milestone={milestone}
+        at={{ left: x, top: topOf(y) }}
+        scale={isCrowded && !milestone ? 0.7 : 1}
+      />
     ));
 });
 
@@ -69,7 +85,6 @@ const useStyles = themedStyles((colours) => ({
     borderRadius: 1.5,
     borderColor: colours.record,
     backgroundColor: colours.record,
-    transform: [{ rotate: '45deg' }],
   },
   hollow: { backgroundColor: colours.card },
 }));
