@@ -42,7 +42,6 @@ export const PlottedMarks = memo(function PlottedMarks({
 }: {
   layout: ChartLayout;
 }): ReactNode {
-  const styles = useStyles();
   const isCrowded = layout.smallestGap < SIZE;
   const zero = yOf(0, layout);
   const topOf = (y: number): number => (layout.kind === 'bar' ? Math.min(y, zero) - SIZE : y);
